@@ -1,0 +1,70 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// A directory of src/ may import only from its own layer and from the layers after it.
+const LAYERS = [
+  ['components'],
+  ['hooks', 'context'],
+  ['theme'],
+  ['data'],
+  ['services'],
+  ['workspace'],
+  ['transfer'],
+  ['midi'],
+  ['import'],
+  ['sysex'],
+];
+const PLATFORM_INDEPENDENT_FILES = ['src/{workspace,transfer,midi,import,sysex}/**'];
+const TEST_FILES = ['**/__tests__/**'];
+
+const toSourcePath = (directory) => `./src/${directory}`;
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: layer.map(toSourcePath),
+  from: [
+    ...LAYERS.slice(0, index + 1)
+      .flat()
+      .map(toSourcePath),
+    './app',
+  ],
+  message: 'Imports must point down the layer list in docs/architecture.md.',
+}));
+const standInZone = {
+  target: ['./index.ts', './app', './src', './modules', './plugins', './scripts'],
+  from: './dev',
+  message: 'Only dev/, tests and benchmarks may import from dev/.',
+};
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/', '**/expo-env.d.ts'] },
+  expoConfig,
+  {
+    files: ['**/*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'e2e/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layerZones, standInZone] }],
+    },
+  },
+  {
+    files: PLATFORM_INDEPENDENT_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [{ name: 'zustand', message: 'Import zustand/vanilla, which does not load React.' }],
+          patterns: [
+            {
+              regex: '^(@?react|@?expo($|[-/])|@shopify/|@/modules/)',
+              message: 'This directory must run under plain Node.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);
