@@ -1,0 +1,18 @@
+const HEX_BYTES = Array.from({ length: 256 }, (_, byte) => byte.toString(16).toUpperCase().padStart(2, '0'));
+
+/** Formats 0..255 as two uppercase digits: "0F". */
+export function formatHexByte(byte: number): string {
+  return HEX_BYTES[byte];
+}
+
+/** Formats bytes as "F0 43 00". Bytes after maxByteCount are replaced by " …". */
+export function formatHexBytes(bytes: ArrayLike<number>, maxByteCount = Infinity): string {
+  const length = Math.min(bytes.length, maxByteCount);
+  const text = Array.from({ length }, (_, index) => HEX_BYTES[bytes[index]]).join(' ');
+  return length < bytes.length ? `${text} …` : text;
+}
+
+/** Formats a byte offset with at least digitCount uppercase digits: "0FA0". */
+export function formatHexOffset(byteOffset: number, digitCount = 4): string {
+  return byteOffset.toString(16).toUpperCase().padStart(digitCount, '0');
+}
