@@ -1,0 +1,45 @@
+import { useHeaderHeight } from 'expo-router/react-navigation';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import type { ScreenHeaderProps } from '@/src/components/navigation/headerActions';
+import { ScreenHeader } from '@/src/components/navigation/ScreenHeader';
+import { ToastHost } from '@/src/components/overlays/ToastHost';
+import { layoutStyles } from '@/src/theme/layout';
+import { ActionBar } from './ActionBar';
+import { ScreenScroll } from './ScreenScroll';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Buttons that stay below the content. */
+  footer?: ReactNode;
+  /** Set to false when the content scrolls and pads itself, as ScreenList does. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every route: header, centred content, footer, safe areas and keyboard avoidance. */
+export function Screen({
+  title,
+  leftAction,
+  rightActions,
+  footer,
+  scroll = true,
+  children,
+}: ScreenProps): ReactElement {
+  const headerHeight = useHeaderHeight();
+  return (
+    <SafeAreaView edges={['left', 'right', 'bottom']} style={layoutStyles.fill}>
+      <ScreenHeader title={title} leftAction={leftAction} rightActions={rightActions} />
+      <KeyboardAvoidingView
+        role="main"
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+        style={[layoutStyles.fill, layoutStyles.centeredColumn]}
+      >
+        <View style={layoutStyles.fill}>{scroll ? <ScreenScroll>{children}</ScreenScroll> : children}</View>
+        <ToastHost />
+        {footer ? <ActionBar>{footer}</ActionBar> : null}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,51 @@
+import { useFocusEffect, useRoute } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/src/components/common/AppText';
+import { colors } from '@/src/theme/colors';
+import { layoutStyles, sizes, spacing } from '@/src/theme/layout';
+import type { HeaderAction, ScreenHeaderProps } from './headerActions';
+import { HeaderButtons } from './HeaderButtons';
+import { TABS } from './tabs';
+import { useGoBack } from './useGoBack';
+
+export function ScreenHeader({ title, leftAction, rightActions = [] }: ScreenHeaderProps): ReactElement {
+  const route = useRoute();
+  const goBack = useGoBack();
+  useFocusEffect(() => {
+    document.title = `${title} · Sevenbit`;
+  });
+
+  const isTabRoot = TABS.some((tab) => tab.rootRoute === route.name);
+  const backActions: HeaderAction[] = isTabRoot
+    ? []
+    : [{ label: 'Back', icon: 'chevronLeft', onPress: goBack }];
+  return (
+    <View role="banner" style={styles.bar}>
+      <View style={[layoutStyles.centeredColumn, styles.content]}>
+        <View style={styles.side}>
+          <HeaderButtons actions={leftAction ? [leftAction] : backActions} />
+        </View>
+        <AppText variant="header" role="heading" aria-level={1} numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+        <View style={[styles.side, styles.rightSide]}>
+          <HeaderButtons actions={rightActions} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.bar },
+  content: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.small,
+  },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: 'auto', alignItems: 'flex-start' },
+  rightSide: { alignItems: 'flex-end' },
+  title: { flexShrink: 1, paddingHorizontal: spacing.tight },
+});
