@@ -1,8 +1,8 @@
 import type { Termination } from '@/src/sysex/framing/sysexParser';
 import type { SysexSummary } from '@/src/sysex/summary';
+import type { PacingProfile, ProgramChange, ReceiptSummary, SendChoice } from '@/src/transfer/types';
 
 export const MAX_NAME_LENGTH = 80;
-export const MAX_RECEIPT_COUNT = 200;
 /** Bounds the length of one backup line, so that every stored message can be restored. */
 export const MAX_STORED_MESSAGE_BYTES = 48 * 1024 * 1024;
 
@@ -45,7 +45,15 @@ export interface EditableEntryFields {
   favouritePatchIndexes: readonly number[];
 }
 
-export interface Entry extends Readonly<EditableEntryFields> {
+/** Identifies the stored messages of an entry or a snapshot. */
+export interface ContentReference {
+  /** SHA-256 of the concatenated messages. Identical files have equal values. */
+  readonly contentHash: string;
+  /** For storage only: the SHA-256 of the stored message list, or the metadata of the only message. */
+  readonly messageList: string | MessageMetadata;
+}
+
+export interface Entry extends Readonly<EditableEntryFields>, ContentReference {
   readonly id: string;
   readonly origin: EntryOrigin;
   /** The entry that this one was derived from. It may have been deleted since. */
@@ -58,10 +66,6 @@ export interface Entry extends Readonly<EditableEntryFields> {
   readonly importNotes: readonly string[];
   /** Not null when Workspace.loadOriginalFile has a file to return. */
   readonly originalFileName: string | null;
-  /** SHA-256 of the concatenated messages. Identical files have equal values. */
-  readonly contentHash: string;
-  /** For storage only: the SHA-256 of the stored message list, or the metadata of the only message. */
-  readonly messageList: string | MessageMetadata;
   readonly summary: SysexSummary;
   /** The RECOGNIZER_VERSION that produced summary. */
   readonly recognizerVersion: number;
@@ -87,10 +91,10 @@ export interface SendSetItem {
   readonly entryId: string;
   /** A port key, or null for the set's default destination. */
   readonly destinationId: string | null;
-  /** 1..16, or null to keep the stored device byte. */
+  /** 1-based, or null to keep the stored channel. */
   readonly deviceChannel: number | null;
-  /** A program in 0..127 to select after the entry, or null. */
-  readonly programChange: number | null;
+  /** Follows the entry's messages. */
+  readonly programChange: ProgramChange | null;
 }
 
 export interface SendSet {
@@ -100,14 +104,12 @@ export interface SendSet {
   readonly defaultDestinationId: string | null;
 }
 
-export interface Snapshot {
+export interface Snapshot extends ContentReference {
   readonly id: string;
   readonly name: string;
   readonly createdAt: string;
   readonly messageCount: number;
   readonly byteCount: number;
-  /** For storage only: the SHA-256 of the stored message list. */
-  readonly messageList: string;
 }
 
 /** Holds a copy of the voice, so that deleting its source entry does not change the draft. */
@@ -125,20 +127,43 @@ export interface BankDraft {
   readonly slots: readonly { readonly id: string; readonly voice: BankDraftVoice | null }[];
 }
 
-/** The Review options last chosen for one model on one destination. */
-export interface SendChoice {
-  readonly destinationName: string;
-  readonly model: string;
-  /** 1..16, or null to keep the stored device byte. */
-  readonly deviceChannel: number | null;
-  readonly isForVolca: boolean;
-}
-
 export interface Preferences {
   /** A port key. */
   readonly lastDestinationId: string | null;
+  /** Newest first. */
   readonly sendChoices: readonly SendChoice[];
   /** Port keys, or null until the user chooses sources. */
   readonly monitoredSourceIds: readonly string[] | null;
   readonly lastBackupAt: string | null;
 }
+
+export interface StoredReceipt extends ReceiptSummary {
+  /** For storage only: the SHA-256 of the complete receipt. */
+  readonly recordHash: string;
+}
+
+/** Everything that is held in memory and stored. Values are immutable: a change replaces them. */
+export interface WorkspaceData {
+  /** Oldest first. */
+  readonly entries: readonly Entry[];
+  readonly sendSets: readonly SendSet[];
+  readonly profiles: readonly PacingProfile[];
+  /** Newest first. */
+  readonly snapshots: readonly Snapshot[];
+  /** Newest first. */
+  readonly receipts: readonly StoredReceipt[];
+  readonly runningMarker: StoredReceipt | null;
+  readonly bankDraft: BankDraft | null;
+  readonly preferences: Preferences;
+}
+
+export const EMPTY_WORKSPACE_DATA: WorkspaceData = {
+  entries: [],
+  sendSets: [],
+  profiles: [],
+  snapshots: [],
+  receipts: [],
+  runningMarker: null,
+  bankDraft: null,
+  preferences: { lastDestinationId: null, sendChoices: [], monitoredSourceIds: null, lastBackupAt: null },
+};
