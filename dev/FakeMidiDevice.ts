@@ -99,7 +99,7 @@ export class FakeMidiDevice {
 
   /** Delivers bytes to the app at once, as one event. Omit F7 for a partial or timed-out message. */
   inject(bytes: ArrayLike<number>): void {
-    if (this.isConnected) this.host.emitInput({ portId: this.sourceId, bytes: Uint8Array.from(bytes) });
+    if (this.isConnected) this.host.emitInput({ portId: this.sourceId, bytes: new Uint8Array(bytes) });
   }
 
   /** Delivers one message to the app at cable speed. */
