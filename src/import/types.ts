@@ -35,7 +35,7 @@ interface FileIdentity {
 /** A file that yields one entry. It has at least one message. */
 export interface ImportedFile extends FileIdentity, FileContent {
   error: null;
-  /** The entry name: the file name without its extension, 1 to 80 characters. */
+  /** The entry name: the file name without its extension. */
   name: string;
   summary: SysexSummary;
 }

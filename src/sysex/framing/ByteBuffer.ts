@@ -21,6 +21,11 @@ export class ByteBuffer {
     this.storage[this.byteCount++] = byte;
   }
 
+  /** Returns a view of the content, which is valid until the buffer changes. */
+  peekBytes(): Uint8Array {
+    return this.storage.subarray(0, this.byteCount);
+  }
+
   /** Returns the content and empties the buffer. */
   takeBytes(): Uint8Array {
     const bytes = this.storage.slice(0, this.byteCount);

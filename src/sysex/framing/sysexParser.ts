@@ -76,6 +76,11 @@ export class SysexParser {
     return this.pending.length;
   }
 
+  /** Returns a view of the unfinished message, which is valid until the next push. */
+  getPendingBytes(): Uint8Array {
+    return this.pending.peekBytes();
+  }
+
   /** Consumes the F0 at startOffset and the bytes known to follow it. Returns the next offset. */
   private startMessage(bytes: Uint8Array, startOffset: number): number {
     const byteCount = bytes.length;

@@ -1,0 +1,104 @@
+import { writeChecksums, writeUint14 } from '@/src/sysex/checksums';
+import { findStatusByte, MAX_DATA_BYTE, SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
+import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { extractPatch } from '@/src/sysex/patchOperations';
+import { formatCount } from '@/src/sysex/quantities';
+import { recognizeMessage } from '@/src/sysex/registry';
+
+import { MAX_FILE_MESSAGES } from '../limits';
+import type { FileContent } from '../types';
+
+const VOICE_FORMAT = 0x00;
+const BANK_FORMAT = 0x09;
+const PACKED_VOICE_BYTES = 128;
+const UNPACKED_VOICE_BYTES = 155;
+const BANK_VOICE_COUNT = 32;
+const BANK_BYTES = BANK_VOICE_COUNT * PACKED_VOICE_BYTES;
+/** In both layouts a voice ends with its transpose value and its name. */
+const NAME_BYTES = 10;
+const MAX_TRANSPOSE = 48;
+
+/**
+ * DX7 voices have mostly printable names, which 4-operator voices lack at these offsets, and many values
+ * below 9, which text lacks. Real banks hold some corrupt and out-of-range bytes, so only a file of another
+ * voice count, where the length is weak evidence, must be free of them.
+ */
+function holdsVoices(bytes: Uint8Array, voiceByteCount: number): boolean {
+  const voiceCount = bytes.length / voiceByteCount;
+  if (!Number.isInteger(voiceCount) || voiceCount === 0 || voiceCount > MAX_FILE_MESSAGES) return false;
+  const isBankSized = voiceCount === BANK_VOICE_COUNT;
+  if (!isBankSized && findStatusByte(bytes, 0, bytes.length) < bytes.length) return false;
+
+  let printableCount = 0;
+  let validTransposeCount = 0;
+  for (
+    let nameOffset = voiceByteCount - NAME_BYTES;
+    nameOffset < bytes.length;
+    nameOffset += voiceByteCount
+  ) {
+    if (bytes[nameOffset - 1] <= MAX_TRANSPOSE) validTransposeCount++;
+    for (let offset = nameOffset; offset < nameOffset + NAME_BYTES; offset++) {
+      if (bytes[offset] >= 0x20 && bytes[offset] <= MAX_DATA_BYTE) printableCount++;
+    }
+  }
+  const sample = bytes.subarray(0, BANK_VOICE_COUNT * voiceByteCount);
+  return (
+    printableCount >= 0.75 * voiceCount * NAME_BYTES &&
+    (isBankSized || validTransposeCount >= 0.9 * voiceCount) &&
+    sample.filter((byte) => byte < 9).length >= sample.length / (isBankSized ? 8 : 4)
+  );
+}
+
+function frameData(formatByte: number, data: Uint8Array): Uint8Array {
+  const bytes = new Uint8Array(data.length + 8);
+  bytes.set([SYSEX_START, 0x43, 0x00, formatByte]);
+  writeUint14(bytes, 4, data.length);
+  bytes[bytes.length - 1] = SYSEX_END;
+  // Bit 7 does not affect the checksum, which is computed only over a well-framed message.
+  const hasStatusByte = findStatusByte(data, 0, data.length) < data.length;
+  bytes.set(hasStatusByte ? data.map((byte) => byte & MAX_DATA_BYTE) : data, 6);
+  writeChecksums(recognizeMessage(bytes));
+  bytes.set(data, 6);
+  return bytes;
+}
+
+function splitEvenly(bytes: Uint8Array, byteCount: number): Uint8Array[] {
+  const length = Math.floor(bytes.length / byteCount);
+  return Array.from({ length }, (_, index) => bytes.subarray(index * byteCount, (index + 1) * byteCount));
+}
+
+/** Voices that do not fill a bank become single voices: a padded bank would overwrite stored sounds. */
+function framePackedVoices(bytes: Uint8Array): Uint8Array[] {
+  const messages = splitEvenly(bytes, BANK_BYTES).map((data) => frameData(BANK_FORMAT, data));
+  const remainder = bytes.subarray(messages.length * BANK_BYTES);
+  if (remainder.length === 0) return messages;
+
+  const paddedData = new Uint8Array(BANK_BYTES);
+  paddedData.set(remainder);
+  const inspection = inspectMessages([frameData(BANK_FORMAT, paddedData)]);
+  for (let patchIndex = 0; patchIndex < remainder.length / PACKED_VOICE_BYTES; patchIndex++) {
+    messages.push(...extractPatch(inspection, patchIndex));
+  }
+  return messages;
+}
+
+/** Frames a file that holds only packed or unpacked DX7 voices. Returns null for any other file. */
+export function readHeaderlessDx7(fileBytes: Uint8Array): FileContent | null {
+  if (fileBytes[0] === SYSEX_START) return null;
+  const voiceByteCount = [PACKED_VOICE_BYTES, UNPACKED_VOICE_BYTES].find((byteCount) =>
+    holdsVoices(fileBytes, byteCount),
+  );
+  if (voiceByteCount === undefined) return null;
+
+  const messages =
+    voiceByteCount === PACKED_VOICE_BYTES
+      ? framePackedVoices(fileBytes)
+      : splitEvenly(fileBytes, voiceByteCount).map((data) => frameData(VOICE_FORMAT, data));
+  const voices = formatCount(fileBytes.length / voiceByteCount, 'DX7 voice');
+  return {
+    messages: messages.map((bytes) => ({ bytes, termination: 'f7', pauseAfterMs: null })),
+    notes: [`The file held ${voices} without a SysEx header. The header and checksum were added.`],
+    isReframed: true,
+    originalBytes: fileBytes,
+  };
+}

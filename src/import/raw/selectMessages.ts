@@ -1,0 +1,85 @@
+import { findStatusByte, MAX_DATA_BYTE, SYSEX_START } from '@/src/sysex/framing/statusBytes';
+import { getExpectedLengths } from '@/src/sysex/registry';
+
+import type { LocatedMessage } from './splitMessages';
+
+/** The shortest real messages, such as a Yamaha request, have five bytes. */
+const MIN_PLAUSIBLE_LENGTH = 5;
+/** In random data, about one F0 in four million is followed by this many data bytes. */
+const MIN_DISTINCTIVE_LENGTH = 23;
+/** The count of stray F0 bytes that a wrapper may hold. */
+const MAX_WRAPPER_FRAGMENT_COUNT = 2;
+
+/** Returns the length of the message up to its first status byte after F0. */
+function getDataLength({ bytes, isWellFramed }: LocatedMessage): number {
+  return isWellFramed ? bytes.length : findStatusByte(bytes, 1, bytes.length);
+}
+
+/** Whether the message has a known header and is too long to occur by chance. */
+export function isRecognizedDump(message: LocatedMessage): boolean {
+  const expectedLengths = getExpectedLengths(message.bytes, 0);
+  const length = expectedLengths.includes(message.bytes.length)
+    ? message.bytes.length
+    : getDataLength(message);
+  return expectedLengths.length > 0 && length >= MIN_DISTINCTIVE_LENGTH;
+}
+
+function isMostlyData({ bytes }: LocatedMessage): boolean {
+  const sample = bytes.subarray(1, Math.min(bytes.length - 1, 1024));
+  return sample.filter((byte) => byte > MAX_DATA_BYTE).length <= Math.max(1, sample.length / 4);
+}
+
+/** Whether the range is empty or holds only channel, system common and real-time messages. */
+function isMidiStream(bytes: Uint8Array, startOffset: number, endOffset: number): boolean {
+  let dataByteCount = Infinity;
+  for (let offset = startOffset; offset < endOffset; offset++) {
+    dataByteCount = bytes[offset] > MAX_DATA_BYTE ? 0 : dataByteCount + 1;
+    if (dataByteCount > 2 || bytes[offset] === SYSEX_START) return false;
+  }
+  return true;
+}
+
+/**
+ * Separates messages, damaged ones included, from F0 bytes that belong to a wrapper or to a file of another
+ * type. Any binary file holds some F0 bytes, and a large one holds some well-framed sequences.
+ */
+export function selectMessages(fileBytes: Uint8Array, candidates: LocatedMessage[]): LocatedMessage[] {
+  const isIntact = (message: LocatedMessage): boolean =>
+    message.isWellFramed && message.bytes.length >= MIN_PLAUSIBLE_LENGTH;
+  const manufacturerBytes = new Set(candidates.filter(isIntact).map(({ bytes }) => bytes[1]));
+
+  let previousEndOffset: number | null = 0;
+  const isPlausible = (message: LocatedMessage): boolean => {
+    if (isIntact(message) || isRecognizedDump(message)) return true;
+    if (message.bytes[1] > MAX_DATA_BYTE && !message.isWellFramed) return false;
+    const dataLength = getDataLength(message);
+    const hasContext =
+      (previousEndOffset !== null && isMidiStream(fileBytes, previousEndOffset, message.startOffset)) ||
+      // A manufacturer byte of 00 proves nothing, because wrappers are full of zeros.
+      (dataLength >= MIN_PLAUSIBLE_LENGTH &&
+        message.bytes[1] !== 0 &&
+        manufacturerBytes.has(message.bytes[1])) ||
+      (dataLength >= MIN_DISTINCTIVE_LENGTH &&
+        manufacturerBytes.size === 0 &&
+        message.bytes.length * 2 >= fileBytes.length);
+    return hasContext && isMostlyData(message);
+  };
+  const messages = candidates.filter((message) => {
+    const isSelected = isPlausible(message);
+    previousEndOffset = isSelected ? message.endOffset : null;
+    return isSelected;
+  });
+
+  const messageByteCount = messages.reduce((sum, { bytes }) => sum + bytes.length, 0);
+  const isSysexFile =
+    candidates.length - messages.length <= MAX_WRAPPER_FRAGMENT_COUNT ||
+    messageByteCount * 2 >= fileBytes.length;
+  if (isSysexFile) return messages;
+
+  // A disk image or a sequencer's project: only a known instrument's dumps and their companions are certain.
+  const recognizedManufacturerBytes = new Set(messages.filter(isRecognizedDump).map(({ bytes }) => bytes[1]));
+  return messages.filter(
+    (message) =>
+      recognizedManufacturerBytes.has(message.bytes[1]) && (isIntact(message) || isRecognizedDump(message)),
+  );
+}
