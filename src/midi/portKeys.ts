@@ -90,7 +90,7 @@ export function getPortKeyName(key: string): string {
   return parsePortKey(key)?.name ?? key;
 }
 
-function resolvePort(
+export function resolvePort(
   key: string,
   direction: MidiPort['direction'],
   ports: readonly ConnectedPort[],
@@ -115,6 +115,11 @@ export function resolveDestination(key: string, ports: readonly ConnectedPort[])
 
 export function resolveSource(key: string, ports: readonly ConnectedPort[]): PortResolution {
   return resolvePort(key, 'source', ports);
+}
+
+/** Returns whether key would resolve to port if no other port were connected. */
+export function matchesPortKey(key: string, port: ConnectedPort): boolean {
+  return resolvePort(key, port.direction, [port]).status === 'connected';
 }
 
 /**
