@@ -132,8 +132,8 @@ export interface Preferences {
   readonly lastDestinationId: string | null;
   /** Newest first. */
   readonly sendChoices: readonly SendChoice[];
-  /** Port keys, or null until the user chooses sources. */
-  readonly monitoredSourceIds: readonly string[] | null;
+  /** The keys of the sources that the Monitor does not listen to. */
+  readonly ignoredSourceIds: readonly string[];
   readonly lastBackupAt: string | null;
 }
 
@@ -165,5 +165,5 @@ export const EMPTY_WORKSPACE_DATA: WorkspaceData = {
   receipts: [],
   runningMarker: null,
   bankDraft: null,
-  preferences: { lastDestinationId: null, sendChoices: [], monitoredSourceIds: null, lastBackupAt: null },
+  preferences: { lastDestinationId: null, sendChoices: [], ignoredSourceIds: [], lastBackupAt: null },
 };

@@ -66,6 +66,6 @@ export const bankDraftSchema = z.object({
 export const preferencesSchema = z.object({
   lastDestinationId: nullableStringSchema,
   sendChoices: z.array(sendChoiceSchema),
-  monitoredSourceIds: z.nullable(z.array(z.string())),
+  ignoredSourceIds: z.array(z.string()),
   lastBackupAt: z.nullable(timestampSchema),
 }) satisfies z.ZodMiniType<Preferences>;

@@ -1,0 +1,242 @@
+import { createStore } from 'zustand/vanilla';
+
+import { BLOCKING_TASK } from '@/src/sysex/task';
+
+import {
+  EMPTY_WORKSPACE_DATA,
+  type ContentReference,
+  type Entry,
+  type Message,
+  type WorkspaceData,
+} from './entities';
+import { ContentStore, PACK_STORE_NAMES } from './storage/ContentStore';
+import { DataStore } from './storage/DataStore';
+import { getErrorMessage, MissingContentError } from './storage/errors';
+import { collectLiveHashes } from './storage/liveHashes';
+import { recoverEntries } from './storage/recoverEntries';
+import { SerialQueue } from './storage/SerialQueue';
+import { ValueStore, type ValueStoreDependencies } from './storage/ValueStore';
+import { decodeMessages, visitContent, type ContentOwner } from './storage/visitContent';
+import type { WriterLock } from './storageInterfaces';
+import type { WorkspaceState } from './Workspace';
+
+const CLEANUP_DELAY_MS = 10_000;
+
+export interface WorkspaceDependencies extends ValueStoreDependencies {
+  writerLock: WriterLock;
+}
+
+function indexEntries(entries: readonly Entry[]): Map<string, Entry> {
+  const entriesById = new Map<string, Entry>();
+  entries.forEach((entry) => entriesById.set(entry.id, entry));
+  return entriesById;
+}
+
+/** Owns the in-memory state, and orders commits, cleanup and the use of stored content. */
+export class WorkspaceCore {
+  readonly store = createStore<WorkspaceState>(() => ({
+    ...EMPTY_WORKSPACE_DATA,
+    status: 'loading',
+    entriesById: new Map(),
+    openFailure: null,
+    writeError: null,
+    recoveryNotice: null,
+    previousWorkspace: null,
+  }));
+  readonly dependencies: WorkspaceDependencies;
+  readonly values: ValueStore;
+  readonly content: ContentStore;
+  readonly data: DataStore;
+  /** Orders commits and cleanup. */
+  private readonly queue = new SerialQueue();
+  private readonly pins = new Set<readonly ContentReference[]>();
+  private contentUserCount = 0;
+  private runningCleanup: Promise<unknown> = Promise.resolve();
+  private cancelCleanupTimer: (() => void) | null = null;
+  private resetCount = 0;
+
+  constructor(dependencies: WorkspaceDependencies) {
+    const onReset = (): void => {
+      this.resetCount++;
+      this.data.isRecoveryPending = true;
+      this.addToRecoveryNotice(0);
+      this.scheduleCleanup();
+    };
+    this.dependencies = dependencies;
+    this.values = new ValueStore(dependencies);
+    this.content = new ContentStore(this.values, dependencies.crypto, onReset);
+    this.data = new DataStore(this.values, dependencies.crypto, onReset);
+  }
+
+  createId(): string {
+    return this.dependencies.crypto.createUuid();
+  }
+
+  getTimestamp(): string {
+    return this.dependencies.clock.getDate().toISOString();
+  }
+
+  /** Throws until the workspace is open, since a commit of the initial state would replace the stored one. */
+  getState(): WorkspaceState {
+    const state = this.store.getState();
+    if (state.status !== 'ready') throw new Error(`Workspace status must be ready, is ${state.status}`);
+    return state;
+  }
+
+  setState(changes: Partial<WorkspaceState>): void {
+    const { entries } = changes;
+    const hasNewEntries = entries && entries !== this.store.getState().entries;
+    this.store.setState(hasNewEntries ? { ...changes, entriesById: indexEntries(entries) } : changes);
+  }
+
+  /** Changes the state at once, and resolves after the attempt to store it. */
+  async updateData(getChanges: (state: WorkspaceState) => Partial<WorkspaceData>): Promise<void> {
+    this.setState(getChanges(this.getState()));
+    await this.saveState();
+  }
+
+  /** Runs operation while no cleanup does. Content that it adds must be in the state by the time it resolves. */
+  async withContent<Result>(operation: () => Promise<Result>): Promise<Result> {
+    this.getState();
+    this.contentUserCount++;
+    try {
+      await this.runningCleanup;
+      return await operation();
+    } catch (error) {
+      this.scheduleCleanup();
+      throw error;
+    } finally {
+      this.contentUserCount--;
+    }
+  }
+
+  /** Keeps the content of references stored until the returned function is called. */
+  pinContent(references: readonly ContentReference[]): () => void {
+    this.pins.add(references);
+    return () => {
+      this.pins.delete(references);
+      this.scheduleCleanup();
+    };
+  }
+
+  async loadMessages(owner: ContentOwner): Promise<Message[]> {
+    let messages: Message[] = [];
+    const lostOwners = await this.withContent(() =>
+      visitContent(
+        this.content,
+        [owner],
+        (_, content) => {
+          messages = decodeMessages(owner.id, content);
+        },
+        BLOCKING_TASK,
+      ),
+    );
+    if (lostOwners.length > 0) throw new MissingContentError(owner.id);
+    return messages;
+  }
+
+  /** Resolves to whether the state is stored. After a failure it frees what it can and tries once more. */
+  saveState(): Promise<boolean> {
+    return this.queue.enqueue(async () => {
+      try {
+        await this.commitState().catch(async () => {
+          await this.runCleanup(() => true).catch(() => undefined);
+          await this.commitState();
+        });
+        this.scheduleCleanup();
+        return true;
+      } catch (error) {
+        this.setState({ writeError: getErrorMessage(error) });
+        return false;
+      }
+    });
+  }
+
+  /** Replaces the stored data and then the state. If a write fails, it rejects and neither changes. */
+  replaceData(getData: () => Promise<WorkspaceData>): Promise<void> {
+    return this.queue.enqueue(async () => {
+      const data = await getData();
+      await this.commitState();
+      // The marker describes this device's transfer, whichever workspace is open.
+      await this.data.commitReplacement(
+        { ...data, runningMarker: this.getState().runningMarker },
+        this.getTimestamp(),
+      );
+      const { entries, sendSets, profiles, snapshots, receipts, bankDraft, preferences } = data;
+      const previousWorkspace = this.data.getPreviousInfo();
+      this.setState({
+        entries,
+        sendSets,
+        profiles,
+        snapshots,
+        receipts,
+        bankDraft,
+        preferences,
+        previousWorkspace,
+      });
+      this.scheduleCleanup();
+    });
+  }
+
+  /** Gives way to commits and to users of content, and then runs again later. A failure leaves keys for next time. */
+  async cleanUp(): Promise<void> {
+    this.cancelCleanupTimer?.();
+    if (this.store.getState().status !== 'ready') return;
+    const shouldStop = (): boolean => this.contentUserCount > 0 || this.queue.pendingCount > 1;
+    await this.queue.enqueue(async () => {
+      await this.runCleanup(shouldStop).catch(() => undefined);
+      if (shouldStop()) this.scheduleCleanup();
+    });
+  }
+
+  scheduleCleanup(): void {
+    this.cancelCleanupTimer?.();
+    this.cancelCleanupTimer = this.dependencies.clock.setTimer(() => {
+      // Cleanup would disturb a transfer's pacing. Storing the receipt schedules it again.
+      if (!this.store.getState().runningMarker) void this.cleanUp();
+    }, CLEANUP_DELAY_MS);
+  }
+
+  private async commitState(): Promise<void> {
+    // Content is added before the state that refers to it, so saveRecords covers everything in this state.
+    const state = this.getState();
+    await this.content.saveRecords();
+    await this.data.commitData(state);
+    if (this.store.getState().writeError !== null) this.setState({ writeError: null });
+  }
+
+  private async runCleanup(shouldStop: () => boolean): Promise<void> {
+    if (this.contentUserCount > 0) return;
+    const cleanup = this.removeUnreferenced(shouldStop);
+    this.runningCleanup = cleanup.catch(() => undefined);
+    await cleanup;
+  }
+
+  private async removeUnreferenced(shouldStop: () => boolean): Promise<void> {
+    if (this.data.isRecoveryPending) await this.commitState();
+    if (!(await this.data.isCommitKnown())) return;
+    const previousData = await this.data.loadPreviousData();
+    const workspaces = [this.getState(), this.data.getCommittedData(), previousData ?? EMPTY_WORKSPACE_DATA];
+    const live = await collectLiveHashes(this.content, workspaces, [...this.pins].flat());
+
+    if (this.data.isRecoveryPending) {
+      const resetCount = this.resetCount;
+      const recovered = await recoverEntries(this.content, live, () => this.createId(), this.getTimestamp());
+      if (recovered.length > 0) this.setState({ entries: [...this.getState().entries, ...recovered] });
+      this.addToRecoveryNotice(recovered.length);
+      this.data.isRecoveryPending = this.resetCount !== resetCount;
+      await this.commitState();
+      return this.removeUnreferenced(shouldStop);
+    }
+
+    const { packStores } = this.content;
+    await this.data.removeUnlistedValues();
+    for (const name of PACK_STORE_NAMES) await packStores[name].removeUnreferenced(live[name]);
+    for (const name of PACK_STORE_NAMES) await packStores[name].compactPacks(live[name], shouldStop);
+  }
+
+  private addToRecoveryNotice(entryCount: number): void {
+    const recoveredEntryCount = (this.store.getState().recoveryNotice?.recoveredEntryCount ?? 0) + entryCount;
+    this.setState({ recoveryNotice: { recoveredEntryCount } });
+  }
+}

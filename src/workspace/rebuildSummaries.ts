@@ -1,0 +1,44 @@
+import { toByteArray } from 'base64-js';
+
+import { RECOGNIZER_VERSION, summarizeMessages } from '@/src/sysex/summarizeMessages';
+import type { SysexSummary } from '@/src/sysex/summary';
+import type { Task } from '@/src/sysex/task';
+
+import { splitIntoBatches } from './storage/batches';
+import { visitContent } from './storage/visitContent';
+import type { WorkspaceCore } from './WorkspaceCore';
+
+/** Each batch is committed, so that a rebuild resumes after a restart. */
+const ENTRIES_PER_COMMIT = 2000;
+const ENTRIES_PER_YIELD = 16;
+
+/** Recomputes the summaries that another RECOGNIZER_VERSION produced, while the workspace stays usable. */
+export async function rebuildSummaries(core: WorkspaceCore): Promise<void> {
+  const task: Task = {
+    reportProgress: (completedCount) =>
+      completedCount % ENTRIES_PER_YIELD === 0 ? core.dependencies.clock.yieldToEventLoop() : undefined,
+  };
+  const staleEntries = core
+    .getState()
+    .entries.filter((entry) => entry.recognizerVersion !== RECOGNIZER_VERSION);
+  for (const batch of splitIntoBatches(staleEntries, { maxSize: ENTRIES_PER_COMMIT, getSize: () => 1 })) {
+    const summariesById = new Map<string, SysexSummary>();
+    await core.withContent(() =>
+      visitContent(
+        core.content,
+        batch,
+        ({ id }, { base64Texts }) => {
+          summariesById.set(id, summarizeMessages(base64Texts.map(toByteArray)));
+        },
+        task,
+      ),
+    );
+    if (summariesById.size === 0) continue;
+    await core.updateData(({ entries }) => ({
+      entries: entries.map((entry) => {
+        const summary = entry.recognizerVersion !== RECOGNIZER_VERSION && summariesById.get(entry.id);
+        return summary ? { ...entry, summary, recognizerVersion: RECOGNIZER_VERSION } : entry;
+      }),
+    }));
+  }
+}

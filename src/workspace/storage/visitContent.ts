@@ -1,0 +1,68 @@
+import { toByteArray } from 'base64-js';
+
+import type { Task } from '@/src/sysex/task';
+import type { Entry, Message, Snapshot } from '@/src/workspace/entities';
+
+import { splitIntoBatches } from './batches';
+import type { ContentStore } from './ContentStore';
+import { deriveMessageId, type MessageList } from './messageList';
+
+const MAX_BATCH_BYTE_COUNT = 1024 * 1024;
+
+export type ContentOwner = Entry | Snapshot;
+
+export interface EncodedContent extends MessageList {
+  /** The bytes of each message. */
+  base64Texts: readonly string[];
+}
+
+export function getContentSize(owner: ContentOwner): { messageCount: number; byteCount: number } {
+  return 'summary' in owner ? owner.summary : owner;
+}
+
+export function decodeMessages(ownerId: string, content: EncodedContent): Message[] {
+  return content.messages.map(({ sha256, metadata }, index) => ({
+    id: deriveMessageId(ownerId, index),
+    bytes: toByteArray(content.base64Texts[index]),
+    sha256,
+    ...metadata,
+  }));
+}
+
+/** Visits owners in the order of their packs, so that each is read once. Resolves to those whose content was lost. */
+export async function visitContent<Owner extends ContentOwner>(
+  store: ContentStore,
+  owners: readonly Owner[],
+  visit: (owner: Owner, content: EncodedContent) => Promise<void> | void,
+  task: Task,
+): Promise<Owner[]> {
+  const messageStore = store.packStores.messages;
+  const lists = await store.loadMessageLists(owners);
+  await messageStore.loadIndex();
+  const lostOwners = owners.filter((_, index) => !lists[index]);
+  const items = lists
+    .flatMap((list, index) =>
+      list
+        ? [{ owner: owners[index], list, packNumber: messageStore.getPackNumber(list.messages[0].sha256) }]
+        : [],
+    )
+    .sort((first, second) => first.packNumber - second.packNumber);
+  const batches = splitIntoBatches(items, {
+    maxSize: MAX_BATCH_BYTE_COUNT,
+    getSize: ({ owner }) => getContentSize(owner).byteCount,
+  });
+
+  let visitedCount = 0;
+  for (const batch of batches) {
+    const texts = await messageStore.readRecords(
+      batch.flatMap(({ list }) => list.messages.map(({ sha256 }) => sha256)),
+    );
+    for (const { owner, list } of batch) {
+      const base64Texts = list.messages.flatMap(({ sha256 }) => texts.get(sha256) ?? []);
+      if (base64Texts.length === list.messages.length) await visit(owner, { ...list, base64Texts });
+      else lostOwners.push(owner);
+      await task.reportProgress(++visitedCount, items.length);
+    }
+  }
+  return lostOwners;
+}
