@@ -25,3 +25,13 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   headerBackButtonDisplayMode: 'minimal',
   contentStyle: { backgroundColor: colors.screen },
 };
+
+export function getSheetOptions(params: { layout?: string } = {}): NativeStackNavigationOptions {
+  return {
+    presentation: 'formSheet',
+    headerShown: false,
+    sheetGrabberVisible: true,
+    sheetAllowedDetents: params.layout === 'list' ? [1] : [0.6],
+    contentStyle: { backgroundColor: colors.bar },
+  };
+}

@@ -1,0 +1,21 @@
+import type { Services } from '@/src/services/Services';
+import type { createDevRig } from './createDevRig';
+import type { FakeBluetoothMidi } from './FakeBluetoothMidi';
+
+/** Options that a browser test sets before the app starts. */
+export interface DevOptions {
+  /** How many times faster than real time the app's clock and the simulated cables run. */
+  clockSpeed?: number;
+}
+
+/** What the development entry exposes to browser tests and to the console. */
+export interface DevHandle {
+  rig: ReturnType<typeof createDevRig>;
+  bluetooth: FakeBluetoothMidi;
+  services: Services;
+}
+
+declare global {
+  var sevenbitDevOptions: DevOptions | undefined;
+  var sevenbitDev: DevHandle;
+}

@@ -1,0 +1,17 @@
+// Fast Refresh in a browser requires this to be the first import.
+import '@expo/metro-runtime';
+import { registerApp } from '@/src/registerApp';
+import { createDeviceServices } from '@/src/services/createDeviceServices';
+import type { Services } from '@/src/services/Services';
+import { createAcceleratedClock } from './clocks/createAcceleratedClock';
+import { createDevRig } from './createDevRig';
+import { FakeBluetoothMidi } from './FakeBluetoothMidi';
+
+const deviceServices = createDeviceServices('sevenbit-dev');
+const clock = createAcceleratedClock(deviceServices.clock, globalThis.sevenbitDevOptions?.clockSpeed ?? 1);
+const rig = createDevRig(clock);
+const bluetooth = new FakeBluetoothMidi(rig.transport, clock);
+const services: Services = { ...deviceServices, clock, midi: rig.transport, bluetooth };
+
+globalThis.sevenbitDev = { rig, bluetooth, services };
+registerApp(services);
