@@ -1,5 +1,6 @@
 import type { Services } from '@/src/services/Services';
-import type { createDevRig } from './createDevRig';
+import type { Workspace } from '@/src/workspace/Workspace';
+import type { DevRig } from './createDevRig';
 import type { FakeBluetoothMidi } from './FakeBluetoothMidi';
 
 /** Options that a browser test sets before the app starts. */
@@ -10,9 +11,10 @@ export interface DevOptions {
 
 /** What the development entry exposes to browser tests and to the console. */
 export interface DevHandle {
-  rig: ReturnType<typeof createDevRig>;
+  rig: DevRig;
   bluetooth: FakeBluetoothMidi;
   services: Services;
+  workspace: Workspace;
 }
 
 declare global {

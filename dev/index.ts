@@ -1,10 +1,13 @@
 // Fast Refresh in a browser requires this to be the first import.
 import '@expo/metro-runtime';
+import { createElement } from 'react';
+import { getWorkspace } from '@/src/context/workspace';
 import { registerApp } from '@/src/registerApp';
 import { createDeviceServices } from '@/src/services/createDeviceServices';
 import type { Services } from '@/src/services/Services';
 import { createAcceleratedClock } from './clocks/createAcceleratedClock';
 import { createDevRig } from './createDevRig';
+import { DevPanel } from './DevPanel';
 import { FakeBluetoothMidi } from './FakeBluetoothMidi';
 
 const deviceServices = createDeviceServices('sevenbit-dev');
@@ -13,5 +16,5 @@ const rig = createDevRig(clock);
 const bluetooth = new FakeBluetoothMidi(rig.transport, clock);
 const services: Services = { ...deviceServices, clock, midi: rig.transport, bluetooth };
 
-globalThis.sevenbitDev = { rig, bluetooth, services };
-registerApp(services);
+globalThis.sevenbitDev = { rig, bluetooth, services, workspace: getWorkspace(services) };
+registerApp(services, createElement(DevPanel, { rig }));

@@ -27,6 +27,8 @@ interface RowProps extends RowContentProps {
   trailing?: ReactNode;
   /** Defaults to true for a pressable row without trailing controls. */
   chevron?: boolean;
+  /** Makes the row a disclosure for the content below it. */
+  expanded?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -60,19 +62,28 @@ function RowContent({
   );
 }
 
-export function Row({ onPress, trailing, chevron, accessibilityLabel, ...content }: RowProps): ReactElement {
+export function Row({
+  onPress,
+  trailing,
+  chevron,
+  expanded,
+  accessibilityLabel,
+  ...content
+}: RowProps): ReactElement {
+  const chevronIcon = expanded === undefined ? 'chevronRight' : expanded ? 'chevronUp' : 'chevronDown';
   return (
     <View style={styles.frame}>
       {onPress ? (
         <Pressable
           role="button"
           aria-label={accessibilityLabel}
+          aria-expanded={expanded}
           disabled={content.disabled}
           onPress={() => onPress()}
           style={({ pressed }) => [styles.row, pressed && layoutStyles.pressed]}
         >
           <RowContent {...content} />
-          {(chevron ?? !trailing) && <Icon name="chevronRight" tone="secondary" size={18} />}
+          {(chevron ?? !trailing) && <Icon name={chevronIcon} tone="secondary" size={18} />}
         </Pressable>
       ) : (
         <View style={styles.row}>
@@ -84,7 +95,7 @@ export function Row({ onPress, trailing, chevron, accessibilityLabel, ...content
   );
 }
 
-interface CheckRowProps extends Omit<RowProps, 'onPress' | 'chevron'> {
+interface CheckRowProps extends Omit<RowProps, 'onPress' | 'chevron' | 'expanded'> {
   checked: boolean;
   onChange(checked: boolean): void;
   role?: 'checkbox' | 'radio';

@@ -5,7 +5,7 @@ import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { Icon } from '@/src/components/common/Icon';
 import { IconButton } from '@/src/components/common/IconButton';
-import { dismissToast, useToastStore } from '@/src/context/toast';
+import { dismissToast, pressToastAction, useToastStore } from '@/src/context/toast';
 import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/layout';
 
@@ -21,16 +21,7 @@ export function ToastHost(): ReactElement | null {
       <AppText variant="detail" tone="text" style={styles.message}>
         {message}
       </AppText>
-      {action && (
-        <Button
-          variant="plain"
-          label={action.label}
-          onPress={() => {
-            dismissToast();
-            action.onPress();
-          }}
-        />
-      )}
+      {action && <Button variant="plain" label={action.label} onPress={() => pressToastAction(toast)} />}
       <IconButton icon="close" tone="secondary" label="Dismiss" onPress={dismissToast} />
     </View>
   );

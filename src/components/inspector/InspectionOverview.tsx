@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/src/components/common/Badge';
+import { Banner } from '@/src/components/common/Banner';
+import type { ButtonAction } from '@/src/components/common/Button';
+import { ValueStrip } from '@/src/components/common/ValueStrip';
+import type { Inspection } from '@/src/sysex/inspection';
+import { formatCount, formatInteger, pluralizeNoun } from '@/src/sysex/quantities';
+import type { ChecksumResult, SysexSummary } from '@/src/sysex/summary';
+import { layoutStyles } from '@/src/theme/layout';
+import { CHECKSUM_STATUSES, getVerificationStatus, RECOGNITION_LABELS } from './verificationStatus';
+
+const CHECKSUM_VALUES: Record<ChecksumResult, string> = {
+  valid: 'OK',
+  invalid: 'BAD',
+  none: 'NONE',
+  unknown: '?',
+};
+
+interface InspectionOverviewProps {
+  inspection: Inspection;
+  summary: SysexSummary;
+  problemActions?: ButtonAction[];
+}
+
+export function InspectionOverview({
+  inspection,
+  summary,
+  problemActions,
+}: InspectionOverviewProps): ReactElement {
+  const [count, noun] =
+    summary.patchCount > 0 ? [summary.patchCount, summary.patchNoun] : [summary.messageCount, 'message'];
+  const warnings = inspection.messages.flatMap((message) => message.warnings);
+  const moreWarnings =
+    warnings.length > 1 ? ` The Inspector lists ${formatCount(warnings.length - 1, 'more problem')}.` : '';
+  return (
+    <>
+      <ValueStrip
+        values={[
+          { label: 'Model', value: summary.model ?? 'Unknown' },
+          { label: count === 1 ? noun : pluralizeNoun(noun), value: formatInteger(count) },
+          { label: 'Bytes', value: formatInteger(summary.byteCount) },
+          {
+            label: 'Checksum',
+            value: CHECKSUM_VALUES[summary.checksum],
+            tone: CHECKSUM_STATUSES[summary.checksum].tone,
+          },
+        ]}
+      />
+      <View style={layoutStyles.wrapRow}>
+        <Badge
+          label={RECOGNITION_LABELS[summary.recognition]}
+          tone={summary.recognition === 'published' ? 'success' : 'warning'}
+        />
+        {inspection.messages.some((message) => message.isVolcaCompatible) && <Badge label="volca fm · fm2" />}
+      </View>
+      {warnings.length > 0 && (
+        <Banner
+          kind={summary.partialCount > 0 ? 'error' : 'warning'}
+          title={getVerificationStatus(summary).label}
+          message={warnings[0].text + moreWarnings}
+          actions={problemActions}
+        />
+      )}
+    </>
+  );
+}
