@@ -96,7 +96,7 @@ const receiptStepSchema = z.object({
   acceptedByteCount: countSchema,
   label: z.string(),
   itemIndex: countSchema,
-  /** False for the second and later messages of a multi-message dump. */
+  /** False for a message that depends on an earlier one, such as the second block of a dump. */
   startsDump: z.boolean(),
   /** Absent unless the step awaited a reply until it was complete or timed out. */
   replyResult: z.optional(z.enum(['received', 'timeout'])),
@@ -122,9 +122,21 @@ export const receiptSummarySchema = z.object({
 export type ReceiptSummary = z.infer<typeof receiptSummarySchema>;
 export type TransferOutcome = ReceiptSummary['outcome'];
 
+/** A comparison of the patches that were sent with those that the instruments returned. */
+const readBackResultSchema = z.object({
+  checkedAt: timestampSchema,
+  matchedCount: countSchema,
+  /** Patches that no request can read, or whose request was not sent. */
+  uncheckedCount: countSchema,
+  problems: z.array(z.object({ label: z.string(), status: z.enum(['different', 'damaged', 'no-reply']) })),
+});
+export type ReadBackResult = z.infer<typeof readBackResultSchema>;
+
 export const receiptSchema = z.extend(receiptSummarySchema, {
   items: z.array(receiptItemSchema),
   steps: z.array(receiptStepSchema),
+  /** The latest read-back. It never affects outcome. */
+  readBack: z.optional(readBackResultSchema),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
