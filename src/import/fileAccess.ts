@@ -25,3 +25,12 @@ export async function readFileRange(
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
+
+/** Stands for a file that could not be opened, so that the import result lists it. */
+export function createUnreadableFile(name: string): ImportFile {
+  return {
+    name,
+    byteCount: 0,
+    readBytes: () => Promise.reject(new Error(`The file name=${name} could not be opened`)),
+  };
+}

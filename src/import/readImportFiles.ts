@@ -3,6 +3,7 @@ import type { Task } from '@/src/sysex/task';
 
 import { createMemoryFile, readFileRange } from './fileAccess';
 import { readFileContentInSteps } from './fileContent';
+import { splitExtension } from './fileNames';
 import { ImportError } from './ImportError';
 import { MAX_FILE_BYTES, MAX_ZIP_DEPTH, MAX_ZIP_EXPANDED_BYTES, MAX_ZIP_MEMBERS } from './limits';
 import { isZip } from './signatures';
@@ -25,11 +26,6 @@ interface ReadContext {
 const SIGNATURE_BYTES = 8;
 /** Errors that refuse the outermost zip. Any other error skips one member. */
 const WHOLE_ZIP_ERRORS: readonly ImportErrorCode[] = ['too_many_members', 'zip_too_large'];
-
-/** Keeps a numeric suffix, as in "Factory v1.02" or "BANK.001", because it tells files apart. */
-function removeExtension(fileName: string): string {
-  return fileName.replace(/\.[a-z][a-z0-9]{0,4}$/i, '') || fileName;
-}
 
 async function runWithProgress<Result>(
   steps: Steps<Result>,
@@ -89,7 +85,14 @@ async function readFileBytes(
   if (isZip(bytes)) return readZip(createMemoryFile(fileName, bytes), path ?? fileName, context);
   const content = await runWithProgress(readFileContentInSteps(bytes), context.reportFraction);
   const summary = summarizeMessages(content.messages.map((message) => message.bytes));
-  context.results.push({ error: null, name: removeExtension(fileName), fileName, path, summary, ...content });
+  context.results.push({
+    error: null,
+    name: splitExtension(fileName).baseName,
+    fileName,
+    path,
+    summary,
+    ...content,
+  });
 }
 
 async function readImportFile(file: ImportFile, reportFraction: ReportFraction): Promise<ImportResult[]> {

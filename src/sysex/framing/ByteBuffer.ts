@@ -42,3 +42,13 @@ export class ByteBuffer {
     this.storage = storage;
   }
 }
+
+export function concatenateBytes(parts: readonly ArrayLike<number>[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}

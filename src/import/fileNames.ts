@@ -41,3 +41,9 @@ export function createUniqueFileNames(names: readonly string[], extension: strin
     return uniqueName + extension;
   });
 }
+
+/** A numeric suffix, as in "Factory v1.02" or "BANK.001", tells files apart and is not an extension. */
+export function splitExtension(fileName: string): { baseName: string; extension: string } {
+  const baseName = fileName.replace(/\.[a-z][a-z0-9]{0,4}$/i, '') || fileName;
+  return { baseName, extension: fileName.slice(baseName.length) };
+}
