@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Task } from '@/src/sysex/task';
 import type { PacingProfile, Receipt, TransferStore } from '@/src/transfer/types';
 
+import type { BackupActions } from './backup/types';
 import type {
   BankDraft,
   EditableEntryFields,
@@ -123,6 +124,7 @@ export interface StorageActions {
  * A mutation changes the state and resolves after the attempt to store it. A failed write does not reject:
  * it sets writeError and keeps the state.
  */
-export interface Workspace extends EntryActions, RecordActions, ReceiptActions, StorageActions {
+export interface Workspace
+  extends EntryActions, RecordActions, ReceiptActions, StorageActions, BackupActions {
   readonly store: Omit<StoreApi<WorkspaceState>, 'setState'>;
 }

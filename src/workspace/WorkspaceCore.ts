@@ -178,6 +178,14 @@ export class WorkspaceCore {
     });
   }
 
+  discardPreviousData(): Promise<void> {
+    return this.queue.enqueue(async () => {
+      await this.data.discardPreviousData();
+      this.setState({ previousWorkspace: null });
+      this.scheduleCleanup();
+    });
+  }
+
   /** Gives way to commits and to users of content, and then runs again later. A failure leaves keys for next time. */
   async cleanUp(): Promise<void> {
     this.cancelCleanupTimer?.();

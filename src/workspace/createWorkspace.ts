@@ -1,3 +1,4 @@
+import { createBackupActions } from './backup/backupActions';
 import { createEntryActions } from './entryActions';
 import { createReceiptActions } from './receiptActions';
 import { createRecordActions } from './recordActions';
@@ -14,5 +15,6 @@ export function createWorkspace(dependencies: WorkspaceDependencies): Workspace 
     ...createRecordActions(core),
     ...createReceiptActions(core),
     ...createStorageActions(core),
+    ...createBackupActions(core),
   };
 }

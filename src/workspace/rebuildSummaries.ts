@@ -42,3 +42,8 @@ export async function rebuildSummaries(core: WorkspaceCore): Promise<void> {
     }));
   }
 }
+
+export function startSummaryRebuild(core: WorkspaceCore): void {
+  // After a failed read the stored summaries stay in use, and the next launch tries again.
+  rebuildSummaries(core).catch(() => undefined);
+}

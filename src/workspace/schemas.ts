@@ -13,6 +13,12 @@ export const nullableStringSchema = z.nullable(z.string());
 export const sha256Schema = z.string().check(z.regex(/^[0-9a-f]{64}$/));
 export const timestampSchema = z.iso.datetime({ offset: true });
 
+export function createListSchema<Item extends z.ZodMiniType>(
+  item: Item,
+): z.ZodMiniReadonly<z.ZodMiniArray<Item>> {
+  return z.readonly(z.array(item));
+}
+
 export const messageMetadataSchema = z.object({
   source: nullableStringSchema,
   termination: z.enum(['f7', 'status-interrupt', 'timeout', 'file']),
@@ -23,7 +29,7 @@ export const messageMetadataSchema = z.object({
 export const sendSetSchema = z.object({
   id: z.string(),
   name: z.string(),
-  items: z.array(
+  items: createListSchema(
     z.object({
       id: z.string(),
       entryId: z.string(),
@@ -53,7 +59,7 @@ export const bankDraftSchema = z.object({
   name: z.string(),
   format: z.string(),
   parentId: nullableStringSchema,
-  slots: z.array(
+  slots: createListSchema(
     z.object({
       id: z.string(),
       voice: z.nullable(
@@ -65,7 +71,7 @@ export const bankDraftSchema = z.object({
 
 export const preferencesSchema = z.object({
   lastDestinationId: nullableStringSchema,
-  sendChoices: z.array(sendChoiceSchema),
-  ignoredSourceIds: z.array(z.string()),
+  sendChoices: createListSchema(sendChoiceSchema),
+  ignoredSourceIds: createListSchema(z.string()),
   lastBackupAt: z.nullable(timestampSchema),
 }) satisfies z.ZodMiniType<Preferences>;

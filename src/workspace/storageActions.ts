@@ -1,4 +1,4 @@
-import { rebuildSummaries } from './rebuildSummaries';
+import { rebuildSummaries, startSummaryRebuild } from './rebuildSummaries';
 import { prependReceipt } from './receiptActions';
 import { getErrorMessage, StorageAccessError } from './storage/errors';
 import { SerialQueue } from './storage/SerialQueue';
@@ -33,8 +33,7 @@ async function openWorkspace(core: WorkspaceCore): Promise<void> {
   }
   if (core.data.isRecoveryPending) await core.cleanUp();
   await core.saveState();
-  // After a failed read the stored summaries stay in use, and the next launch tries again.
-  rebuildSummaries(core).catch(() => undefined);
+  startSummaryRebuild(core);
 }
 
 export function createStorageActions(core: WorkspaceCore): StorageActions {

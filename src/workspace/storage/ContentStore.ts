@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 
-import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
+import { concatenateBytes } from '@/src/sysex/framing/ByteBuffer';
 import type { Task } from '@/src/sysex/task';
 import type { CryptoService } from '@/src/transfer/CryptoService';
 import {
@@ -98,10 +98,8 @@ export class ContentStore {
     if (messages.length === 0) throw new RangeError('messages must not be empty');
     const { sha256, metadata } = list.messages[0];
     if (messages.length === 1 && !list.originalFile) return { contentHash: sha256, messageList: metadata };
-    const buffer = new ByteBuffer();
-    for (const { bytes } of messages) buffer.appendBytes(bytes);
     const [contentHash, messageList] = await Promise.all([
-      this.crypto.computeSha256(buffer.takeBytes()),
+      this.crypto.computeSha256(concatenateBytes(messages.map(({ bytes }) => bytes))),
       this.addText('messageLists', encodeMessageList(list)),
     ]);
     return { contentHash, messageList };

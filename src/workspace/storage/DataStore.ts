@@ -102,6 +102,12 @@ export class DataStore {
     this.previousData = replacedData;
   }
 
+  /** Writes only the manifest, so it also works when storage has no room for the unsaved state. */
+  async discardPreviousData(): Promise<void> {
+    if (this.manifest.previous) await this.writeCommit(this.committed.data, null);
+    this.previousData = null;
+  }
+
   /** Resolves to false if a commit took effect although its call rejected. Cleanup is unsafe until the next one. */
   async isCommitKnown(): Promise<boolean> {
     if (!this.isManifestUncertain) return true;

@@ -1,3 +1,4 @@
+import type { BankFamily } from '@/src/sysex/summary';
 import type { Entry, MessageMetadata } from '@/src/workspace/entities';
 
 import { splitIntoBatches } from './batches';
@@ -53,6 +54,7 @@ type EntryRow = [
   patchNoun: string,
   patchNames: string,
   slotLabels: string | null,
+  voiceRuns: [family: BankFamily, startIndex: number, count: number][],
 ];
 
 export function encodeMetadata({
@@ -106,6 +108,7 @@ function encodeEntry(entry: Entry): EntryRow {
     summary.patchNoun,
     summary.patchNames,
     summary.slotLabels,
+    summary.voiceRuns.map(({ family, startIndex, count }) => [family, startIndex, count]),
   ];
 }
 
@@ -141,6 +144,7 @@ function decodeEntry(row: EntryRow): Entry {
       patchNoun: row[25],
       patchNames: row[26],
       slotLabels: row[27],
+      voiceRuns: row[28].map((run) => ({ family: run[0], startIndex: run[1], count: run[2] })),
     },
   };
 }

@@ -2,6 +2,7 @@ import { toByteArray } from 'base64-js';
 
 import { inspectMessages } from '@/src/sysex/inspectMessages';
 import { summarizeMessages } from '@/src/sysex/summarizeMessages';
+import type { SysexSummary } from '@/src/sysex/summary';
 import type { Entry } from '@/src/workspace/entities';
 import { buildEntry } from '@/src/workspace/entryFields';
 
@@ -11,6 +12,15 @@ import type { LiveHashes } from './liveHashes';
 import { decodeMessageList, type MessageList } from './messageList';
 
 export const RECOVERED_TAG = 'recovered';
+
+export function describeRecoveredEntry(summary: SysexSummary): Pick<Entry, 'name' | 'origin' | 'tags'> {
+  const [firstPatchName] = summary.patchNames.split('\n', 1);
+  return {
+    name: `Recovered ${summary.model ?? 'SysEx'} ${firstPatchName}`,
+    origin: 'recovery',
+    tags: [RECOVERED_TAG],
+  };
+}
 
 async function readMessageBytes(store: ContentStore, hashes: string[]): Promise<Map<string, Uint8Array>> {
   const texts = await store.packStores.messages.readRecords(hashes);
@@ -53,22 +63,14 @@ export async function recoverEntries(
     if (records.length === 0) continue;
     const messages = records.map(({ sha256 }) => ({ bytes: bytesByHash.get(sha256) as Uint8Array }));
     const summary = summarizeMessages(messages.map(({ bytes }) => bytes));
-    const [firstPatchName] = summary.patchNames.split('\n', 1);
     entries.push(
-      buildEntry(
-        {
-          name: `Recovered ${summary.model ?? 'SysEx'} ${firstPatchName}`,
-          origin: 'recovery',
-          tags: [RECOVERED_TAG],
-        },
-        {
-          id: createId(),
-          createdAt,
-          summary,
-          originalFileName: originalFile?.name ?? null,
-          reference: await store.addMessageList({ messages: records, originalFile }, messages),
-        },
-      ),
+      buildEntry(describeRecoveredEntry(summary), {
+        id: createId(),
+        createdAt,
+        summary,
+        originalFileName: originalFile?.name ?? null,
+        reference: await store.addMessageList({ messages: records, originalFile }, messages),
+      }),
     );
   }
   return entries;

@@ -1,0 +1,44 @@
+import { BLOCKING_TASK } from '@/src/sysex/task';
+import { startSummaryRebuild } from '@/src/workspace/rebuildSummaries';
+import type { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
+
+import { exportBackup } from './exportBackup';
+import { mergeWorkspaces } from './mergeWorkspaces';
+import { readBackupData } from './readBackupData';
+import type { BackupActions } from './types';
+
+export function createBackupActions(core: WorkspaceCore): BackupActions {
+  return {
+    exportBackup: (appVersion, writeChunk, task = BLOCKING_TASK) =>
+      core.withContent(() => exportBackup(core, appVersion, writeChunk, task)),
+
+    replaceWithBackup: (preview, task = BLOCKING_TASK) =>
+      core.withContent(async () => {
+        const data = await readBackupData(core, preview, task);
+        await core.replaceData(async () => data);
+      }),
+
+    async mergeBackup(preview, task = BLOCKING_TASK) {
+      const addedEntryCount = await core.withContent(async () => {
+        const data = await readBackupData(core, preview, task);
+        const current = core.getState();
+        const merged = mergeWorkspaces(current, data, core);
+        core.setState(merged);
+        return merged.entries.length - current.entries.length;
+      });
+      await core.saveState();
+      return { addedEntryCount };
+    },
+
+    async restorePreviousWorkspace() {
+      await core.replaceData(async () => {
+        const data = await core.data.loadPreviousData();
+        if (!data) throw new Error('No previous workspace is stored');
+        return data;
+      });
+      startSummaryRebuild(core);
+    },
+
+    discardPreviousWorkspace: () => core.discardPreviousData(),
+  };
+}

@@ -1,0 +1,102 @@
+import type { Task } from '@/src/sysex/task';
+import { loadReceiptDetails } from '@/src/workspace/receiptActions';
+import { deriveMessageId } from '@/src/workspace/storage/messageList';
+import { getContentSize, visitContent, type ContentOwner } from '@/src/workspace/storage/visitContent';
+import type { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
+
+import { BACKUP_VERSION } from './backupFormat';
+import { BackupWriter } from './BackupWriter';
+import type { BackupExport } from './types';
+
+/** The share of the progress bar that the entry records take. */
+const ENTRY_PROGRESS_SHARE = 0.1;
+
+function listMessageIds(owner: ContentOwner): string[] {
+  return Array.from({ length: getContentSize(owner).messageCount }, (_, index) =>
+    deriveMessageId(owner.id, index),
+  );
+}
+
+/** Exports the in-memory state, which includes the changes that a failed write did not store. */
+export async function exportBackup(
+  core: WorkspaceCore,
+  appVersion: string,
+  writeChunk: (chunk: Uint8Array) => void,
+  task: Task,
+): Promise<BackupExport> {
+  const { entries, sendSets, profiles, snapshots, receipts, preferences, bankDraft } = core.getState();
+  const createdAt = core.getTimestamp();
+  const header = { format: 'workspace', version: BACKUP_VERSION, appVersion, createdAt } as const;
+  const writer = new BackupWriter(header, core.dependencies.crypto, writeChunk);
+  const originalFiles = (await core.content.loadMessageLists(entries)).map(
+    (list) => list?.originalFile ?? null,
+  );
+
+  await writer.writeSection('entries', async (writeRecord) => {
+    for (const [index, entry] of entries.entries()) {
+      const { summary, contentHash, messageList, recognizerVersion, originalFileName, ...fields } = entry;
+      await writeRecord({
+        ...fields,
+        model: summary.model,
+        recognition: summary.recognition,
+        originalFile: originalFiles[index],
+        messageIds: listMessageIds(entry),
+      });
+      await task.reportProgress(index * ENTRY_PROGRESS_SHARE, entries.length);
+    }
+  });
+  await writer.writeArray('sendSets', sendSets);
+  await writer.writeArray('profiles', profiles);
+  await writer.writeArray(
+    'snapshots',
+    snapshots.map((snapshot) => ({
+      id: snapshot.id,
+      name: snapshot.name,
+      createdAt: snapshot.createdAt,
+      messageIds: listMessageIds(snapshot),
+    })),
+  );
+  await writer.writeArray('settings', [{ preferences, bankDraft }]);
+  await writer.writeSection('receipts', async (writeRecord) => {
+    for (const storedReceipt of receipts) {
+      const receipt = await loadReceiptDetails(core.content, storedReceipt);
+      if (receipt) await writeRecord(receipt);
+      await task.reportProgress(ENTRY_PROGRESS_SHARE, 1);
+    }
+  });
+
+  let lostOwners: ContentOwner[] = [];
+  await writer.writeSection('messages', async (writeRecord) => {
+    lostOwners = await visitContent(
+      core.content,
+      [...entries, ...snapshots],
+      async (owner, { messages, base64Texts }) => {
+        for (const [index, { sha256, metadata }] of messages.entries()) {
+          await writeRecord({
+            id: deriveMessageId(owner.id, index),
+            sha256,
+            ...metadata,
+            bytes: base64Texts[index],
+          });
+        }
+      },
+      {
+        reportProgress: (completedCount, totalCount) =>
+          task.reportProgress(
+            ENTRY_PROGRESS_SHARE + ((1 - ENTRY_PROGRESS_SHARE) * completedCount) / totalCount,
+            1,
+          ),
+      },
+    );
+  });
+
+  await writer.writeSection('originalFiles', async (writeRecord) => {
+    for (const sha256 of new Set(originalFiles.flatMap((file) => file?.sha256 ?? []))) {
+      const bytes = (await core.content.packStores.originalFiles.readRecords([sha256])).get(sha256);
+      if (bytes !== undefined) await writeRecord({ sha256, bytes });
+      await task.reportProgress(1, 1);
+    }
+  });
+  await writer.finish();
+  return { createdAt, lostNames: lostOwners.map(({ name }) => name) };
+}
