@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/src/components/common/Card';
+import { Row } from '@/src/components/common/Row';
+import { Screen } from '@/src/components/common/Screen';
+import { ABOUT_SECTIONS } from '@/src/components/settings/aboutText';
+import { VersionFooter } from '@/src/components/settings/VersionFooter';
+
+export default function AboutScreen(): ReactElement {
+  return (
+    <Screen title="About">
+      {ABOUT_SECTIONS.map(({ title, facts }) => (
+        <Card key={title} title={title}>
+          {facts.map((fact) => (
+            <Row key={fact.title} {...fact} />
+          ))}
+        </Card>
+      ))}
+      <VersionFooter />
+    </Screen>
+  );
+}
