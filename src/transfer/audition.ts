@@ -16,8 +16,6 @@ const PROGRAM_CHANGE = 0xc0;
 const ALL_NOTES_OFF_CONTROLLER = 123;
 const NOTE_VELOCITY = 100;
 const RELEASE_VELOCITY = 64;
-/** Closing a port can discard bytes that the system has accepted but not yet transmitted. */
-const DRAIN_DURATION_MS = 50;
 
 export type AuditionAction =
   { type: 'note' | 'chord'; note: number } | { type: 'program'; program: number } | { type: 'allNotesOff' };
@@ -134,7 +132,6 @@ export function createAudition({
       await playMessages(portId, messages, isReleased);
       return true;
     } finally {
-      await waiter.waitUntil(clock.getMonotonicMs() + DRAIN_DURATION_MS, () => false);
       // A transfer that started in the meantime may be using this port.
       if (!isTransferRunning()) transport.close(portId).catch(() => {});
     }

@@ -1,0 +1,1 @@
+export { AuditionScreen as default } from '@/src/components/audition/AuditionScreen';

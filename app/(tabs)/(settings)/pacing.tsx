@@ -1,0 +1,1 @@
+export { PacingScreen as default } from '@/src/components/pacing/PacingScreen';

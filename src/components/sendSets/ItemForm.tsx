@@ -1,0 +1,183 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ActionBar } from '@/src/components/common/ActionBar';
+import { AppText } from '@/src/components/common/AppText';
+import { Button } from '@/src/components/common/Button';
+import { Card } from '@/src/components/common/Card';
+import { Row } from '@/src/components/common/Row';
+import { ScreenScroll } from '@/src/components/common/ScreenScroll';
+import { StatusLabel } from '@/src/components/common/StatusLabel';
+import { Stepper } from '@/src/components/common/Stepper';
+import { OptionalSetting } from '@/src/components/forms/OptionalSetting';
+import { usePickDestination } from '@/src/components/ports/usePickPort';
+import { usePorts } from '@/src/context/ports';
+import { useWorkspaceState } from '@/src/context/workspace';
+import { useDeviceChannelRange } from '@/src/hooks/useDeviceChannelRange';
+import { useSendSet } from '@/src/hooks/useSendSet';
+import { layoutStyles } from '@/src/theme/layout';
+import type { SendSetItem } from '@/src/workspace/entities';
+
+import { describeDestination, resolveItems } from './sendSetItems';
+import { useItemActions } from './useItemActions';
+
+/** In a longer set, the position can also be typed. */
+const MAX_STEPWISE_ITEM_COUNT = 10;
+
+function ItemOptions({
+  item,
+  onChange,
+}: {
+  item: SendSetItem;
+  onChange(changes: Partial<SendSetItem>): void;
+}): ReactElement {
+  const channelRange = useDeviceChannelRange(item.entryId);
+  const hasNoChannel = channelRange?.channelCount === 0;
+  const channel = item.deviceChannel ?? channelRange?.storedChannel ?? 1;
+  return (
+    <Card title="Options">
+      <OptionalSetting
+        title="Set the device channel"
+        detail={
+          hasNoChannel
+            ? 'This entry has no device channel.'
+            : 'For an instrument that receives SysEx on another channel. The entry stays unchanged.'
+        }
+        value={item.deviceChannel}
+        initialValue={channel}
+        disabled={hasNoChannel && item.deviceChannel === null}
+        onChange={(deviceChannel) => onChange({ deviceChannel })}
+        renderFields={(value) => (
+          <Stepper
+            label="Device channel"
+            value={value}
+            minimum={1}
+            maximum={channelRange?.channelCount || 16}
+            onChange={(deviceChannel) => onChange({ deviceChannel })}
+          />
+        )}
+      />
+      <OptionalSetting
+        title="Follow with a program change"
+        detail="Selects a sound once the entry has been sent."
+        value={item.programChange}
+        initialValue={{ channel: channel <= 16 ? channel : 1, program: 0 }}
+        onChange={(programChange) => onChange({ programChange })}
+        renderFields={(value) => (
+          <>
+            <Stepper
+              label="MIDI channel"
+              value={value.channel}
+              minimum={1}
+              maximum={16}
+              onChange={(midiChannel) => onChange({ programChange: { ...value, channel: midiChannel } })}
+            />
+            <Stepper
+              label="Program number"
+              value={value.program}
+              minimum={0}
+              maximum={127}
+              onChange={(program) => onChange({ programChange: { ...value, program } })}
+            />
+            <AppText variant="detail">Most instruments number this sound {value.program + 1}.</AppText>
+          </>
+        )}
+      />
+    </Card>
+  );
+}
+
+interface ItemFormProps {
+  setId: string;
+  itemId: string;
+  onClose(result?: 'openEntry'): void;
+}
+
+/** Edits one item of a set. Each change is stored at once. */
+export function ItemForm({ setId, itemId, onClose }: ItemFormProps): ReactElement | null {
+  const sendSet = useSendSet(setId);
+  const entriesById = useWorkspaceState((state) => state.entriesById);
+  const { destinations } = usePorts();
+  const pickDestination = usePickDestination();
+  const { updateItem, moveItem, removeItem } = useItemActions(setId);
+  const itemIndex = sendSet?.items.findIndex(({ id }) => id === itemId) ?? -1;
+  if (!sendSet || itemIndex < 0) return null;
+
+  const item = sendSet.items[itemIndex];
+  const itemCount = sendSet.items.length;
+  const [resolvedItem] = resolveItems({ ...sendSet, items: [item] }, entriesById, destinations);
+
+  async function changeDestination(): Promise<void> {
+    const destinationId = await pickDestination({
+      selectedId: item.destinationId,
+      noneLabel: 'Default destination',
+    });
+    if (destinationId !== undefined) updateItem(itemId, { destinationId });
+  }
+
+  return (
+    <>
+      <ScreenScroll>
+        <Card title="Destination">
+          <Row
+            title={describeDestination(resolvedItem)}
+            detail={item.destinationId === null ? resolvedItem.destination?.name : undefined}
+            onPress={changeDestination}
+          >
+            {resolvedItem.problem && <StatusLabel tone="error" label={resolvedItem.problem} />}
+          </Row>
+        </Card>
+        {resolvedItem.entry && (
+          <ItemOptions item={item} onChange={(changes) => updateItem(itemId, changes)} />
+        )}
+        {itemCount > 1 && (
+          <Card padded title="Order" accessory={`${itemIndex + 1} of ${itemCount}`}>
+            <View style={layoutStyles.row}>
+              <Button
+                grow
+                icon="arrowUp"
+                label="Move up"
+                disabled={itemIndex === 0}
+                onPress={() => moveItem(resolvedItem, itemIndex - 1)}
+              />
+              <Button
+                grow
+                icon="arrowDown"
+                label="Move down"
+                disabled={itemIndex === itemCount - 1}
+                onPress={() => moveItem(resolvedItem, itemIndex + 1)}
+              />
+            </View>
+            {itemCount > MAX_STEPWISE_ITEM_COUNT && (
+              <Stepper
+                label="Position"
+                value={itemIndex + 1}
+                minimum={1}
+                maximum={itemCount}
+                onChange={(position) => moveItem(resolvedItem, position - 1)}
+              />
+            )}
+          </Card>
+        )}
+        <Card>
+          {resolvedItem.entry && (
+            <Row icon="library" title="Open the entry" onPress={() => onClose('openEntry')} />
+          )}
+          <Row
+            icon="delete"
+            tone="error"
+            title="Remove from set"
+            chevron={false}
+            onPress={() => {
+              onClose();
+              removeItem(resolvedItem, itemIndex);
+            }}
+          />
+        </Card>
+      </ScreenScroll>
+      <ActionBar>
+        <Button grow variant="primary" label="Done" onPress={onClose} />
+      </ActionBar>
+    </>
+  );
+}
