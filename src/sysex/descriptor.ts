@@ -1,5 +1,6 @@
+import type { PayloadCodec } from './codecs/PayloadCodec';
 import type { InstrumentDefinition } from './instrumentDescriptor';
-import type { Recognition } from './summary';
+import type { BankFamily, Recognition } from './summary';
 
 /** A constant, or a function of the message. The function must accept truncated and corrupt messages. */
 export type PerMessage<Value> = Value | ((bytes: Uint8Array) => Value);
@@ -16,14 +17,6 @@ export interface Gap {
 
 /** What a message does to the instrument that receives it. `none`: a status reply or a selector. */
 export type EffectKind = 'stored' | 'edit-buffer' | 'settings' | 'request' | 'none' | 'unknown';
-
-/** Random access to the data bytes of a payload that starts at message byte `payloadOffset`. */
-export interface PayloadCodec {
-  readByte(bytes: Uint8Array, payloadOffset: number, dataOffset: number): number;
-  writeByte(bytes: Uint8Array, payloadOffset: number, dataOffset: number, value: number): void;
-  /** Returns the count of message bytes that hold the first `dataLength` data bytes. */
-  getEncodedLength(dataLength: number): number;
-}
 
 export interface Payload {
   offset: number;
@@ -73,12 +66,22 @@ export interface NameField {
   offset: number;
   length: number;
   charset: NameCharset;
+  /** The most characters that a rename may write; 0 disables renaming. Default: `length`. */
+  writableLength?: number;
 }
 
 export interface FieldInfo {
   name: string;
   /** The inclusive range of documented values of the whole byte. */
   range?: readonly [number, number];
+}
+
+export interface FmVoiceForm {
+  family: BankFamily;
+  /** Returns the 128 bytes of a bank slot. */
+  pack(data: Uint8Array): Uint8Array;
+  /** Returns one byte per parameter: VCED, followed for a 4-operator voice by ACED. */
+  unpack(data: Uint8Array): Uint8Array;
 }
 
 /** The input of a patch conversion. */
@@ -109,6 +112,8 @@ export interface PatchKind {
   /** Builds a dump of one patch out of a bank. Default: buildEditBuffer. */
   buildSingle?(patch: PatchContent): Uint8Array[];
   getField?(dataOffset: number): FieldInfo | null;
+  /** Present when the patch holds a DX7 or 4-operator voice. */
+  fmVoice?: FmVoiceForm;
 }
 
 /** Patches of equal size inside one message. */
@@ -187,6 +192,8 @@ export interface DumpLayout {
   parts: readonly DumpPart[];
   /** The patch whose data is that of the parts, concatenated in the order of `parts`. */
   patch?: PatchKind;
+  /** True when one part selects the target of all: if it writes stored memory, so do the others. */
+  hasSharedTarget?: boolean;
 }
 
 /** The bits that address one unit. The channel is their value + 1. */
@@ -232,6 +239,8 @@ export interface Dump {
   messageCount: number;
   missingBlocks: readonly string[];
   patches: readonly PatchLocation[];
+  /** Overrides the effect of each message. */
+  effect?: EffectKind;
 }
 
 export interface SysexFormat {
@@ -257,6 +266,8 @@ export interface SysexFormat {
    * this format. Returns null to apply `dumpLayouts` and `records`.
    */
   groupDump?(messages: readonly RecognizedMessage[], startIndex: number): Dump | null;
+  /** The kinds that `groupDump` or a `records` function yields, for the list of capabilities. */
+  patchKinds?: readonly PatchKind[];
   /** Default: one instrument named after `model`, without requests. */
   instruments?: readonly InstrumentDefinition[];
 }

@@ -67,6 +67,8 @@ export interface InstrumentDefinition {
   requests?: readonly RequestPreset[];
   /** The presets that together read every stored patch. Each runs once per slot, or once if it has no slots. */
   backup?: readonly RequestPreset[];
+  /** The stored data that `backup` does not read, in the user's words: "combinations and sequences". */
+  backupOmits?: string;
 }
 
 export const MIDI_CHANNEL_FIELD: ChannelField = { label: 'MIDI channel', count: 16, defaultChannel: 1 };

@@ -3,6 +3,15 @@ export type Recognition = 'published' | 'community' | 'unverified';
 /** `none`: the format has no checksum. `unknown`: the checksum layout is not known. */
 export type ChecksumResult = 'valid' | 'invalid' | 'none' | 'unknown';
 
+export type BankFamily = 'dx7' | 'four-op';
+
+/** Consecutive patches that are intact voices of one bank family. */
+export interface VoiceRun {
+  family: BankFamily;
+  startIndex: number;
+  count: number;
+}
+
 /** Facts derived from an entry's messages. They are stored, so that startup and search decode no message. */
 export interface SysexSummary {
   model: string | null;
@@ -24,4 +33,6 @@ export interface SysexSummary {
   patchNames: string;
   /** One line per patch, like patchNames, or null when the slots are numbered 1..patchCount. */
   slotLabels: string | null;
+  /** The patches that the bank builder can use. */
+  voiceRuns: VoiceRun[];
 }

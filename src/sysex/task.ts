@@ -16,3 +16,13 @@ export class TaskCancelledError extends Error {
 
 /** A task that never yields and cannot be cancelled, for callers without an interface. */
 export const BLOCKING_TASK: Task = { reportProgress: () => undefined };
+
+/** Creates the task of one phase: its progress fills `startFraction` to `endFraction` of the parent's. */
+export function createSubtask(task: Task, startFraction: number, endFraction: number): Task {
+  return {
+    reportProgress(completedCount, totalCount) {
+      const phaseFraction = totalCount > 0 ? completedCount / totalCount : 0;
+      return task.reportProgress(startFraction + (endFraction - startFraction) * phaseFraction, 1);
+    },
+  };
+}

@@ -1,0 +1,131 @@
+import {
+  getChecksumLayout,
+  getChecksumResult,
+  verifyChecksums,
+  writeChecksums,
+  writeUint14,
+} from './checksums';
+import { resolveValue, type RecognizedMessage } from './descriptor';
+import { MAX_DATA_BYTE, SYSEX_END } from './framing/statusBytes';
+import { findByteCountMismatch, hasWrongLength } from './lengthChecks';
+import { getTypeLengths, recognizeMessage } from './registry';
+
+export type FixKind = 'high-bits' | 'missing-f7' | 'missing-checksum' | 'byte-count' | 'checksum';
+
+/** Returns the corrected bytes, or null when the fault is absent or its correction is uncertain. */
+type Fix = (message: RecognizedMessage) => Uint8Array | null;
+
+function hasValidChecksum(message: RecognizedMessage): boolean {
+  return getChecksumResult(message, verifyChecksums(message)) === 'valid';
+}
+
+function appendBytes(bytes: Uint8Array, suffix: readonly number[]): Uint8Array {
+  const result = new Uint8Array(bytes.length + suffix.length);
+  result.set(bytes);
+  result.set(suffix, bytes.length);
+  return result;
+}
+
+const clearHighBits: Fix = ({ bytes, isWellFramed }) => {
+  if (isWellFramed) return null;
+  const dataEnd = bytes[bytes.length - 1] === SYSEX_END ? bytes.length - 1 : bytes.length;
+  const result = bytes.map((byte, offset) => (offset > 0 && offset < dataEnd ? byte & MAX_DATA_BYTE : byte));
+  return result.some((byte, offset) => byte !== bytes[offset]) ? result : null;
+};
+
+const appendEnd: Fix = ({ bytes, type }) => {
+  if (bytes[bytes.length - 1] === SYSEX_END) return null;
+  const result = appendBytes(bytes, [SYSEX_END]);
+  const lengths = getTypeLengths(type, result);
+  // At a shorter one of several lengths, the message may be a truncated longer one.
+  if (lengths.length > 0) return result.length >= Math.max(...lengths) - 1 ? result : null;
+  return hasValidChecksum(recognizeMessage(result)) ? result : null;
+};
+
+/**
+ * A message that is one byte short has lost either its checksum or a data byte. In the second case the last
+ * record has moved down by one byte, so its parameters fit their ranges better when read one byte earlier.
+ */
+function hasShiftedRecords({ bytes, type }: RecognizedMessage): boolean {
+  const records = type?.records ? resolveValue(type.records, bytes) : [];
+  if (records.length === 0 || !type?.payload || type.payload.codec) return false;
+  const { kind, length, count = 1, dataOffset = 0 } = records[records.length - 1];
+  const recordOffset = type.payload.offset + dataOffset + (count - 1) * length;
+  const countViolations = (start: number): number =>
+    bytes
+      .subarray(start, start + length)
+      .filter((byte, index) => byte > (kind.getField?.(index)?.range?.[1] ?? byte)).length +
+    (kind.name
+      ? countControlCodes(bytes.subarray(start + kind.name.offset).subarray(0, kind.name.length))
+      : 0);
+  return countViolations(recordOffset - 1) < countViolations(recordOffset);
+}
+
+function countControlCodes(codes: Uint8Array): number {
+  return codes.filter((code) => code < 0x20).length;
+}
+
+const insertChecksum: Fix = (message) => {
+  const { bytes, type } = message;
+  const layout = getChecksumLayout(message);
+  if (!hasWrongLength(message) || !getTypeLengths(type, bytes).includes(bytes.length + 1)) return null;
+  if (typeof layout?.ranges !== 'number' || layout.algorithm.byteLength === 2) return null;
+  // A checksum that is valid at this length means that a data byte of zero was lost.
+  if (hasValidChecksum(message) || hasShiftedRecords(message)) return null;
+  const result = recognizeMessage(appendBytes(bytes.subarray(0, -1), [0x00, SYSEX_END]));
+  writeChecksums(result);
+  return result.bytes;
+};
+
+const correctByteCount: Fix = (message) => {
+  const mismatch = findByteCountMismatch(message);
+  if (!mismatch || mismatch.expectedValue < 0) return null;
+  const result = { ...message, bytes: new Uint8Array(message.bytes) };
+  writeUint14(result.bytes, mismatch.byteOffset, mismatch.expectedValue);
+  // Without a fixed length, only a checksum that covers the count can show that the count is at fault.
+  const hasFixedLength = getTypeLengths(message.type, message.bytes).length > 0;
+  return hasFixedLength || (!hasValidChecksum(message) && hasValidChecksum(result)) ? result.bytes : null;
+};
+
+const correctChecksums: Fix = (message) => {
+  const checks = verifyChecksums(message);
+  if (checks.every((check) => check.isValid)) return null;
+  const result = { ...message, bytes: new Uint8Array(message.bytes) };
+  writeChecksums(result);
+  return result.bytes;
+};
+
+const FIXES: readonly (readonly [FixKind, Fix])[] = [
+  ['high-bits', clearHighBits],
+  ['missing-f7', appendEnd],
+  ['missing-checksum', insertChecksum],
+  ['byte-count', correctByteCount],
+  ['checksum', correctChecksums],
+];
+
+export interface RepairedMessage {
+  bytes: Uint8Array;
+  fixes: FixKind[];
+}
+
+/**
+ * Applies every fix that a message needs. Returns null when it needs none, when its checksum layout is not known,
+ * or when a fault would remain: a checksum over data of the wrong length would only hide the damage.
+ */
+export function repairMessage(
+  original: RecognizedMessage,
+  canClearHighBits: boolean,
+): RepairedMessage | null {
+  if (!getChecksumLayout(original)) return null;
+  const fixes: FixKind[] = [];
+  let message = original;
+  for (const [kind, applyFix] of FIXES) {
+    const bytes = kind !== 'high-bits' || canClearHighBits ? applyFix(message) : null;
+    if (!bytes) continue;
+    fixes.push(kind);
+    message = recognizeMessage(bytes);
+  }
+  if (fixes.length === 0) return null;
+  const isIntact = hasValidChecksum(message) && !hasWrongLength(message) && !findByteCountMismatch(message);
+  return isIntact ? { bytes: message.bytes, fixes } : null;
+}
