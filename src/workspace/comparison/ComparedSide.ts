@@ -1,0 +1,108 @@
+import type { Dump, PatchLocation, RecognizedMessage } from '@/src/sysex/descriptor';
+import { getMessageLabel, groupDump } from '@/src/sysex/dumps';
+import { getFieldAt } from '@/src/sysex/fields';
+import type { Inspection } from '@/src/sysex/inspection';
+import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { formatPatchSlot, getSegmentByteRange, readPatchName } from '@/src/sysex/patchData';
+import { recognizeMessage } from '@/src/sysex/registry';
+import type { Task } from '@/src/sysex/task';
+import type { Message } from '@/src/workspace/entities';
+
+export type StoredMessage = Pick<Message, 'bytes' | 'sha256'>;
+
+export interface ComparedPatch {
+  index: number;
+  slot: string;
+  name: string | null;
+}
+
+export interface ComparedMessage extends StoredMessage {
+  index: number;
+  label: string;
+  model: string | null;
+}
+
+interface DumpRecord {
+  dump: Dump;
+  firstPatchIndex: number;
+}
+
+/** One side of a comparison. It maps message bytes to patches and fields without inspecting unchanged dumps. */
+export class ComparedSide {
+  private readonly recognizedMessages: RecognizedMessage[] = [];
+  private readonly dumpByMessageIndex: DumpRecord[] = [];
+  private readonly patchByIndex = new Map<number, ComparedPatch>();
+  private lastInspection: { dump: Dump; inspection: Inspection } | null = null;
+
+  private constructor(private readonly messages: readonly StoredMessage[]) {}
+
+  static async create(messages: readonly StoredMessage[], task: Task): Promise<ComparedSide> {
+    const side = new ComparedSide(messages);
+    const { recognizedMessages, dumpByMessageIndex } = side;
+    for (const { bytes } of messages) {
+      recognizedMessages.push(recognizeMessage(bytes));
+      const pause = task.reportProgress(recognizedMessages.length, 2 * messages.length);
+      if (pause) await pause;
+    }
+    let firstPatchIndex = 0;
+    while (dumpByMessageIndex.length < messages.length) {
+      const dump = groupDump(recognizedMessages, dumpByMessageIndex.length);
+      const record = { dump, firstPatchIndex };
+      for (let count = 0; count < dump.messageCount; count++) dumpByMessageIndex.push(record);
+      firstPatchIndex += dump.patches.length;
+      const pause = task.reportProgress(messages.length + dumpByMessageIndex.length, 2 * messages.length);
+      if (pause) await pause;
+    }
+    return side;
+  }
+
+  describeMessage(index: number): ComparedMessage {
+    const { bytes, sha256 } = this.messages[index];
+    const message = this.recognizedMessages[index];
+    const model = message.type?.model ?? message.format?.model ?? null;
+    return { index, bytes, sha256, model, label: getMessageLabel(message) };
+  }
+
+  /** Lists the patches with data in `length` bytes from `offset`. A length of 0 is the position before `offset`. */
+  listPatches(messageIndex: number, offset = 0, length = Infinity): ComparedPatch[] {
+    const { dump, firstPatchIndex } = this.dumpByMessageIndex[messageIndex];
+    const patches: ComparedPatch[] = [];
+    dump.patches.forEach((location, index) => {
+      const isOverlapping = location.segments.some((segment) => {
+        if (segment.messageIndex !== messageIndex) return false;
+        const { start, end } = getSegmentByteRange(segment);
+        return start < offset + length && offset < end;
+      });
+      if (isOverlapping) patches.push(this.describePatch(location, firstPatchIndex + index));
+    });
+    return patches;
+  }
+
+  /** Names the fields of the first and last of `length` bytes: "OP6 EG rate 1 – OP6 EG rate 3". */
+  getFieldName(messageIndex: number, offset: number, length: number): string | null {
+    const { dump } = this.dumpByMessageIndex[messageIndex];
+    if (this.lastInspection?.dump !== dump) {
+      const dumpMessages = this.messages.slice(dump.startIndex, dump.startIndex + dump.messageCount);
+      this.lastInspection = { dump, inspection: inspectMessages(dumpMessages.map(({ bytes }) => bytes)) };
+    }
+    const { inspection } = this.lastInspection;
+    const [firstName, lastName] = [offset, offset + length - 1].map(
+      (byteOffset) => getFieldAt(inspection, messageIndex - dump.startIndex, byteOffset)?.name,
+    );
+    if (firstName === undefined || lastName === undefined) return null;
+    return firstName === lastName ? firstName : `${firstName} – ${lastName}`;
+  }
+
+  private describePatch(location: PatchLocation, index: number): ComparedPatch {
+    let patch = this.patchByIndex.get(index);
+    if (!patch) {
+      patch = {
+        index,
+        slot: formatPatchSlot(location, index),
+        name: readPatchName(this.recognizedMessages, location),
+      };
+      this.patchByIndex.set(index, patch);
+    }
+    return patch;
+  }
+}
