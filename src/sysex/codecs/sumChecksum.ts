@@ -1,0 +1,5 @@
+import { sumDataBytes } from '@/src/sysex/checksums';
+import type { ChecksumAlgorithm } from '@/src/sysex/descriptor';
+
+/** The sum of the message bytes modulo 128. */
+export const SUM_CHECKSUM: ChecksumAlgorithm = { label: 'Sum', compute: sumDataBytes };

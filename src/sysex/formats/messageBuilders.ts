@@ -1,0 +1,25 @@
+import { SYSEX_END } from '@/src/sysex/framing/statusBytes';
+import { compileHeaderPattern } from '@/src/sysex/headerPattern';
+import { formatHexBytes } from '@/src/sysex/hex';
+
+/** Builds a framed message from a header pattern, whose wildcard nibbles become 0, and the bytes that follow it. */
+export function buildMessage(header: string, ...parts: readonly ArrayLike<number>[]): Uint8Array {
+  const chunks = [compileHeaderPattern(header).values, ...parts, [SYSEX_END]];
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let byteOffset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, byteOffset);
+    byteOffset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Returns a copy of a framed message with `header` in place of the bytes before `payloadOffset`. */
+export function replaceHeader(bytes: Uint8Array, payloadOffset: number, header: string): Uint8Array {
+  return buildMessage(header, bytes.subarray(payloadOffset, -1));
+}
+
+/** Appends fixed bytes to a header pattern. */
+export function extendHeader(header: string, bytes: readonly number[]): string {
+  return bytes.length > 0 ? `${header} ${formatHexBytes(bytes)}` : header;
+}
