@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Task } from '@/src/sysex/task';
-import type { PacingProfile, Receipt, TransferStore } from '@/src/transfer/types';
+import type { PacingProfile, ReadBackResult, Receipt, TransferStore } from '@/src/transfer/types';
 
 import type { BackupActions } from './backup/types';
 import type {
@@ -100,6 +100,8 @@ export interface RecordActions {
 }
 
 export interface ReceiptActions extends TransferStore {
+  /** Keeps the receipt's position in the list. An unknown id is ignored. */
+  saveReadBack(receiptId: string, readBack: ReadBackResult): Promise<void>;
   /** Resolves to null for an unknown id. */
   loadReceipt(receiptId: string): Promise<Receipt | null>;
 }

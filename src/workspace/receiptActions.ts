@@ -26,7 +26,7 @@ export function prependReceipt(receipts: readonly StoredReceipt[], receipt: Stor
 }
 
 export function createReceiptActions(core: WorkspaceCore): ReceiptActions {
-  return {
+  const actions: ReceiptActions = {
     async saveRunningMarker(marker) {
       await core.withContent(async () => {
         core.setState({ runningMarker: await addReceiptDetails(core.content, marker) });
@@ -47,6 +47,18 @@ export function createReceiptActions(core: WorkspaceCore): ReceiptActions {
       await core.saveState();
     },
 
+    async saveReadBack(receiptId, readBack) {
+      const receipt = await actions.loadReceipt(receiptId);
+      if (!receipt) return;
+      await core.withContent(async () => {
+        const updated = await addReceiptDetails(core.content, { ...receipt, readBack });
+        core.setState({
+          receipts: core.getState().receipts.map((stored) => (stored.id === receiptId ? updated : stored)),
+        });
+      });
+      await core.saveState();
+    },
+
     async loadReceipt(receiptId) {
       const storedReceipt = core.getState().receipts.find(({ id }) => id === receiptId);
       if (!storedReceipt) return null;
@@ -55,4 +67,5 @@ export function createReceiptActions(core: WorkspaceCore): ReceiptActions {
       return receipt;
     },
   };
+  return actions;
 }
