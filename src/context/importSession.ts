@@ -9,7 +9,7 @@ import { importIntoWorkspace } from '@/src/workspace/importing/importIntoWorkspa
 import type { ImportItem } from '@/src/workspace/importing/importReport';
 import type { Workspace } from '@/src/workspace/Workspace';
 
-export type ImportOutcome = 'cancelled' | 'failed' | 'undone';
+export type ImportOutcome = 'cancelled' | 'failed';
 
 export interface RunningImport {
   status: 'running';

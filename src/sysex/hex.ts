@@ -16,3 +16,12 @@ export function formatHexBytes(bytes: ArrayLike<number>, maxByteCount = Infinity
 export function formatHexOffset(byteOffset: number, digitCount = 4): string {
   return byteOffset.toString(16).toUpperCase().padStart(digitCount, '0');
 }
+
+/** Parses an offset in the given radix; "0x1B", "$1B" and "1Bh" are always hexadecimal. Returns null otherwise. */
+export function parseOffset(text: string, radix: 10 | 16): number | null {
+  const match = /^(0x|\$)?([0-9a-f]+)(h)?$/i.exec(text.trim());
+  if (!match) return null;
+  const [, prefix, digits, suffix] = match;
+  if (radix === 16 || prefix || suffix) return parseInt(digits, 16);
+  return /^\d+$/.test(digits) ? Number(digits) : null;
+}

@@ -9,12 +9,14 @@ import { Chip } from '@/src/components/common/Chip';
 import { Screen } from '@/src/components/common/Screen';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import { ValueStrip } from '@/src/components/common/ValueStrip';
+import { useDeleteEntries } from '@/src/components/library/useDeleteEntries';
+import { useTagEntries } from '@/src/components/library/useTagEntries';
+import { resetImportSession } from '@/src/context/importSession';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { layoutStyles } from '@/src/theme/layout';
 import { groupImportItems, type ImportGroups, type ImportItem } from '@/src/workspace/importing/importReport';
 
 import { ImportItemRow } from './ImportItemRow';
-import { useImportActions } from './useImportActions';
 import { useImportFiles } from './useImportFiles';
 
 const GROUPS = [
@@ -30,7 +32,8 @@ export function ImportResult({ items }: { items: readonly ImportItem[] }): React
   const groups = groupImportItems(items);
   const entryIds = groups.imported.map(({ entry }) => entry.id);
   const importFiles = useImportFiles();
-  const { tagEntries, undoImport } = useImportActions(entryIds);
+  const tagEntries = useTagEntries();
+  const deleteEntries = useDeleteEntries();
   const visibleItems: ImportItem[] = groups[groupName];
   const filters = GROUPS.filter(({ name }) => groups[name].length > 0 && groups[name].length < items.length);
 
@@ -44,8 +47,8 @@ export function ImportResult({ items }: { items: readonly ImportItem[] }): React
             kind="success"
             message={`${formatCount(entryIds.length, 'entry')} added to your library.`}
             actions={[
-              { label: 'Tag all', onPress: tagEntries },
-              { label: 'Undo import', onPress: undoImport },
+              { label: 'Tag all', onPress: () => tagEntries(entryIds) },
+              { label: 'Undo import', onPress: () => deleteEntries(entryIds, resetImportSession) },
             ]}
           />
           <ValueStrip

@@ -11,7 +11,6 @@ import { usePasteSheet } from './usePasteSheet';
 
 const OUTCOME_BANNERS = {
   cancelled: { kind: 'info', message: 'Import cancelled. Nothing was added.' },
-  undone: { kind: 'info', message: 'Import undone. Its entries were removed.' },
   failed: { kind: 'error', message: 'The import failed, and nothing was added. Try again with fewer files.' },
 } as const;
 

@@ -1,15 +1,15 @@
-import { writeChecksums, writeUint14 } from '@/src/sysex/checksums';
-import { findStatusByte, MAX_DATA_BYTE, SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
+import { buildBulkMessage } from '@/src/sysex/formats/yamaha/frame';
+import { findStatusByte, MAX_DATA_BYTE, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { inspectMessages } from '@/src/sysex/inspectMessages';
 import { extractPatch } from '@/src/sysex/patchOperations';
 import { formatCount } from '@/src/sysex/quantities';
-import { recognizeMessage } from '@/src/sysex/registry';
 
 import { MAX_FILE_MESSAGES } from '../limits';
 import type { FileContent } from '../types';
 
 const VOICE_FORMAT = 0x00;
 const BANK_FORMAT = 0x09;
+const DATA_OFFSET = 6;
 const PACKED_VOICE_BYTES = 128;
 const UNPACKED_VOICE_BYTES = 155;
 const BANK_VOICE_COUNT = 32;
@@ -50,15 +50,13 @@ function holdsVoices(bytes: Uint8Array, voiceByteCount: number): boolean {
 }
 
 function frameData(formatByte: number, data: Uint8Array): Uint8Array {
-  const bytes = new Uint8Array(data.length + 8);
-  bytes.set([SYSEX_START, 0x43, 0x00, formatByte]);
-  writeUint14(bytes, 4, data.length);
-  bytes[bytes.length - 1] = SYSEX_END;
-  // Bit 7 does not affect the checksum, which is computed only over a well-framed message.
-  const hasStatusByte = findStatusByte(data, 0, data.length) < data.length;
-  bytes.set(hasStatusByte ? data.map((byte) => byte & MAX_DATA_BYTE) : data, 6);
-  writeChecksums(recognizeMessage(bytes));
-  bytes.set(data, 6);
+  if (findStatusByte(data, 0, data.length) === data.length) return buildBulkMessage(formatByte, data);
+  // Bit 7 does not affect the checksum, so corrupt bytes are masked to compute it and then stored as found.
+  const bytes = buildBulkMessage(
+    formatByte,
+    data.map((byte) => byte & MAX_DATA_BYTE),
+  );
+  bytes.set(data, DATA_OFFSET);
   return bytes;
 }
 

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/src/components/common/EmptyState';
+import { LoadingState } from '@/src/components/common/LoadingState';
+import { MissingScreen } from '@/src/components/common/MissingScreen';
+import { Screen } from '@/src/components/common/Screen';
+import { useEntry, useEntryMessages } from '@/src/context/workspace';
+import type { Entry, Message } from '@/src/workspace/entities';
+
+export interface LoadedEntryProps {
+  entry: Entry;
+  messages: readonly Message[];
+}
+
+interface EntryMessagesLoaderProps {
+  entryId: string;
+  title: string;
+  renderScreen(props: LoadedEntryProps): ReactElement;
+}
+
+/** Shows the missing, loading and error states of a screen that needs an entry's bytes. */
+export function EntryMessagesLoader({
+  entryId,
+  title,
+  renderScreen,
+}: EntryMessagesLoaderProps): ReactElement {
+  const entry = useEntry(entryId);
+  const messages = useEntryMessages(entryId);
+  if (!entry) return <MissingScreen subject="entry" />;
+  if (messages.status === 'ready') return renderScreen({ entry, messages: messages.value });
+  return (
+    <Screen title={title}>
+      {messages.status === 'loading' ? (
+        <LoadingState label="Loading the bytes" />
+      ) : (
+        <EmptyState
+          icon="error"
+          title="The bytes could not be read"
+          message="Try again. If that fails, import the file again or restore a backup."
+          actions={[{ label: 'Try again', onPress: messages.retry }]}
+        />
+      )}
+    </Screen>
+  );
+}

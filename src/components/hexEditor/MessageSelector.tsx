@@ -1,0 +1,70 @@
+import type { Dispatch, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/src/components/common/Button';
+import { IconButton } from '@/src/components/common/IconButton';
+import { pickOption } from '@/src/components/overlays/pickOption';
+import type { EditorAction } from '@/src/sysex/editor/editorState';
+import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { formatByteCount, formatInteger } from '@/src/sysex/quantities';
+import { colors } from '@/src/theme/colors';
+
+interface MessageSelectorProps {
+  messages: readonly Uint8Array[];
+  messageIndex: number;
+  dispatch: Dispatch<EditorAction>;
+}
+
+function pickMessageIndex(
+  messageBytes: readonly Uint8Array[],
+  selectedIndex: number,
+): Promise<number | undefined> {
+  const { messages, patches } = inspectMessages(messageBytes);
+  return pickOption({
+    title: 'Messages',
+    selectedValue: selectedIndex,
+    options: messages.map(({ label, bytes, warnings, patchIndexes }, index) => ({
+      value: index,
+      label: `${index + 1}. ${label}`,
+      detail: [
+        patchIndexes.length === 1 && patches[patchIndexes[0]].name,
+        formatByteCount(bytes.length),
+        warnings[0]?.text,
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    })),
+  });
+}
+
+export function MessageSelector({ messages, messageIndex, dispatch }: MessageSelectorProps): ReactElement {
+  const selectMessage = (index: number | undefined): void => {
+    if (index !== undefined) dispatch({ type: 'select-message', messageIndex: index });
+  };
+  return (
+    <View style={styles.selector}>
+      <IconButton
+        icon="chevronLeft"
+        label="Previous message"
+        disabled={messageIndex === 0}
+        onPress={() => selectMessage(messageIndex - 1)}
+      />
+      <Button
+        grow
+        variant="plain"
+        label={`Message ${formatInteger(messageIndex + 1)} of ${formatInteger(messages.length)}`}
+        onPress={async () => selectMessage(await pickMessageIndex(messages, messageIndex))}
+      />
+      <IconButton
+        icon="chevronRight"
+        label="Next message"
+        disabled={messageIndex === messages.length - 1}
+        onPress={() => selectMessage(messageIndex + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
+});

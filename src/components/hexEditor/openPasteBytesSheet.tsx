@@ -1,0 +1,80 @@
+import { type Dispatch, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/src/components/common/AppText';
+import { Button } from '@/src/components/common/Button';
+import { TextField } from '@/src/components/common/TextField';
+import { openSheet } from '@/src/components/overlays/openSheet';
+import { setSheetHasUnsavedInput } from '@/src/context/sheets';
+import { parsePastedBytes } from '@/src/import/hexText/parsePastedBytes';
+import type { EditorAction } from '@/src/sysex/editor/editorState';
+import { formatHexBytes } from '@/src/sysex/hex';
+import { formatCount } from '@/src/sysex/quantities';
+import { layoutStyles } from '@/src/theme/layout';
+
+const PREVIEW_BYTE_COUNT = 6;
+
+function PasteBytesForm({
+  initialText,
+  onSubmit,
+}: {
+  initialText: string;
+  onSubmit(action: EditorAction): void;
+}): ReactElement {
+  const [text, setText] = useState(initialText);
+  const { bytes, reason } = parsePastedBytes(text);
+  return (
+    <>
+      <TextField
+        label="Bytes to paste at the cursor"
+        placeholder="43 00 09"
+        value={text}
+        error={text.trim() === '' ? null : reason}
+        mono
+        multiline
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        spellCheck={false}
+        style={styles.input}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          setSheetHasUnsavedInput(nextText !== '');
+        }}
+      />
+      {bytes && (
+        <AppText variant="monoDetail">{`${formatCount(bytes.length, 'byte')}: ${formatHexBytes(bytes, PREVIEW_BYTE_COUNT)}`}</AppText>
+      )}
+      <View style={layoutStyles.row}>
+        <Button
+          grow
+          label="Insert"
+          disabled={!bytes}
+          onPress={() => bytes && onSubmit({ type: 'insert-bytes', bytes })}
+        />
+        <Button
+          grow
+          variant="primary"
+          label="Overwrite"
+          disabled={!bytes}
+          onPress={() => bytes && onSubmit({ type: 'overwrite-bytes', bytes })}
+        />
+      </View>
+    </>
+  );
+}
+
+export async function openPasteBytesSheet(
+  initialText: string,
+  dispatch: Dispatch<EditorAction>,
+): Promise<void> {
+  const action = await openSheet<EditorAction>({
+    title: 'Paste bytes',
+    renderContent: (close) => <PasteBytesForm initialText={initialText} onSubmit={close} />,
+  });
+  if (action) dispatch(action);
+}
+
+const styles = StyleSheet.create({
+  input: { height: 110 },
+});

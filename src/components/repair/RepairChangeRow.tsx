@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/src/components/common/AppText';
+import { CardBody } from '@/src/components/common/Card';
+import { Icon } from '@/src/components/common/Icon';
+import { getFieldAt } from '@/src/sysex/fields';
+import { formatHexByte } from '@/src/sysex/hex';
+import type { Inspection } from '@/src/sysex/inspection';
+import { formatInteger } from '@/src/sysex/quantities';
+import type { ByteChange } from '@/src/sysex/repairs';
+import { layoutStyles } from '@/src/theme/layout';
+
+interface RepairChangeRowProps {
+  change: ByteChange;
+  /** The inspection of the repaired messages. */
+  inspection: Inspection;
+}
+
+export function RepairChangeRow({ change, inspection }: RepairChangeRowProps): ReactElement {
+  const { messageIndex, byteOffset, before, after } = change;
+  const field = getFieldAt(inspection, messageIndex, byteOffset);
+  const patch = inspection.patches[field?.patchIndex ?? -1];
+  const location = [
+    inspection.messages.length > 1 && `Message ${formatInteger(messageIndex + 1)}`,
+    `Byte ${formatInteger(byteOffset)}`,
+    patch && `${patch.slotLabel} ${patch.name ?? ''}`,
+  ];
+  const beforeText = before === null ? 'none' : formatHexByte(before);
+  return (
+    <CardBody>
+      <View style={layoutStyles.row}>
+        <View style={layoutStyles.grow}>
+          <AppText variant="title">{field?.name ?? 'Data'}</AppText>
+          <AppText variant="detail">{location.filter(Boolean).join(' · ')}</AppText>
+        </View>
+        <View
+          accessible
+          role="group"
+          aria-label={`From ${beforeText} to ${formatHexByte(after)}`}
+          style={layoutStyles.row}
+        >
+          <AppText variant="monoValue" tone="secondary">
+            {beforeText}
+          </AppText>
+          <Icon name="arrowRight" tone="secondary" size={16} />
+          <AppText variant="monoValue" tone="accent">
+            {formatHexByte(after)}
+          </AppText>
+        </View>
+      </View>
+    </CardBody>
+  );
+}

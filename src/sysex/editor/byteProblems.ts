@@ -1,0 +1,67 @@
+import { getChecksumLayout, verifyChecksums } from '../checksums';
+import type { RecognizedMessage } from '../descriptor';
+import { type FramingProblem, listFramingProblems } from '../framing/framingProblem';
+import { formatHexByte, formatHexBytes, formatHexOffset } from '../hex';
+import { findByteCountMismatch, hasWrongLength } from '../lengthChecks';
+import { listMessageWarnings } from '../messageWarnings';
+import { recognizeMessage } from '../registry';
+
+export interface ByteProblem {
+  /** An error blocks sending. */
+  severity: 'error' | 'warning';
+  /** For users. */
+  text: string;
+  byteOffset: number;
+  /** The correct bytes at byteOffset, where they are certain. */
+  correctBytes: Uint8Array | null;
+}
+
+export const MAX_PROBLEM_COUNT = 100;
+
+function describeFramingProblem(bytes: Uint8Array, { kind, byteOffset }: FramingProblem): ByteProblem {
+  const problem = { severity: 'error', byteOffset, correctBytes: null } as const;
+  if (kind === 'missing-f0') return { ...problem, text: 'The message must start with F0.' };
+  if (kind === 'missing-f7')
+    return { ...problem, text: 'The message must end with F7.', byteOffset: bytes.length };
+  const text = `Byte ${formatHexOffset(byteOffset)} is ${formatHexByte(bytes[byteOffset])}. Data bytes must be 7F or lower.`;
+  return { ...problem, text };
+}
+
+function listChecksumProblems(message: RecognizedMessage): ByteProblem[] {
+  const isWide = getChecksumLayout(message)?.algorithm.byteLength === 2;
+  // At a wrong length, the byte in the checksum's position may be data.
+  const isPositionCertain =
+    !hasWrongLength(message) && (Boolean(message.type?.lengths) || !findByteCountMismatch(message));
+  return verifyChecksums(message)
+    .filter((check) => !check.isValid)
+    .map(({ end, expectedValue }) => {
+      const expectedBytes = Uint8Array.from(
+        isWide ? [expectedValue >> 7, expectedValue & 0x7f] : [expectedValue],
+      );
+      const storedBytes = message.bytes.subarray(end, end + expectedBytes.length);
+      return {
+        severity: 'warning',
+        text: `The checksum is ${formatHexBytes(storedBytes)} but should be ${formatHexBytes(expectedBytes)}.`,
+        byteOffset: end,
+        correctBytes: isPositionCertain ? expectedBytes : null,
+      };
+    });
+}
+
+/** Lists up to MAX_PROBLEM_COUNT problems of one message. Lengths and checksums need valid framing. */
+export function listByteProblems(bytes: Uint8Array): ByteProblem[] {
+  if (bytes.length === 0) return [];
+  const message = recognizeMessage(bytes);
+  if (!message.isWellFramed) {
+    return listFramingProblems(bytes, MAX_PROBLEM_COUNT).map((problem) =>
+      describeFramingProblem(bytes, problem),
+    );
+  }
+  const lengthProblems = listMessageWarnings(message, []).map(({ text, byteOffset }): ByteProblem => ({
+    severity: 'warning',
+    text,
+    byteOffset: byteOffset ?? bytes.length - 1,
+    correctBytes: null,
+  }));
+  return lengthProblems.concat(listChecksumProblems(message)).slice(0, MAX_PROBLEM_COUNT);
+}

@@ -1,0 +1,22 @@
+import { getFieldAt } from '../fields';
+import { formatHexOffset } from '../hex';
+import type { Inspection } from '../inspection';
+
+/** Describes one byte for users: "001B · 01 BRASS · OP5 rate 1 · value 80, range 0–99". */
+export function describeByte(inspection: Inspection, messageIndex: number, byteOffset: number): string {
+  const { bytes } = inspection.messages[messageIndex];
+  const offset = formatHexOffset(byteOffset);
+  if (byteOffset === bytes.length) return `${offset} · Type to add a byte at the end`;
+
+  const field = getFieldAt(inspection, messageIndex, byteOffset);
+  const patch = inspection.patches.length > 1 ? inspection.patches[field?.patchIndex ?? -1] : undefined;
+  const range = field?.range ? `, range ${field.range.join('–')}` : '';
+  return [
+    offset,
+    patch && `${patch.slotLabel} ${patch.name ?? ''}`.trim(),
+    field?.name,
+    `value ${bytes[byteOffset]}${range}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
