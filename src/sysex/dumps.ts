@@ -8,12 +8,17 @@ import {
 } from './descriptor';
 import { readDeviceValue } from './deviceChannel';
 import { ALL_FORMATS } from './formats/allFormats';
-import { isPatchListed } from './patchData';
+import { appendPatch, appendRecords, expandSeries, type PatchSeries } from './patchSeries';
 import { getEffectKind } from './registry';
 
-export const UNKNOWN_MESSAGE_LABEL = 'Unknown message';
+const UNKNOWN_MESSAGE_LABEL = 'Unknown message';
 
 type Messages = readonly RecognizedMessage[];
+
+/** A dump whose patches are not yet expanded to one object each. */
+export interface DumpOutline extends Omit<Dump, 'patches'> {
+  patchSeries: readonly PatchSeries[];
+}
 
 interface PartReference {
   layout: DumpLayout;
@@ -37,31 +42,6 @@ function findPart(type: MessageType | null): PartReference | undefined {
 export function readSlotIndex({ bytes, type }: RecognizedMessage): number | null {
   const slotIndex = type?.getSlotIndex?.(bytes) ?? null;
   return slotIndex !== null && slotIndex >= 0 ? slotIndex : null;
-}
-
-function locateRecords(
-  messages: Messages,
-  messageIndex: number,
-  firstSlotIndex: number | null,
-): PatchLocation[] {
-  const { bytes, type } = messages[messageIndex];
-  const patches: PatchLocation[] = [];
-  if (!type?.records || !type.payload) return patches;
-  for (const { kind, length, count = 1, dataOffset = 0, packetStride } of resolveValue(type.records, bytes)) {
-    for (let index = 0; index < count; index++) {
-      const segment = packetStride
-        ? {
-            messageIndex,
-            payload: { ...type.payload, offset: type.payload.offset + index * packetStride },
-            dataOffset,
-            length,
-          }
-        : { messageIndex, payload: type.payload, dataOffset: dataOffset + index * length, length };
-      const slotIndex = count === 1 ? firstSlotIndex : (firstSlotIndex ?? 0) + index;
-      patches.push({ kind, slotIndex, segments: [segment] });
-    }
-  }
-  return patches;
 }
 
 interface PartMatch {
@@ -93,58 +73,78 @@ function matchParts(messages: Messages, startIndex: number, layout: DumpLayout):
   return { messageIndexes, endIndex, slotIndex };
 }
 
-function groupByLayout(messages: Messages, startIndex: number, layout: DumpLayout): Dump {
+function locateLayoutPatch(
+  messages: Messages,
+  { parts }: DumpLayout,
+  messageIndexes: readonly number[],
+): PatchLocation['segments'] {
+  return parts.flatMap(({ types, dataLength }, partIndex) => {
+    const messageIndex = messageIndexes[partIndex];
+    const { bytes, type } = messages[messageIndex] ?? { bytes: new Uint8Array(0), type: types[0] };
+    if (dataLength === undefined || !type?.payload) return [];
+    const length = Math.max(0, resolveValue(dataLength, bytes));
+    return [{ messageIndex, payload: type.payload, dataOffset: 0, length }];
+  });
+}
+
+function outlineByLayout(messages: Messages, startIndex: number, layout: DumpLayout): DumpOutline {
   const { messageIndexes, endIndex, slotIndex } = matchParts(messages, startIndex, layout);
-  const missingBlocks = layout.parts.flatMap(({ requiredAs }, partIndex) =>
-    requiredAs && messageIndexes[partIndex] < 0 ? [requiredAs] : [],
-  );
-  const patches: PatchLocation[] = [];
+  const missingBlocks: string[] = [];
+  layout.parts.forEach(({ requiredAs }, partIndex) => {
+    if (requiredAs && messageIndexes[partIndex] < 0) missingBlocks.push(requiredAs);
+  });
+  const isIncomplete = missingBlocks.length > 0;
+  const patchSeries: PatchSeries[] = [];
   if (layout.patch) {
-    const segments = layout.parts.flatMap(({ types, dataLength }, partIndex) => {
-      const messageIndex = messageIndexes[partIndex];
-      const { bytes, type } = messages[messageIndex] ?? { bytes: new Uint8Array(0), type: types[0] };
-      if (dataLength === undefined || !type?.payload) return [];
-      const length = Math.max(0, resolveValue(dataLength, bytes));
-      return [{ messageIndex, payload: type.payload, dataOffset: 0, length }];
-    });
-    patches.push({ kind: layout.patch, slotIndex, segments, isIncomplete: missingBlocks.length > 0 });
+    const segments = locateLayoutPatch(messages, layout, messageIndexes);
+    appendPatch(patchSeries, messages, { kind: layout.patch, slotIndex, segments, isIncomplete });
   }
-  for (let index = startIndex; index < endIndex; index++)
-    patches.push(...locateRecords(messages, index, slotIndex));
+  let effect: Dump['effect'];
+  for (let index = startIndex; index < endIndex; index++) {
+    appendRecords(patchSeries, messages, index, slotIndex);
+    if (layout.hasSharedTarget && getEffectKind(messages[index]) === 'stored') effect = 'stored';
+  }
   const messageCount = endIndex - startIndex;
-  const label =
-    messageCount > 1 || missingBlocks.length > 0 ? layout.label : getMessageLabel(messages[startIndex]);
-  const isStored =
-    layout.hasSharedTarget &&
-    messages.slice(startIndex, endIndex).some((part) => getEffectKind(part) === 'stored');
-  return { label, startIndex, messageCount, missingBlocks, patches, effect: isStored ? 'stored' : undefined };
+  const label = messageCount > 1 || isIncomplete ? layout.label : getMessageLabel(messages[startIndex]);
+  return { label, startIndex, messageCount, missingBlocks, patchSeries, effect };
 }
 
 export function getMessageLabel({ bytes, type }: RecognizedMessage): string {
   return type ? resolveValue(type.label, bytes) : UNKNOWN_MESSAGE_LABEL;
 }
 
-function groupCandidates(messages: Messages, startIndex: number): Dump {
+function outlineDump(messages: Messages, startIndex: number): DumpOutline {
   const message = messages[startIndex];
+  const patchSeries: PatchSeries[] = [];
   const customDump = message.format?.groupDump?.(messages, startIndex);
-  if (customDump) return customDump;
+  if (customDump) {
+    for (const patch of customDump.patches) appendPatch(patchSeries, messages, patch);
+    return { ...customDump, patchSeries };
+  }
   const part = findPart(message.type);
-  if (part) return groupByLayout(messages, startIndex, part.layout);
-  const patches = locateRecords(messages, startIndex, readSlotIndex(message));
-  return { label: getMessageLabel(message), startIndex, messageCount: 1, missingBlocks: [], patches };
+  if (part) return outlineByLayout(messages, startIndex, part.layout);
+  appendRecords(patchSeries, messages, startIndex, readSlotIndex(message));
+  return { label: getMessageLabel(message), startIndex, messageCount: 1, missingBlocks: [], patchSeries };
+}
+
+/** Partitions messages into dumps, in order. */
+export function outlineDumps(messages: Messages): DumpOutline[] {
+  const outlines: DumpOutline[] = [];
+  for (let index = 0; index < messages.length; index += outlines[outlines.length - 1].messageCount) {
+    outlines.push(outlineDump(messages, index));
+  }
+  return outlines;
+}
+
+function expandOutline({ patchSeries, ...outline }: DumpOutline): Dump {
+  return { ...outline, patches: expandSeries(patchSeries) };
 }
 
 /** Returns the dump that starts at `startIndex`, with the patches that can be listed. */
 export function groupDump(messages: Messages, startIndex: number): Dump {
-  const dump = groupCandidates(messages, startIndex);
-  return { ...dump, patches: dump.patches.filter((patch) => isPatchListed(messages, patch)) };
+  return expandOutline(outlineDump(messages, startIndex));
 }
 
-/** Partitions messages into dumps, in order. */
 export function groupDumps(messages: Messages): Dump[] {
-  const dumps: Dump[] = [];
-  for (let index = 0; index < messages.length; index += dumps[dumps.length - 1].messageCount) {
-    dumps.push(groupDump(messages, index));
-  }
-  return dumps;
+  return outlineDumps(messages).map(expandOutline);
 }

@@ -1,5 +1,6 @@
 import type { NameCharset, NameField } from './descriptor';
 
+const LINE_FEED_CODE = 0x0a;
 const SPACE_CODE = 0x20;
 const PRINTABLE_ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => SPACE_CODE + index));
 
@@ -25,19 +26,42 @@ function getDecodingTable(charset: NameCharset): Uint16Array {
   return table;
 }
 
-/** Decodes the name at `offset` and trims its trailing spaces. The result has no control character. */
-export function decodeName(bytes: Uint8Array, offset: number, field: NameField): string {
+/**
+ * Decodes `count` names, `stride` bytes apart, as the lines of one string, each without its trailing spaces.
+ * A name has no control character.
+ */
+export function decodeNames(
+  bytes: Uint8Array,
+  offset: number,
+  field: NameField,
+  count: number,
+  stride: number,
+): string {
   const table = getDecodingTable(field.charset);
-  const codeUnits: number[] = [];
-  let trimmedLength = 0;
-  for (let index = 0; index < field.length; index++) {
-    const codeUnit = table[bytes[offset + index]];
-    if (codeUnit === 0) break;
-    codeUnits.push(codeUnit);
-    if (codeUnit !== SPACE_CODE) trimmedLength = index + 1;
+  const nameLength = field.length;
+  const codeUnits = new Array<number>(count * (nameLength + 1));
+  let lineStart = 0;
+  for (
+    let nameOffset = offset, remainingCount = count;
+    remainingCount > 0;
+    remainingCount--, nameOffset += stride
+  ) {
+    let lineEnd = lineStart;
+    for (let byteOffset = nameOffset, end = nameOffset + nameLength; byteOffset < end; byteOffset++) {
+      const codeUnit = table[bytes[byteOffset]];
+      if (!codeUnit) break;
+      codeUnits[lineEnd++] = codeUnit;
+    }
+    while (lineEnd > lineStart && codeUnits[lineEnd - 1] === SPACE_CODE) lineEnd--;
+    codeUnits[lineEnd] = LINE_FEED_CODE;
+    lineStart = lineEnd + 1;
   }
-  codeUnits.length = trimmedLength;
+  codeUnits.length = lineStart - 1;
   return String.fromCharCode.apply(null, codeUnits);
+}
+
+export function decodeName(bytes: Uint8Array, offset: number, field: NameField): string {
+  return decodeNames(bytes, offset, field, 1, 0);
 }
 
 export function getWritableLength(field: NameField | undefined): number {

@@ -58,14 +58,16 @@ export function findMessageType(bytes: Uint8Array): RegisteredType | null {
   return null;
 }
 
-export function recognizeMessage(bytes: Uint8Array): RecognizedMessage {
+/** A message whose framing has been checked. */
+export type CheckedMessage = Pick<RecognizedMessage, 'bytes' | 'isWellFramed'>;
+
+export function recognizeCheckedMessage({ bytes, isWellFramed }: CheckedMessage): RecognizedMessage {
   const match = findMessageType(bytes);
-  return {
-    bytes,
-    isWellFramed: getFramingProblem(bytes) === null,
-    format: match && match.format,
-    type: match && match.type,
-  };
+  return { bytes, isWellFramed, format: match && match.format, type: match && match.type };
+}
+
+export function recognizeMessage(bytes: Uint8Array): RecognizedMessage {
+  return recognizeCheckedMessage({ bytes, isWellFramed: getFramingProblem(bytes) === null });
 }
 
 const ANY_LENGTH: readonly number[] = [];

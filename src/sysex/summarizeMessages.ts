@@ -1,9 +1,16 @@
 import { getChecksumResult, verifyChecksums } from './checksums';
-import type { PatchLocation, RecognizedMessage } from './descriptor';
-import { groupDumps } from './dumps';
+import type { RecognizedMessage } from './descriptor';
+import { outlineDumps } from './dumps';
 import { findByteCountMismatch, hasWrongLength } from './lengthChecks';
-import { formatPatchSlot, isPatchIntact, readPatchName } from './patchData';
-import { getModel, getRecognition, recognizeMessage } from './registry';
+import { formatPatchSlot, getPatchMessageIndex } from './patchData';
+import { expandSeries, readSeriesNames, type PatchSeries } from './patchSeries';
+import {
+  getModel,
+  getRecognition,
+  recognizeCheckedMessage,
+  recognizeMessage,
+  type CheckedMessage,
+} from './registry';
 import type { ChecksumResult, SysexSummary, VoiceRun } from './summary';
 
 /** Increment it whenever a summary or a sound fingerprint of the same bytes can change: stored ones are rebuilt. */
@@ -26,24 +33,32 @@ function findDominantMessage(messages: readonly RecognizedMessage[]): Recognized
   return dominantMessage;
 }
 
-function listVoiceRuns(
-  messages: readonly RecognizedMessage[],
-  patches: readonly PatchLocation[],
-): VoiceRun[] {
+function listVoiceRuns(patchSeries: readonly PatchSeries[]): VoiceRun[] {
   const runs: VoiceRun[] = [];
-  patches.forEach((patch, patchIndex) => {
-    const family = patch.kind.fmVoice?.family;
-    if (!family || !isPatchIntact(messages, patch)) return;
-    const run: VoiceRun | undefined = runs[runs.length - 1];
-    if (run?.family === family && run.startIndex + run.count === patchIndex) run.count++;
-    else runs.push({ family, startIndex: patchIndex, count: 1 });
-  });
+  let lastRun: VoiceRun | null = null;
+  let startIndex = 0;
+  for (const { first, count, isIntact } of patchSeries) {
+    const family = isIntact ? first.kind.fmVoice?.family : undefined;
+    if (lastRun && lastRun.family === family) {
+      lastRun.count += count;
+    } else {
+      lastRun = family ? { family, startIndex, count } : null;
+      if (lastRun) runs.push(lastRun);
+    }
+    startIndex += count;
+  }
   return runs;
 }
 
-/** Derives the facts that the library stores for an entry. The model is that of the first patch. */
-export function summarizeMessages(messageBytes: readonly Uint8Array[]): SysexSummary {
-  const messages = messageBytes.map(recognizeMessage);
+/** Returns null when the labels are 1, 2, 3 and so on. */
+function joinSlotLabels(patchSeries: readonly PatchSeries[]): string | null {
+  const first = patchSeries.length === 1 ? patchSeries[0].first : null;
+  if (first && !first.slotIndex && !first.kind.formatSlot) return null;
+  const labels = expandSeries(patchSeries).map(formatPatchSlot);
+  return labels.every((label, index) => label === String(index + 1)) ? null : labels.join('\n');
+}
+
+function buildSummary(messages: readonly RecognizedMessage[]): SysexSummary {
   let byteCount = 0;
   let partialCount = 0;
   let badChecksumCount = 0;
@@ -57,11 +72,17 @@ export function summarizeMessages(messageBytes: readonly Uint8Array[]): SysexSum
     if (hasWrongLength(message) || findByteCountMismatch(message)) warningCount++;
     if (CHECKSUM_RANKS[result] > CHECKSUM_RANKS[checksum]) checksum = result;
   }
-  const dumps = groupDumps(messages);
-  const patches = dumps.flatMap((dump) => dump.patches);
-  const slotLabels = patches.map(formatPatchSlot);
-  const firstPatchDump = dumps.find((dump) => dump.patches.length > 0);
-  const mainMessage = firstPatchDump ? messages[firstPatchDump.startIndex] : findDominantMessage(messages);
+  const patchSeries: PatchSeries[] = [];
+  let patchCount = 0;
+  for (const outline of outlineDumps(messages)) {
+    if (outline.missingBlocks.length > 0) warningCount++;
+    for (const series of outline.patchSeries) {
+      patchSeries.push(series);
+      patchCount += series.count;
+    }
+  }
+  const firstPatch = patchCount > 0 ? patchSeries[0].first : null;
+  const mainMessage = firstPatch ? messages[getPatchMessageIndex(firstPatch)] : findDominantMessage(messages);
   return {
     model: mainMessage ? getModel(mainMessage) : null,
     recognition: mainMessage ? getRecognition(mainMessage) : 'unverified',
@@ -69,14 +90,25 @@ export function summarizeMessages(messageBytes: readonly Uint8Array[]): SysexSum
     byteCount,
     partialCount,
     badChecksumCount,
-    warningCount: warningCount + dumps.filter((dump) => dump.missingBlocks.length > 0).length,
+    warningCount,
     checksum,
-    patchCount: patches.length,
-    patchNoun: patches[0]?.kind.noun ?? 'patch',
-    patchNames: patches.map((patch) => readPatchName(messages, patch) ?? '').join('\n'),
-    slotLabels: slotLabels.every((label, index) => label === String(index + 1))
-      ? null
-      : slotLabels.join('\n'),
-    voiceRuns: listVoiceRuns(messages, patches),
+    patchCount,
+    patchNoun:
+      firstPatch && patchSeries.every(({ first }) => first.kind.noun === firstPatch.kind.noun)
+        ? firstPatch.kind.noun
+        : 'patch',
+    patchNames: patchSeries.map((series) => readSeriesNames(messages, series)).join('\n'),
+    slotLabels: joinSlotLabels(patchSeries),
+    voiceRuns: listVoiceRuns(patchSeries),
   };
+}
+
+/** Derives the facts that the library stores for an entry. The model is that of the first patch. */
+export function summarizeMessages(messageBytes: readonly Uint8Array[]): SysexSummary {
+  return buildSummary(messageBytes.map(recognizeMessage));
+}
+
+/** Like summarizeMessages, for a caller whose parser has already scanned the bytes for their framing. */
+export function summarizeCheckedMessages(messages: readonly CheckedMessage[]): SysexSummary {
+  return buildSummary(messages.map(recognizeCheckedMessage));
 }
