@@ -51,13 +51,23 @@ export const PACING_PRESETS: readonly PacingPreset[] = [
   },
 ];
 
-export function findPacingPreset(settings: PacingSettings): PacingPreset | undefined {
-  return PACING_PRESETS.find(
-    (preset) =>
-      preset.settings.gapMs === settings.gapMs &&
-      preset.settings.chunkBytes === settings.chunkBytes &&
-      preset.settings.bytesPerSecond === settings.bytesPerSecond,
+export function arePacingSettingsEqual(first: PacingSettings, second: PacingSettings): boolean {
+  return (
+    first.gapMs === second.gapMs &&
+    first.chunkBytes === second.chunkBytes &&
+    first.bytesPerSecond === second.bytesPerSecond
   );
+}
+
+export function findPacingPreset(settings: PacingSettings): PacingPreset | undefined {
+  return PACING_PRESETS.find((preset) => arePacingSettingsEqual(preset.settings, settings));
+}
+
+export function findPacingProfile(
+  profiles: readonly PacingProfile[],
+  destinationName: string | undefined,
+): PacingProfile | undefined {
+  return profiles.find((profile) => profile.destinationName === destinationName);
 }
 
 /** Returns the speed and chunk size in effect for a destination. profile is undefined when it has none. */

@@ -1,13 +1,18 @@
+import type { IncomingMessage } from '@/src/midi/midiInput';
 import type { Gap } from '@/src/sysex/descriptor';
+import type { MessageEffect } from '@/src/sysex/inspection';
 import type { ExpectedReply, RequestParameters, RequestPreset } from '@/src/sysex/instrumentDescriptor';
+import { buildRequestSteps } from '@/src/sysex/requests';
 
 import type { PacingSettings } from './pacing';
 import type { ItemSource, ProgramChange, Receipt, SendOptions } from './types';
 
+export const DEFAULT_REPLY_TIMEOUT_MS = 2000;
+
 export interface ReplyExpectation extends ExpectedReply {
   /** The silence after which the runner proceeds to the next step. Default: DEFAULT_REPLY_TIMEOUT_MS. */
   timeoutMs?: number;
-  /** The longest message of the reply. A transport that reports only whole messages is silent while it arrives. */
+  /** Default: the format's. A transport that reports only whole messages is silent while one arrives. */
   maxMessageBytes?: number;
 }
 
@@ -16,6 +21,8 @@ export interface SysexReviewStep {
   bytes: Uint8Array;
   /** Default: the recognised label of bytes. */
   label?: string;
+  /** Default: the effect of the recognised message type. */
+  effect?: MessageEffect;
   /** Default: the gap of the recognised format. */
   gap?: Gap;
   /** The pause that followed the message in its file. */
@@ -36,8 +43,6 @@ export interface ReviewItem {
   steps: readonly ReviewStep[];
   /** A port key. Without one, Review proposes the destination last used for the model. */
   destinationId?: string | null;
-  /** The model under which choices are remembered. Default: the recognised model of the steps. */
-  model?: string | null;
   /** Initial options. An omitted option takes the remembered choice. */
   options?: Partial<SendOptions>;
   /**
@@ -58,15 +63,11 @@ export interface StepReply {
   /** Index in the item's steps. */
   itemStepIndex: number;
   /** The matching messages in order of arrival, partial ones included. Empty when nothing arrived. */
-  messages: readonly ReplyMessage[];
+  messages: readonly IncomingMessage[];
   /** False when the timeout or the end of the transfer came before ExpectedReply.messageCount messages. */
   isComplete: boolean;
-}
-
-export interface ReplyMessage {
-  bytes: Uint8Array;
-  sourceName: string;
-  termination: 'f7' | 'status-interrupt' | 'timeout';
+  /** True when the transfer ended before the reply was complete or timed out. */
+  isInterrupted: boolean;
 }
 
 /** Callbacks of one transfer. They observe it and cannot change its plan. */
@@ -86,6 +87,10 @@ export interface ReviewRequest extends TransferListener {
   items: readonly ReviewItem[];
   /** For users. Review adds its own, among them the one about a Program Change that discards an unsaved edit. */
   warnings?: readonly string[];
+  /** True when an item without a destination blocks the review instead of getting a proposal. */
+  requiresChosenDestinations?: boolean;
+  /** True for a test, whose destinations and options are not remembered. */
+  isDiagnostic?: boolean;
   /** Replaces the pacing profiles of the destinations. */
   pacing?: PacingSettings;
   /** A port key. Default: the sources that findReplySources returns for each destination. */
@@ -100,13 +105,11 @@ export interface ReviewRequest extends TransferListener {
 }
 
 /** Returns the steps of one request, for an item with hasFixedBytes. */
-export function buildRequestSteps(preset: RequestPreset, parameters: RequestParameters): ReviewStep[] {
+export function buildPresetSteps(preset: RequestPreset, parameters: RequestParameters): ReviewStep[] {
   const slotSuffix = preset.slots ? ` ${preset.slots.formatSlot(parameters.slotIndex)}` : '';
-  return preset
-    .buildSteps(parameters)
-    .map((step) =>
-      step.kind === 'sysex'
-        ? { ...step, gap: preset.gap, label: `Request: ${preset.label}${slotSuffix}` }
-        : { ...step, channel: parameters.channel },
-    );
+  return buildRequestSteps(preset, parameters).map((step) =>
+    step.kind === 'sysex'
+      ? { ...step, gap: preset.gap, label: `Request: ${preset.label}${slotSuffix}` }
+      : { ...step, channel: parameters.channel },
+  );
 }
