@@ -1,0 +1,1 @@
+export { CableTestScreen as default } from '@/src/components/cableTest/CableTestScreen';

@@ -1,0 +1,131 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/src/components/common/AppText';
+import { Banner } from '@/src/components/common/Banner';
+import { Button, type ButtonAction } from '@/src/components/common/Button';
+import { Card, CardBand } from '@/src/components/common/Card';
+import { formatDateTime } from '@/src/components/common/dates';
+import { FactRow } from '@/src/components/common/FactRow';
+import { Screen } from '@/src/components/common/Screen';
+import { StatusLabel } from '@/src/components/common/StatusLabel';
+import type { HeaderAction } from '@/src/components/navigation/headerActions';
+import { TransferList } from '@/src/components/review/TransferList';
+import { formatByteCount, formatDuration } from '@/src/sysex/quantities';
+import { findResumeStepIndex } from '@/src/transfer/libraryRequests';
+import { describeGaps, describeOptions } from '@/src/transfer/summaries';
+import type { Receipt, ReceiptItem, ReceiptStep } from '@/src/transfer/types';
+
+import { ReadBackCard } from './ReadBackCard';
+import {
+  describeSentCount,
+  getItemStatus,
+  getStepStatus,
+  OUTCOME_LABELS,
+  RECEIPT_DISCLAIMER,
+} from './receiptLabels';
+
+interface ItemWithSteps extends ReceiptItem {
+  steps: ReceiptStep[];
+}
+
+function groupSteps(receipt: Receipt): ItemWithSteps[] {
+  const items = receipt.items.map((item): ItemWithSteps => ({ ...item, steps: [] }));
+  for (const step of receipt.steps) items.at(step.itemIndex)?.steps.push(step);
+  return items.filter((item) => item.steps.length > 0);
+}
+
+function StepLines({ step }: { step: ReceiptStep }): ReactElement {
+  return (
+    <>
+      <AppText>{step.label}</AppText>
+      <StatusLabel {...getStepStatus(step)} />
+      <AppText variant="monoDetail">
+        {formatByteCount(step.length)} · {describeGaps([step])}
+      </AppText>
+      <AppText variant="monoDetail" selectable>
+        {step.sha}
+      </AppText>
+    </>
+  );
+}
+
+function ItemLines({ item }: { item: ItemWithSteps }): ReactElement {
+  const options = describeOptions(item.options);
+  return (
+    <>
+      <AppText variant="title">{item.name}</AppText>
+      {options.length > 0 && <AppText variant="detail">{options.join(' · ')}</AppText>}
+      {item.steps.length === 1 ? (
+        <StepLines step={item.steps[0]} />
+      ) : (
+        <>
+          <StatusLabel {...getItemStatus(item.steps)} />
+          <AppText variant="monoDetail">{describeGaps(item.steps)}</AppText>
+        </>
+      )}
+    </>
+  );
+}
+
+interface ReceiptScreenProps {
+  receipt: Receipt;
+  leftAction?: HeaderAction;
+  /** Leaves Review, when the receipt is shown there. */
+  doneAction?: ButtonAction;
+}
+
+export function ReceiptScreen({ receipt, leftAction, doneAction }: ReceiptScreenProps): ReactElement {
+  const { label, tone } = OUTCOME_LABELS[receipt.outcome];
+  const canResume = findResumeStepIndex(receipt) !== null;
+  const durationMs = Math.max(0, Date.parse(receipt.endedAt) - Date.parse(receipt.startedAt));
+  return (
+    <Screen
+      title="Receipt"
+      leftAction={leftAction}
+      scroll={false}
+      footer={
+        (doneAction || canResume) && (
+          <>
+            {doneAction && <Button grow variant={canResume ? 'secondary' : 'primary'} {...doneAction} />}
+            {canResume && (
+              <Button
+                grow
+                variant="primary"
+                label="Review the rest"
+                onPress={() => router.navigate({ pathname: '/review', params: { receiptId: receipt.id } })}
+              />
+            )}
+          </>
+        )
+      }
+    >
+      <TransferList
+        items={groupSteps(receipt)}
+        header={
+          <>
+            <Banner
+              kind={tone}
+              title={label}
+              message={`${describeSentCount(receipt)}. ${receipt.error ?? ''}`.trim()}
+            />
+            <AppText variant="detail">{RECEIPT_DISCLAIMER}</AppText>
+            <ReadBackCard receipt={receipt} />
+          </>
+        }
+        footer={
+          <Card title="Transfer">
+            <FactRow label="Name" value={receipt.title} />
+            <FactRow label="Started" value={formatDateTime(receipt.startedAt)} />
+            {receipt.acceptedStepCount !== null && (
+              <FactRow label="Duration" value={formatDuration(durationMs)} />
+            )}
+          </Card>
+        }
+        renderDestination={(item) => <CardBand title={`To ${item.steps[0].destinationName}`} />}
+        renderItem={(item) => <ItemLines item={item} />}
+        renderStep={(step) => <StepLines step={step} />}
+      />
+    </Screen>
+  );
+}

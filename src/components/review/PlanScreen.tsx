@@ -1,0 +1,139 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/src/components/common/Banner';
+import { Button } from '@/src/components/common/Button';
+import { Screen } from '@/src/components/common/Screen';
+import { ValueStrip, type StripValue } from '@/src/components/common/ValueStrip';
+import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
+import { useIsTransferRunning } from '@/src/context/transfer';
+import { formatDuration, formatInteger } from '@/src/sysex/quantities';
+import type { DraftItem, TransferDraft } from '@/src/transfer/draft';
+import { NO_DESTINATION_TEXT } from '@/src/transfer/draftProblems';
+import type { ReviewSession, ReviewState } from '@/src/transfer/reviewSession';
+
+import { DestinationBand } from './DestinationBand';
+import { ItemOptions } from './ItemOptions';
+import { PlanItemLines, PlanStepLines } from './PlanLines';
+import { TransferList } from './TransferList';
+import { REVIEW_TITLE, useCloseAction } from './useCloseAction';
+
+const MAX_LISTED_PROBLEM_COUNT = 8;
+
+function formatProblems(texts: readonly string[]): string {
+  const omittedCount = texts.length - MAX_LISTED_PROBLEM_COUNT;
+  const listed = texts.slice(0, MAX_LISTED_PROBLEM_COUNT).join('\n\n');
+  return omittedCount > 0 ? `${listed}\n\nAnd ${formatInteger(omittedCount)} more.` : listed;
+}
+
+function listTotals({ items, stepCount, byteCount, durationMs }: TransferDraft): StripValue[] {
+  const destinationCount = new Set(items.flatMap((item) => item.destinationId ?? [])).size;
+  return [
+    {
+      label: destinationCount === 1 ? 'Destination' : 'Destinations',
+      value: formatInteger(destinationCount),
+    },
+    { label: stepCount === 1 ? 'Message' : 'Messages', value: formatInteger(stepCount) },
+    { label: 'Bytes', value: formatInteger(byteCount) },
+    { label: 'Estimate', value: formatDuration(durationMs) },
+  ];
+}
+
+function SysexWarning({ items }: { items: readonly DraftItem[] }): ReactElement {
+  const overwritingItem = items.find(({ steps }) =>
+    steps.some(({ effect }) => effect.kind === 'stored' || effect.kind === 'unknown'),
+  );
+  const openBackup = ({ destinationId, model }: DraftItem): void =>
+    router.dismissTo(
+      {
+        pathname: '/instrument-backup',
+        params: { ...(destinationId && { destinationId }), ...(model && { model }) },
+      },
+      { withAnchor: true },
+    );
+  return (
+    <Banner
+      kind="warning"
+      message={`SysEx can change your instrument’s sounds and settings.${overwritingItem ? ' Sevenbit cannot undo that.' : ''}`}
+      actions={overwritingItem && [{ label: 'Back up first', onPress: () => openBackup(overwritingItem) }]}
+    />
+  );
+}
+
+interface PlanScreenProps extends Pick<ReviewState, 'plan' | 'buildProgress'> {
+  session: ReviewSession;
+  draft: TransferDraft;
+  onConfirm(planId: string): void;
+}
+
+export function PlanScreen({
+  session,
+  draft,
+  plan,
+  buildProgress,
+  onConfirm,
+}: PlanScreenProps): ReactElement {
+  const closeAction = useCloseAction();
+  const isOtherTransferRunning = useIsTransferRunning();
+  // The destination's own row asks for that choice.
+  const blockers = draft.blockers.filter((blocker) => blocker !== NO_DESTINATION_TEXT);
+
+  function replaceDestination(previousId: string | null, destinationId: string): void {
+    const itemIndexes = draft.items.flatMap((item, index) =>
+      item.destinationId === previousId ? [index] : [],
+    );
+    session.setDestination(itemIndexes, destinationId);
+  }
+
+  return (
+    <Screen
+      title={REVIEW_TITLE}
+      leftAction={closeAction}
+      scroll={false}
+      footer={
+        <Button
+          grow
+          variant="primary"
+          label={
+            buildProgress === null ? 'Confirm and send' : `Preparing… ${Math.floor(buildProgress * 100)}%`
+          }
+          disabled={!plan || isOtherTransferRunning}
+          onPress={() => plan && onConfirm(plan.id)}
+        />
+      }
+    >
+      <TransferList
+        items={draft.items}
+        header={
+          <>
+            <ValueStrip values={listTotals(draft)} />
+            <MidiAccessBanner />
+            {isOtherTransferRunning && (
+              <Banner
+                kind="info"
+                message="Another transfer is finishing. You can confirm this one when it ends."
+              />
+            )}
+            {blockers.length > 0 && (
+              <Banner kind="error" title="Sending is blocked" message={formatProblems(blockers)} />
+            )}
+            {draft.warnings.length > 0 && <Banner kind="warning" message={formatProblems(draft.warnings)} />}
+          </>
+        }
+        footer={<SysexWarning items={draft.items} />}
+        renderDestination={(item) => (
+          <DestinationBand item={item} onChange={(id) => replaceDestination(item.destinationId, id)} />
+        )}
+        renderItem={(item, { itemIndex, stepIndex }) => (
+          <>
+            <PlanItemLines item={item} firstSha={plan?.steps[stepIndex]?.messageSha} />
+            <ItemOptions item={item} onChange={(options) => session.setOptions(itemIndex, options)} />
+          </>
+        )}
+        renderStep={(step, { stepIndex }) => (
+          <PlanStepLines step={step} sha={plan?.steps[stepIndex]?.messageSha} />
+        )}
+      />
+    </Screen>
+  );
+}
