@@ -94,14 +94,14 @@ export function AuditionScreen(): ReactElement {
           />
         </CardBody>
       </Card>
-      <Card padded title="Action">
-        <SegmentedControl
-          label="Action"
-          options={ACTION_OPTIONS}
-          value={form.actionType}
-          onChange={(actionType) => updateForm({ actionType })}
-        />
-        {'note' in action && (
+      <SegmentedControl
+        label="Action"
+        options={ACTION_OPTIONS}
+        value={form.actionType}
+        onChange={(actionType) => updateForm({ actionType })}
+      />
+      {'note' in action && (
+        <Card padded>
           <SliderField
             label={action.type === 'chord' ? 'Root note' : 'Note number'}
             value={action.note}
@@ -109,8 +109,10 @@ export function AuditionScreen(): ReactElement {
             maximum={getMaximumNote(action.type)}
             onChange={(note) => updateForm({ note })}
           />
-        )}
-        {action.type === 'program' && (
+        </Card>
+      )}
+      {action.type === 'program' && (
+        <Card padded>
           <SliderField
             label="Program number"
             value={action.program}
@@ -118,8 +120,8 @@ export function AuditionScreen(): ReactElement {
             maximum={127}
             onChange={(program) => updateForm({ program })}
           />
-        )}
-      </Card>
+        </Card>
+      )}
       <Card title="Will send">
         <Row {...description}>
           <AppText variant="monoDetail">

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
@@ -12,7 +12,7 @@ import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { usePortDirectory, usePorts } from '@/src/context/ports';
 import type { ConnectedPort } from '@/src/midi/portKeys';
-import { layoutStyles } from '@/src/theme/layout';
+import { layoutStyles, spacing } from '@/src/theme/layout';
 
 import { BluetoothCard } from './BluetoothCard';
 
@@ -24,7 +24,7 @@ interface PortCardProps {
 
 function PortCard({ title, accessory, ports }: PortCardProps): ReactElement {
   return (
-    <View role="group" aria-label={title}>
+    <View role="group" aria-label={title} style={styles.portCard}>
       <Card title={title} accessory={accessory}>
         {ports.length === 0 && <Row tone="secondary" title="None" />}
         {ports.map((port) => (
@@ -58,8 +58,12 @@ export function ConnectionsScreen(): ReactElement {
           message="Plug in a MIDI interface or a USB instrument, or open another MIDI app. It appears here by itself."
         />
       )}
-      {hasPorts && <PortCard title="Destinations" accessory="Sevenbit sends to these" ports={destinations} />}
-      {hasPorts && <PortCard title="Sources" accessory="Sevenbit listens to these" ports={sources} />}
+      {hasPorts && (
+        <View style={styles.portCards}>
+          <PortCard title="Destinations" accessory="Sevenbit sends to these" ports={destinations} />
+          <PortCard title="Sources" accessory="Sevenbit listens to these" ports={sources} />
+        </View>
+      )}
       {status !== 'unsupported' && <BluetoothCard />}
       <Card>
         <Row
@@ -78,3 +82,8 @@ export function ConnectionsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  portCards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  portCard: { flexGrow: 1, flexBasis: 280 },
+});

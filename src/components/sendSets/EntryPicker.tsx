@@ -11,6 +11,7 @@ import { CheckRow } from '@/src/components/common/Row';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import { SearchField } from '@/src/components/common/SearchField';
 import { SummaryLine } from '@/src/components/inspector/SummaryLine';
+import { setSheetHasUnsavedInput } from '@/src/context/sheets';
 import { useWorkspaceState } from '@/src/context/workspace';
 import { formatCount } from '@/src/sysex/quantities';
 import { layoutStyles, spacing } from '@/src/theme/layout';
@@ -50,6 +51,12 @@ export function EntryPicker({ onSubmit }: { onSubmit(entryIds: string[]): void }
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const matches = searchEntries(useCandidateEntries(favouritesOnly), query);
 
+  function selectEntry(entryId: string, isSelected: boolean): void {
+    const entryIds = isSelected ? [...selectedIds, entryId] : selectedIds.filter((id) => id !== entryId);
+    setSelectedIds(entryIds);
+    setSheetHasUnsavedInput(entryIds.length > 0);
+  }
+
   function changeQuery(text: string): void {
     setQuery(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -84,13 +91,10 @@ export function EntryPicker({ onSubmit }: { onSubmit(entryIds: string[]): void }
             <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
               <CheckRow
                 title={entry.name}
+                detail={entry.path ?? undefined}
                 value={selectionIndex < 0 ? undefined : String(selectionIndex + 1)}
                 checked={selectionIndex >= 0}
-                onChange={(isChecked) =>
-                  setSelectedIds(
-                    isChecked ? [...selectedIds, entry.id] : selectedIds.filter((id) => id !== entry.id),
-                  )
-                }
+                onChange={(isChecked) => selectEntry(entry.id, isChecked)}
               >
                 <SummaryLine summary={entry.summary} />
                 <MatchingPatches entry={entry} query={query} />

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { ActionBar } from '@/src/components/common/ActionBar';
 import { AppText } from '@/src/components/common/AppText';
+import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { ScreenScroll } from '@/src/components/common/ScreenScroll';
-import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { Stepper } from '@/src/components/common/Stepper';
 import { OptionalSetting } from '@/src/components/forms/OptionalSetting';
 import { usePickDestination } from '@/src/components/ports/usePickPort';
@@ -107,6 +107,11 @@ export function ItemForm({ setId, itemId, onClose }: ItemFormProps): ReactElemen
   const itemCount = sendSet.items.length;
   const [resolvedItem] = resolveItems({ ...sendSet, items: [item] }, entriesById, destinations);
 
+  function removeFromSet(): void {
+    onClose();
+    removeItem(resolvedItem, itemIndex);
+  }
+
   async function changeDestination(): Promise<void> {
     const destinationId = await pickDestination({
       selectedId: item.destinationId,
@@ -118,14 +123,13 @@ export function ItemForm({ setId, itemId, onClose }: ItemFormProps): ReactElemen
   return (
     <>
       <ScreenScroll>
+        {resolvedItem.problem && <Banner kind="error" message={resolvedItem.problem} />}
         <Card title="Destination">
           <Row
             title={describeDestination(resolvedItem)}
             detail={item.destinationId === null ? resolvedItem.destination?.name : undefined}
             onPress={changeDestination}
-          >
-            {resolvedItem.problem && <StatusLabel tone="error" label={resolvedItem.problem} />}
-          </Row>
+          />
         </Card>
         {resolvedItem.entry && (
           <ItemOptions item={item} onChange={(changes) => updateItem(itemId, changes)} />
@@ -159,23 +163,14 @@ export function ItemForm({ setId, itemId, onClose }: ItemFormProps): ReactElemen
             )}
           </Card>
         )}
-        <Card>
-          {resolvedItem.entry && (
+        {resolvedItem.entry && (
+          <Card>
             <Row icon="library" title="Open the entry" onPress={() => onClose('openEntry')} />
-          )}
-          <Row
-            icon="delete"
-            tone="error"
-            title="Remove from set"
-            chevron={false}
-            onPress={() => {
-              onClose();
-              removeItem(resolvedItem, itemIndex);
-            }}
-          />
-        </Card>
+          </Card>
+        )}
       </ScreenScroll>
       <ActionBar>
+        <Button grow variant="destructive" label="Remove" onPress={removeFromSet} />
         <Button grow variant="primary" label="Done" onPress={onClose} />
       </ActionBar>
     </>

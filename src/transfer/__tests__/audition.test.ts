@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { FakeMidiTransport } from '@/dev/FakeMidiTransport';
