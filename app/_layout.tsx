@@ -1,8 +1,10 @@
 import { Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { FileDropZone } from '@/src/components/import/FileDropZone';
 import { BrowserSheetHost } from '@/src/components/overlays/BrowserSheetHost';
 import { TaskDialog } from '@/src/components/overlays/TaskDialog';
+import { WorkspaceGate } from '@/src/components/storage/WorkspaceGate';
 import { getSheetOptions, NAVIGATION_THEME, STACK_OPTIONS } from '@/src/theme/navigation';
 
 export { ErrorScreen as ErrorBoundary } from '@/src/components/navigation/ErrorScreen';
@@ -12,11 +14,14 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
-      <Stack screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-        <Stack.Screen name="review" options={{ presentation: 'modal' }} />
-        <Stack.Screen name="sheet" options={({ route }) => getSheetOptions(route.params)} />
-      </Stack>
+      <WorkspaceGate>
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+          <Stack.Screen name="review" options={{ presentation: 'modal' }} />
+          <Stack.Screen name="sheet" options={({ route }) => getSheetOptions(route.params)} />
+        </Stack>
+        <FileDropZone />
+      </WorkspaceGate>
       <TaskDialog />
       {Platform.OS === 'web' && <BrowserSheetHost />}
     </ThemeProvider>

@@ -2,10 +2,12 @@ import { NativeTabs } from 'expo-router/unstable-native-tabs';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { TABS } from '@/src/components/navigation/tabs';
+import { useSystemShortcuts } from '@/src/hooks/useSystemShortcuts';
 import { colors } from '@/src/theme/colors';
 import { ICONS } from '@/src/theme/icons';
 
 export default function TabsLayout(): ReactElement {
+  useSystemShortcuts();
   return (
     <NativeTabs
       tintColor={colors.accent}

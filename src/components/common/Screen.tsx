@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { ScreenHeaderProps } from '@/src/components/navigation/headerActions';
 import { ScreenHeader } from '@/src/components/navigation/ScreenHeader';
 import { ToastHost } from '@/src/components/overlays/ToastHost';
+import { StorageBanner } from '@/src/components/storage/StorageBanner';
 import { layoutStyles } from '@/src/theme/layout';
 import { ActionBar } from './ActionBar';
 import { ScreenScroll } from './ScreenScroll';
@@ -36,6 +37,7 @@ export function Screen({
         keyboardVerticalOffset={headerHeight}
         style={[layoutStyles.fill, layoutStyles.centeredColumn]}
       >
+        <StorageBanner />
         <View style={layoutStyles.fill}>{scroll ? <ScreenScroll>{children}</ScreenScroll> : children}</View>
         <ToastHost />
         {footer ? <ActionBar>{footer}</ActionBar> : null}

@@ -34,9 +34,10 @@ export function Stepper({
   }
 
   function changeText(text: string): void {
-    const isValid = /^\d+$/.test(text) && Number(text) >= minimum && Number(text) <= maximum;
-    if (isValid) changeValue(Number(text));
-    else setInvalidText(text);
+    const isInteger = /^\d+$/.test(text);
+    // Clamping keeps the value from staying at a valid prefix of the text: 250 for "2500".
+    if (isInteger) changeValue(Number(text));
+    if (!isInteger || Number(text) < minimum || Number(text) > maximum) setInvalidText(text);
   }
 
   return (

@@ -4,17 +4,25 @@ import { Badge } from '@/src/components/common/Badge';
 import { Banner } from '@/src/components/common/Banner';
 import type { ButtonAction } from '@/src/components/common/Button';
 import { ValueStrip } from '@/src/components/common/ValueStrip';
-import type { Inspection } from '@/src/sysex/inspection';
+import type { Inspection, MessageWarning } from '@/src/sysex/inspection';
 import { formatCount, formatInteger, pluralizeNoun } from '@/src/sysex/quantities';
 import type { ChecksumResult, SysexSummary } from '@/src/sysex/summary';
 import { layoutStyles } from '@/src/theme/layout';
-import { CHECKSUM_STATUSES, getVerificationStatus, RECOGNITION_LABELS } from './verificationStatus';
+import { CHECKSUM_STATUSES, RECOGNITION_LABELS } from './verificationStatus';
 
 const CHECKSUM_VALUES: Record<ChecksumResult, string> = {
   valid: 'OK',
   invalid: 'BAD',
   none: 'NONE',
   unknown: '?',
+};
+
+const WARNING_TITLES: Record<MessageWarning['code'], string> = {
+  framing: 'Partial or damaged',
+  length: 'Length warning',
+  'byte-count': 'Length warning',
+  checksum: 'Bad checksum',
+  'incomplete-dump': 'Incomplete dump',
 };
 
 interface InspectionOverviewProps {
@@ -31,6 +39,7 @@ export function InspectionOverview({
   const [count, noun] =
     summary.patchCount > 0 ? [summary.patchCount, summary.patchNoun] : [summary.messageCount, 'message'];
   const warnings = inspection.messages.flatMap((message) => message.warnings);
+  const mainWarning = warnings.find(({ code }) => code === 'framing') ?? warnings.at(0);
   const moreWarnings =
     warnings.length > 1 ? ` The Inspector lists ${formatCount(warnings.length - 1, 'more problem')}.` : '';
   return (
@@ -54,11 +63,11 @@ export function InspectionOverview({
         />
         {inspection.messages.some((message) => message.isVolcaCompatible) && <Badge label="volca fm · fm2" />}
       </View>
-      {warnings.length > 0 && (
+      {mainWarning && (
         <Banner
-          kind={summary.partialCount > 0 ? 'error' : 'warning'}
-          title={getVerificationStatus(summary).label}
-          message={warnings[0].text + moreWarnings}
+          kind={mainWarning.code === 'framing' ? 'error' : 'warning'}
+          title={WARNING_TITLES[mainWarning.code]}
+          message={mainWarning.text + moreWarnings}
           actions={problemActions}
         />
       )}

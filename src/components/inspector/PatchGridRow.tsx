@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/common/AppText';
 import { Icon } from '@/src/components/common/Icon';
-import { formatSlotLabel } from '@/src/components/patch/patchLabels';
+import { formatPatchName, formatSlotLabel } from '@/src/components/patch/patchLabels';
 import type { InspectedPatch } from '@/src/sysex/inspection';
 import { colors } from '@/src/theme/colors';
 import { layoutStyles, sizes, spacing } from '@/src/theme/layout';
@@ -19,7 +19,7 @@ interface PatchCellProps extends PatchGridOptions {
 
 function PatchCell({ patch, patchIndex, favouritePatchIndexes, onPressPatch }: PatchCellProps): ReactElement {
   const slotLabel = formatSlotLabel(patch.slotLabel);
-  const name = patch.name || 'No name';
+  const name = formatPatchName(patch.name);
   const isFavourite = favouritePatchIndexes?.includes(patchIndex);
   const content = (
     <>

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Card } from '@/src/components/common/Card';
+import { formatDateTime } from '@/src/components/common/dates';
+import { FactRow } from '@/src/components/common/FactRow';
+import { Row } from '@/src/components/common/Row';
+import { TextField } from '@/src/components/common/TextField';
+import { useEntry, useWorkspace } from '@/src/context/workspace';
+import { useAutosavedText } from '@/src/hooks/useAutosavedText';
+import { type Entry, type EntryOrigin, MAX_NAME_LENGTH } from '@/src/workspace/entities';
+import { TagEditor } from './TagEditor';
+
+const ORIGIN_LABELS: Record<EntryOrigin, string> = {
+  import: 'Imported',
+  capture: 'Captured',
+  edit: 'Saved as a copy',
+  bank: 'Built',
+  repair: 'Repaired',
+  sample: 'Copied from samples',
+  recovery: 'Recovered',
+};
+
+export function EntryNotes({ entry }: { entry: Entry }): ReactElement {
+  const workspace = useWorkspace();
+  const parent = useEntry(entry.parentId);
+  const nameField = useAutosavedText(entry.name, (name) => {
+    if (name.trim() !== '') void workspace.updateEntries([entry.id], { name });
+  });
+  const notesField = useAutosavedText(
+    entry.notes,
+    (notes) => void workspace.updateEntries([entry.id], { notes }),
+  );
+  return (
+    <>
+      <Card padded>
+        <TextField
+          label="Name"
+          maxLength={MAX_NAME_LENGTH}
+          error={nameField.value.trim() === '' ? 'An entry needs a name.' : null}
+          {...nameField}
+        />
+        <TextField label="Notes" multiline {...notesField} />
+      </Card>
+      <TagEditor entry={entry} />
+      <Card title="History">
+        <FactRow label={ORIGIN_LABELS[entry.origin]} value={formatDateTime(entry.createdAt)} />
+        {entry.updatedAt !== entry.createdAt && (
+          <FactRow label="Details changed" value={formatDateTime(entry.updatedAt)} />
+        )}
+        {entry.path !== null && <FactRow label="Path in zip" value={entry.path} />}
+        {parent && (
+          <Row
+            title={parent.name}
+            detail="The original of this entry"
+            onPress={() => router.push({ pathname: '/entry/[id]', params: { id: parent.id } })}
+          />
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Banner } from '@/src/components/common/Banner';
+import { LoadedContent } from '@/src/components/common/LoadedContent';
+import { InspectionList } from '@/src/components/inspector/InspectionList';
+import { getPatchHref } from '@/src/components/patch/patchLabels';
+import type { AsyncValue } from '@/src/hooks/useAsyncValue';
+import type { Entry } from '@/src/workspace/entities';
+import { EntryNotes } from './EntryNotes';
+import { openRepair } from './useEntryActions';
+import type { EntryContent } from './useEntryContent';
+
+export function EntryView({
+  entry,
+  content,
+}: {
+  entry: Entry;
+  content: AsyncValue<EntryContent>;
+}): ReactElement {
+  const openBankBuilder = (): void =>
+    router.push({ pathname: '/bank-builder', params: { entryId: entry.id } });
+  return (
+    <LoadedContent subject="entry" content={content}>
+      {({ messages, inspection, repairLabel }) => (
+        <InspectionList
+          messages={messages}
+          inspection={inspection}
+          summary={entry.summary}
+          header={
+            entry.importNotes.length > 0 && <Banner kind="info" message={entry.importNotes.join(' ')} />
+          }
+          problemActions={
+            repairLabel ? [{ label: repairLabel, onPress: () => openRepair(entry.id) }] : undefined
+          }
+          patchListAction={
+            entry.summary.voiceRuns.length > 0
+              ? { label: 'Open in bank builder', onPress: openBankBuilder }
+              : undefined
+          }
+          notesSection={<EntryNotes entry={entry} />}
+          favouritePatchIndexes={entry.favouritePatchIndexes}
+          onPressPatch={(patchIndex) => router.push(getPatchHref(entry.id, patchIndex))}
+        />
+      )}
+    </LoadedContent>
+  );
+}
