@@ -11,7 +11,7 @@ export const MAX_CAPTURED_MESSAGE_BYTES = 16 * 1024 * 1024;
 const TIMEOUT_GRACE_MS = 100;
 const TIMING_CLOCK = 0xf8;
 
-export type ActivityKind = 'sysex' | 'notes' | 'clock' | 'other';
+export type ActivityKind = 'sysex' | 'notes' | 'controls' | 'clock' | 'other';
 
 export interface SourceReaderHandlers {
   onMessage(message: FramedMessage): void;
@@ -21,6 +21,7 @@ export interface SourceReaderHandlers {
 
 function getActivityKind(status: number): ActivityKind {
   if (status < 0xa0) return 'notes';
+  if (status < SYSEX_START) return 'controls';
   return status === TIMING_CLOCK ? 'clock' : 'other';
 }
 
@@ -46,6 +47,10 @@ export class SourceReader {
 
   getPendingByteCount(): number {
     return this.parser.getPendingByteCount();
+  }
+
+  getPendingBytes(): Uint8Array {
+    return this.parser.getPendingBytes();
   }
 
   pushBytes(bytes: Uint8Array): void {

@@ -31,6 +31,8 @@ export interface MidiInput {
   onActivity(listener: (activity: SourceActivity) => void): Unsubscribe;
   /** Returns the length so far of the message that is arriving on one source, or on all. 0 between messages. */
   getPendingByteCount(portId?: string): number;
+  /** Returns a view of the message that is arriving on a source, valid until its next bytes arrive. */
+  getPendingBytes(portId: string): Uint8Array;
 }
 
 interface OpenSource {
@@ -124,6 +126,7 @@ export function createMidiInput(transport: MidiTransport, directory: PortDirecto
     openSource,
     openSources,
     getPendingByteCount,
+    getPendingBytes: (portId) => sourcesById.get(portId)?.reader.getPendingBytes() ?? new Uint8Array(0),
     onMessage: (listener) => messageEmitter.subscribe(listener),
     onOversizedMessage: (listener) => oversizedMessageEmitter.subscribe(listener),
     onActivity: (listener) => activityEmitter.subscribe(listener),

@@ -2,7 +2,7 @@ import type { Monitor } from '@/src/midi/monitor/createMonitor';
 import type { RequestPreset } from '@/src/sysex/instrumentDescriptor';
 
 import { buildRequestItem, type RequestTarget } from './requestTargets';
-import { buildRequestSteps, type ReviewRequest } from './reviewRequest';
+import { buildPresetSteps, type ReviewRequest } from './reviewRequest';
 
 /** Builds the review of one request. monitor captures the reply on any source, or reports that none came. */
 export function buildPresetRequest(
@@ -17,7 +17,7 @@ export function buildPresetRequest(
   let hasReply = false;
   return {
     title,
-    items: [buildRequestItem(target, preset, title, buildRequestSteps(preset, { channel, slotIndex }))],
+    items: [buildRequestItem(target, preset, title, buildPresetSteps(preset, { channel, slotIndex }))],
     onStart() {
       monitor.setNotices({ unansweredRequest: null });
       restoreSourceSelection = monitor.includeIgnoredSources();

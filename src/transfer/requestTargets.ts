@@ -1,7 +1,8 @@
-import type { ChannelField, RequestPreset } from '@/src/sysex/instrumentDescriptor';
+import type { RequestPreset } from '@/src/sysex/instrumentDescriptor';
 import { listInstruments, type Instrument } from '@/src/sysex/instruments';
 
-import type { ReviewItem, ReviewStep } from './reviewRequest';
+import { getItemModel } from './itemContent';
+import { buildPresetSteps, type ReviewItem, type ReviewStep } from './reviewRequest';
 import { findSendChoice } from './sendChoices';
 import type { SendChoice } from './types';
 
@@ -29,24 +30,38 @@ export function findInstrumentByModel(model: string | null | undefined): Instrum
   return candidates.length === 1 ? candidates[0] : (candidates.find(({ name }) => name === model) ?? null);
 }
 
-/** Returns the channel last used for instrument on destinationId, in sends or requests, or the field's default. */
+/** Returns the latest destination and channel that Review remembers for the model that preset addresses. */
+export function findPresetChoice(
+  choices: readonly SendChoice[],
+  preset: RequestPreset,
+  destinationId?: string | null,
+): SendChoice | undefined {
+  const steps = buildPresetSteps(preset, { channel: 1, slotIndex: 0 });
+  return findSendChoice(choices, getItemModel({ name: preset.label, steps }), destinationId);
+}
+
+/** Returns the channel last used for the preset's model on destinationId, in sends or requests, or its default. */
 export function getRememberedChannel(
   choices: readonly SendChoice[],
-  instrument: Instrument,
+  preset: RequestPreset,
   destinationId: string | null,
-  field: ChannelField | undefined,
 ): number {
-  if (!field) return 1;
-  const channel = findSendChoice(choices, instrument.format.model, destinationId)?.deviceChannel;
-  return channel && channel <= field.count ? channel : field.defaultChannel;
+  if (!preset.channel) return 1;
+  const channel = findPresetChoice(choices, preset, destinationId)?.deviceChannel;
+  return channel && channel <= preset.channel.count ? channel : preset.channel.defaultChannel;
 }
 
 export function buildRequestItem(
-  { instrument, destinationId, channel }: RequestTarget,
+  { destinationId, channel }: RequestTarget,
   preset: RequestPreset,
   name: string,
   steps: readonly ReviewStep[],
 ): ReviewItem {
-  const options = preset.channel ? { deviceChannel: channel } : undefined;
-  return { name, steps, destinationId, model: instrument.format.model, hasFixedBytes: true, options };
+  return {
+    name,
+    steps,
+    destinationId,
+    hasFixedBytes: true,
+    options: preset.channel && { deviceChannel: channel },
+  };
 }

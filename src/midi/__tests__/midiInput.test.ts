@@ -160,7 +160,7 @@ it('classifies activity, running status included', async () => {
   for (const bytes of [[0xf8], [0x90, 60, 64], [62, 64], [0xb0, 1, 2], [0xfe], [0xf0, 0x7d], [0x01, 0xf7]]) {
     device.inject(bytes);
   }
-  expect(kinds).toEqual(['clock', 'notes', 'notes', 'other', 'other', 'sysex', 'sysex']);
+  expect(kinds).toEqual(['clock', 'notes', 'notes', 'controls', 'other', 'sysex', 'sysex']);
 });
 
 it('receives the chunks sent through the loopback transport as one message', async () => {

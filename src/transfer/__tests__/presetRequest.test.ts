@@ -1,0 +1,69 @@
+import { createMonitor } from '@/src/midi/monitor/createMonitor';
+import { findInstrument } from '@/src/sysex/instruments';
+
+import { buildPresetRequest } from '../presetRequest';
+import { findInstrumentByModel, getRememberedChannel } from '../requestTargets';
+import { createTransferHarness, DX7, TX81Z } from './transferHarness';
+
+async function setUp(instrumentId, portLabel) {
+  const harness = await createTransferHarness();
+  const monitor = createMonitor(harness);
+  monitor.setIgnoredSources([harness.getKey(portLabel, 'sources')]);
+  const instrument = findInstrument(instrumentId);
+  const [preset] = instrument.backup;
+  const destinationId = harness.getKey(portLabel);
+  const buildRequest = (channel) =>
+    buildPresetRequest(monitor, { instrument, destinationId, channel }, preset, 0);
+  const listCapturedLengths = () =>
+    monitor.history.store.getState().captures.map(({ messages }) => messages[0].bytes.length);
+  return { ...harness, monitor, preset, destinationId, buildRequest, listCapturedLengths };
+}
+
+it('reports a request without a reply, and shows the next reply although its source is unchecked', async () => {
+  const { clock, monitor, send, buildRequest, listCapturedLengths } = await setUp('yamaha-tx81z', TX81Z);
+  await send(buildRequest(2));
+  expect(monitor.store.getState().unansweredRequest).toMatchObject({ destinationName: TX81Z, channel: 2 });
+
+  await send(buildRequest(1));
+  await clock.runUntilIdle();
+  expect(monitor.store.getState().unansweredRequest).toBeNull();
+  expect(listCapturedLengths()).toEqual([4104]);
+});
+
+it('requests on the device channel that was chosen for an entry', async () => {
+  const harness = await setUp('yamaha-tx7', DX7);
+  await harness.send(await harness.addEntry([harness.instruments.dx7.bankDump]), DX7, { deviceChannel: 2 });
+  const { sendChoices } = harness.workspace.store.getState().preferences;
+  await harness.send(
+    harness.buildRequest(getRememberedChannel(sendChoices, harness.preset, harness.destinationId)),
+  );
+  expect(harness.getWireMessages(DX7).map((bytes) => [...bytes.subarray(0, 4)])).toEqual([
+    [0xf0, 0x43, 0x01, 0x09],
+    [0xf0, 0x43, 0x21, 0x09],
+  ]);
+});
+
+it('captures a reply that streams for 33 s after one request, with progress and no timeout', async () => {
+  const { clock, monitor, instruments, start, buildRequest, listCapturedLengths } = await setUp(
+    'yamaha-tx7',
+    DX7,
+  );
+  const { device } = instruments.dx7;
+  const reply = new Uint8Array(33 * 3125);
+  reply.set([0xf0, 0x43, 0x00, 0x09]);
+  reply[reply.length - 1] = 0xf7;
+  device.onWireMessage(() => device.transmit(reply));
+
+  const { finish } = await start(buildRequest(1));
+  await clock.advance(20_000);
+  expect(monitor.activityStore.getState().get(device.sourceId).pendingByteCount).toBeGreaterThan(19 * 3125);
+  expect((await finish()).steps).toMatchObject([{ replyResult: 'received' }]);
+  await clock.runUntilIdle();
+  expect([device.wireMessages.length, listCapturedLengths()]).toEqual([1, [reply.length]]);
+});
+
+it('preselects an instrument only when the model identifies one', () => {
+  expect(findInstrumentByModel('DX7').id).toBe('yamaha-dx7');
+  expect(findInstrumentByModel('4-op FM')).toBeNull();
+  expect(findInstrumentByModel(undefined)).toBeNull();
+});

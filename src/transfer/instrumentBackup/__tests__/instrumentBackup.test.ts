@@ -1,0 +1,150 @@
+import { DROPPED_BYTE_FAULT } from '@/dev/createDevRig';
+import { findInstrument, listInstruments } from '@/src/sysex/instruments';
+import { saveInstrumentBackup } from '@/src/workspace/capturedEntries';
+
+import { createTransferHarness } from '../../__tests__/transferHarness';
+import { buildBackupRequest } from '../backupRequest';
+import {
+  countMissingParts,
+  createInstrumentBackup,
+  hasIgnoredProgramChanges,
+  listMissingRanges,
+} from '../instrumentBackup';
+
+const INSTRUMENT_IDS = {
+  prophet08: 'sequential-prophet-08',
+  deepMind12: 'behringer-deepmind',
+  refaceDx: 'yamaha-reface-dx',
+  tx81z: 'yamaha-tx81z',
+};
+
+async function setUp(instrumentName, harnessOptions) {
+  const harness = await createTransferHarness(harnessOptions);
+  const hardware = harness.instruments[instrumentName];
+  const target = {
+    instrument: findInstrument(INSTRUMENT_IDS[instrumentName]),
+    destinationId: harness.getKey(hardware.device.name),
+  };
+
+  async function runBackup({ channel = 1, earlier = null, cancelAfterMs = null } = {}) {
+    const result = {};
+    const backup = earlier?.backup ?? createInstrumentBackup({ ...target, channel });
+    const { session, finish } = await harness.start(
+      buildBackupRequest(backup, async (finishedBackup) => {
+        result.backup = finishedBackup;
+        result.entry = await saveInstrumentBackup(harness.workspace, finishedBackup, earlier?.entry ?? null);
+      }),
+    );
+    if (cancelAfterMs !== null) harness.clock.setTimer(() => session.cancel(), cancelAfterMs);
+    result.receipt = await finish();
+    return result;
+  }
+  return {
+    ...harness,
+    hardware,
+    target,
+    runBackup,
+    getEntries: () => harness.workspace.store.getState().entries,
+  };
+}
+
+it.each([
+  ['prophet08', 1, ({ programs }) => programs],
+  ['deepMind12', 3, ({ programs }) => programs],
+  ['refaceDx', 2, ({ voices }) => voices],
+  ['tx81z', 16, ({ memory }) => [memory.vmem, memory.pmem]],
+])('restores every slot of the %s on channel %i from one saved entry', async (name, channel, getMemory) => {
+  const { hardware, runBackup, send, clock, getEntries } = await setUp(name);
+  const readMemory = () => Buffer.concat(getMemory(hardware)).toString('base64');
+  const expectedMemory = readMemory();
+  hardware.channel = channel;
+
+  const { backup, entry } = await runBackup({ channel });
+  expect(listMissingRanges(backup)).toEqual([]);
+  expect(getEntries()).toHaveLength(1);
+
+  getMemory(hardware).forEach((bytes) => bytes.fill(0));
+  await send({ entryId: entry.id }, hardware.device.name);
+  await clock.runUntilIdle();
+  expect(readMemory()).toBe(expectedMemory);
+});
+
+it('backs up through a transport that reports only whole messages', async () => {
+  const { runBackup, workspace } = await setUp('tx81z', { capabilities: { supportsFragments: false } });
+  const messages = await workspace.loadMessages((await runBackup()).entry.id);
+  expect(messages.map(({ bytes, source, termination }) => [bytes.length, source, termination])).toEqual([
+    [4104, 'Simulated TX81Z', 'f7'],
+    [2450, 'Simulated TX81Z', 'f7'],
+  ]);
+});
+
+it('lists damaged slots, requests only those again and ends with one complete entry in slot order', async () => {
+  const { hardware, runBackup, workspace, getEntries } = await setUp('prophet08');
+  hardware.device.inputCable.fault = { ...DROPPED_BYTE_FAULT, messageInterval: 100 };
+  const first = await runBackup();
+  expect(listMissingRanges(first.backup)).toEqual([
+    { label: expect.stringMatching(/^Program .*100$/), reason: 'damaged' },
+    { label: expect.stringMatching(/^Program .*72$/), reason: 'damaged' },
+  ]);
+  expect(first.entry).toMatchObject({
+    name: expect.stringContaining('incomplete'),
+    summary: { patchCount: 254 },
+  });
+
+  hardware.device.inputCable.fault = null;
+  const second = await runBackup({ earlier: first });
+  expect(second.receipt.stepCount).toBe(2);
+  expect(getEntries()).toEqual([second.entry]);
+  const messages = await workspace.loadMessages(second.entry.id);
+  expect(messages.map(({ bytes }) => bytes[4] * 128 + bytes[5])).toEqual([...hardware.programs.keys()]);
+});
+
+it('keeps what arrived before Cancel, and keeps that entry once the user has edited it', async () => {
+  const { runBackup, workspace, getEntries } = await setUp('refaceDx');
+  const first = await runBackup({ cancelAfterMs: 5000 });
+  const { patchCount, warningCount } = first.entry.summary;
+  expect([first.receipt.outcome, warningCount]).toEqual(['cancelled', 0]);
+  expect(patchCount).toBeGreaterThan(1);
+  expect(countMissingParts(first.backup)).toBe(32 - patchCount);
+
+  await workspace.addTags([first.entry.id], ['tour']);
+  await runBackup({ earlier: first });
+  expect(getEntries().map(({ summary }) => summary.patchCount)).toEqual([patchCount, 32]);
+});
+
+it('stops after three requests when the instrument is silent, and saves nothing', async () => {
+  const { runBackup, hardware } = await setUp('deepMind12');
+  const { backup, entry, receipt } = await runBackup({ channel: 2 });
+  expect([entry, receipt.outcome, hardware.device.wireMessages.length]).toEqual([null, 'failed', 3]);
+  expect(listMissingRanges(backup)).toEqual([
+    { label: 'Programs A001–A003', reason: 'no-reply' },
+    { label: 'Programs A004–H128', reason: 'not-requested' },
+  ]);
+});
+
+it('saves nothing when a reface DX on another channel returns one voice for every slot', async () => {
+  const { runBackup, getEntries } = await setUp('refaceDx');
+  const { backup } = await runBackup({ channel: 2 });
+  expect(hasIgnoredProgramChanges(backup)).toBe(true);
+  expect(getEntries()).toEqual([]);
+});
+
+it('warns in Review that Program Change discards an unsaved edit', async () => {
+  const { review, target } = await setUp('refaceDx');
+  const { draft } = await review(
+    buildBackupRequest(createInstrumentBackup({ ...target, channel: 1 }), () => {}),
+  );
+  expect(draft.warnings).toEqual([expect.stringContaining('unsaved edit')]);
+});
+
+it('offers no backup whose presets differ in their channel field or leave an edit-buffer dump unconverted', () => {
+  const isUsable = (preset, _, [firstPreset]) =>
+    preset.channel?.count === firstPreset.channel?.count &&
+    (preset.buildStoredForm ||
+      preset.buildSteps({ channel: 1, slotIndex: 0 }).every(({ kind }) => kind === 'sysex'));
+  expect(
+    listInstruments()
+      .filter(({ backup }) => !backup.every(isUsable))
+      .map(({ id }) => id),
+  ).toEqual([]);
+});
