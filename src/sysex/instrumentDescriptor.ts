@@ -48,6 +48,8 @@ export interface RequestPreset {
   buildSteps(parameters: RequestParameters): RequestStep[];
   /** A sent dump that contains a message of this type can be read back with this preset. */
   readsBack?: MessageType;
+  /** A further condition on the messages of that dump. */
+  canReadBack?(dumpMessages: readonly Uint8Array[]): boolean;
   /**
    * For an instrument that answers with an edit-buffer dump: rewrites the reply so that it addresses
    * `slotIndex`, message for message. Generic code computes the checksums; call it through convertToStoredForm.

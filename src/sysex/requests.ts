@@ -75,17 +75,16 @@ export interface ReadBackRequest {
   parameters: RequestParameters;
 }
 
-let presetsByType: Map<MessageType | null | undefined, RequestPreset> | null = null;
+const presetsByType = new Map<MessageType, RequestPreset[]>();
 
-function findReadBackPreset(type: MessageType | null): RequestPreset | undefined {
-  presetsByType ??= new Map(
+function listReadBackPresets(type: MessageType): RequestPreset[] {
+  const presets =
+    presetsByType.get(type) ??
     listInstruments()
       .flatMap(({ requests, backup }) => [...backup, ...requests])
-      .filter((preset) => preset.readsBack)
-      .reverse()
-      .map((preset) => [preset.readsBack, preset]),
-  );
-  return presetsByType.get(type);
+      .filter((preset) => preset.readsBack === type);
+  presetsByType.set(type, presets);
+  return presets;
 }
 
 /** Returns the request that reads what a dump wrote, on the dump's own channel, or null when there is none. */
@@ -93,8 +92,10 @@ export function findReadBackRequest(inspection: Inspection, dumpIndex: number): 
   const { startIndex, messageCount } = inspection.dumps[dumpIndex];
   const messages = inspection.messages.slice(startIndex, startIndex + messageCount);
   const firstSlotIndex = messages.map(readSlotIndex).find((slotIndex) => slotIndex !== null) ?? 0;
+  const dumpBytes = messages.map((message) => message.bytes);
   for (const { type, deviceChannel } of messages) {
-    const preset = findReadBackPreset(type);
+    const preset =
+      type && listReadBackPresets(type).find((candidate) => candidate.canReadBack?.(dumpBytes) ?? true);
     if (!preset) continue;
     const slotIndex = firstSlotIndex / (preset.slots?.patchesPerSlot ?? 1);
     const channel = deviceChannel ?? preset.channel?.defaultChannel ?? 1;

@@ -52,6 +52,8 @@ export const OTHER_YAMAHA_FORMAT: SysexFormat = {
       lengths: [15],
       recognition: 'published',
     },
+    { header: 'F0 43 1n', label: 'Parameter change', effect: 'unknown' },
+    { header: 'F0 43 2n', label: 'Dump request', effect: 'request' },
   ],
   instruments: [],
 };
