@@ -229,7 +229,11 @@ export class WorkspaceCore {
 
     if (this.data.isRecoveryPending) {
       const resetCount = this.resetCount;
-      const recovered = await recoverEntries(this.content, live, () => this.createId(), this.getTimestamp());
+      const recovered = await recoverEntries(this.content, live, {
+        existingEntries: this.getState().entries,
+        createId: () => this.createId(),
+        createdAt: this.getTimestamp(),
+      });
       if (recovered.length > 0) this.setState({ entries: [...this.getState().entries, ...recovered] });
       this.addToRecoveryNotice(recovered.length);
       this.data.isRecoveryPending = this.resetCount !== resetCount;
@@ -241,6 +245,8 @@ export class WorkspaceCore {
     await this.data.removeUnlistedValues();
     for (const name of PACK_STORE_NAMES) await packStores[name].removeUnreferenced(live[name]);
     for (const name of PACK_STORE_NAMES) await packStores[name].compactPacks(live[name], shouldStop);
+    // Compaction reads packs, so it can find one unreadable.
+    if (this.data.isRecoveryPending) await this.removeUnreferenced(shouldStop);
   }
 
   private addToRecoveryNotice(entryCount: number): void {

@@ -9,7 +9,7 @@ import type { BackupExport } from '@/src/workspace/backup/types';
 
 function describeLoss([firstName, ...otherNames]: string[]): string {
   const others = otherNames.length > 0 ? ` and ${formatCount(otherNames.length, 'other')}` : '';
-  return `The backup lacks the messages of “${firstName}”${others}, which were damaged on this device. Keep your older backups.`;
+  return `The backup lacks messages of “${firstName}”${others}, which were damaged on this device. Keep your older backups.`;
 }
 
 /** Returns a function that exports the workspace, with progress, and shares the file. */

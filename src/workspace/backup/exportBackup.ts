@@ -1,7 +1,7 @@
-import type { Task } from '@/src/sysex/task';
+import { createSubtask, type Task } from '@/src/sysex/task';
 import { loadReceiptDetails } from '@/src/workspace/receiptActions';
 import { deriveMessageId } from '@/src/workspace/storage/messageList';
-import { getContentSize, visitContent, type ContentOwner } from '@/src/workspace/storage/visitContent';
+import { getContentSize, visitStoredMessages, type ContentOwner } from '@/src/workspace/storage/visitContent';
 import type { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
 
 import { BACKUP_VERSION } from './backupFormat';
@@ -65,30 +65,23 @@ export async function exportBackup(
     }
   });
 
-  let lostOwners: ContentOwner[] = [];
-  await writer.writeSection('messages', async (writeRecord) => {
-    lostOwners = await visitContent(
+  const owners = [...entries, ...snapshots];
+  const incompleteOwners = new Set(owners);
+  await writer.writeSection('messages', (writeRecord) =>
+    visitStoredMessages(
       core.content,
-      [...entries, ...snapshots],
-      async (owner, { messages, base64Texts }) => {
+      owners,
+      async (owner, { messages }, textsByHash) => {
+        if (messages.every(({ sha256 }) => textsByHash.has(sha256))) incompleteOwners.delete(owner);
         for (const [index, { sha256, metadata }] of messages.entries()) {
-          await writeRecord({
-            id: deriveMessageId(owner.id, index),
-            sha256,
-            ...metadata,
-            bytes: base64Texts[index],
-          });
+          const bytes = textsByHash.get(sha256);
+          if (bytes !== undefined)
+            await writeRecord({ id: deriveMessageId(owner.id, index), sha256, ...metadata, bytes });
         }
       },
-      {
-        reportProgress: (completedCount, totalCount) =>
-          task.reportProgress(
-            ENTRY_PROGRESS_SHARE + ((1 - ENTRY_PROGRESS_SHARE) * completedCount) / totalCount,
-            1,
-          ),
-      },
-    );
-  });
+      createSubtask(task, ENTRY_PROGRESS_SHARE, 1),
+    ),
+  );
 
   await writer.writeSection('originalFiles', async (writeRecord) => {
     for (const sha256 of new Set(originalFiles.flatMap((file) => file?.sha256 ?? []))) {
@@ -98,5 +91,5 @@ export async function exportBackup(
     }
   });
   await writer.finish();
-  return { createdAt, lostNames: lostOwners.map(({ name }) => name) };
+  return { createdAt, lostNames: Array.from(incompleteOwners, ({ name }) => name) };
 }

@@ -14,7 +14,7 @@ import { buildEntry } from '@/src/workspace/entryFields';
 import { addReceiptDetails } from '@/src/workspace/receiptActions';
 import { buildSnapshot } from '@/src/workspace/recordActions';
 import type { MessageRecord } from '@/src/workspace/storage/messageList';
-import { describeRecoveredEntry } from '@/src/workspace/storage/recoverEntries';
+import { describeRecoveredEntry, listLossNotes } from '@/src/workspace/storage/recoverEntries';
 import type { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
 
 import { parseBackupLine } from './backupFormat';
@@ -62,7 +62,13 @@ export async function readBackupData(
     expectMessages(plannedMessages, async (messages, records) => {
       const summary = summarizeMessages(messages.map(({ bytes }) => bytes));
       const originalFile = record?.originalFile ?? null;
-      entries[index] = buildEntry(record ?? describeRecoveredEntry(summary), {
+      const fields = record
+        ? {
+            ...record,
+            importNotes: [...record.importNotes, ...listLossNotes(messages.length, record.messageIds.length)],
+          }
+        : describeRecoveredEntry(summary);
+      entries[index] = buildEntry(fields, {
         id: record?.id ?? core.createId(),
         createdAt: record?.createdAt ?? core.getTimestamp(),
         updatedAt: record?.updatedAt,

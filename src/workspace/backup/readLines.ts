@@ -1,3 +1,4 @@
+import { readFileRange } from '@/src/import/fileAccess';
 import type { ImportFile } from '@/src/import/types';
 import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
 import type { Task } from '@/src/sysex/task';
@@ -47,9 +48,10 @@ export async function readLines(
   const partialLine = new ByteBuffer();
   let lineNumber = 0;
   for (let byteOffset = 0; byteOffset < file.byteCount; byteOffset += CHUNK_BYTE_COUNT) {
-    const segments = splitLines(await file.readBytes(byteOffset, CHUNK_BYTE_COUNT));
+    const endOffset = Math.min(byteOffset + CHUNK_BYTE_COUNT, file.byteCount);
+    const segments = splitLines(await readFileRange(file, byteOffset, endOffset));
     if (partialLine.length < MAX_LINE_BYTE_COUNT) partialLine.appendBytes(segments[0]);
-    const isLastChunk = byteOffset + CHUNK_BYTE_COUNT >= file.byteCount;
+    const isLastChunk = endOffset === file.byteCount;
     if (segments.length > 1 || isLastChunk) {
       segments[0] = partialLine.takeBytes();
       if (!isLastChunk) partialLine.appendBytes(segments.pop() ?? []);
@@ -60,6 +62,6 @@ export async function readLines(
         await visit(lines.slice(start, start + MAX_BATCH_LINE_COUNT));
       }
     }
-    await task.reportProgress(Math.min(byteOffset + CHUNK_BYTE_COUNT, file.byteCount), file.byteCount);
+    await task.reportProgress(endOffset, file.byteCount);
   }
 }

@@ -63,7 +63,7 @@ export interface BackupPreview {
 
 export interface BackupExport {
   createdAt: string;
-  /** The entries and snapshots that were exported without messages, because storage had lost them. */
+  /** The entries and snapshots that were exported without some messages, because storage had lost them. */
   lostNames: string[];
 }
 

@@ -1,4 +1,5 @@
 import { splitIntoBatches } from './batches';
+import { TARGET_PACK_LENGTH } from './limits';
 import {
   decodePack,
   encodePack,
@@ -6,7 +7,6 @@ import {
   packIndexSchema,
   splitHashes,
   splitIntoPacks,
-  TARGET_PACK_LENGTH,
   type PackRecord,
 } from './packFormat';
 import { parseJson } from './parseJson';

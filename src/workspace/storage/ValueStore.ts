@@ -4,13 +4,9 @@ import type { KeyValueStorage, RecoveryFileStore } from '@/src/workspace/storage
 
 import { splitIntoBatches } from './batches';
 import { getErrorMessage, StorageAccessError } from './errors';
+import { MAX_BATCH_KEY_COUNT, MAX_BATCH_LENGTH, MAX_PART_LENGTH } from './limits';
 import { computeTextSha256 } from './textDigest';
 
-/** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a part stays below 1 MB. */
-const MAX_PART_LENGTH = 320_000;
-/** Leaves room for the manifest keys in a batch of 500. */
-const MAX_BATCH_KEY_COUNT = 490;
-const MAX_BATCH_LENGTH = 8_000_000;
 const PART_SEPARATOR = '#';
 const HEADER_PATTERN = /^([0-9a-f]{64}) (\d{1,4})\n/;
 

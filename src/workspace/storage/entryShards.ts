@@ -2,9 +2,8 @@ import type { BankFamily } from '@/src/sysex/summary';
 import type { Entry, MessageMetadata } from '@/src/workspace/entities';
 
 import { splitIntoBatches } from './batches';
+import { MAX_SHARD_LENGTH } from './limits';
 
-/** Bounds the bytes that one edit rewrites. */
-const MAX_SHARD_LENGTH = 60_000;
 /** A shorter shard is merged with changed neighbours, so that single additions do not multiply keys. */
 const MIN_SHARD_LENGTH = MAX_SHARD_LENGTH / 4;
 

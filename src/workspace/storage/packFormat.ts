@@ -1,9 +1,8 @@
 import * as z from 'zod/mini';
 
 import { splitIntoBatches } from './batches';
+import { TARGET_PACK_LENGTH } from './limits';
 import { SHA256_HEX_LENGTH } from './textDigest';
-
-export const TARGET_PACK_LENGTH = 256 * 1024;
 
 /** A hash and one line of text. */
 export type PackRecord = readonly [hash: string, text: string];

@@ -29,17 +29,19 @@ export function decodeMessages(ownerId: string, content: EncodedContent): Messag
   }));
 }
 
-/** Visits owners in the order of their packs, so that each is read once. Resolves to those whose content was lost. */
-export async function visitContent<Owner extends ContentOwner>(
+/**
+ * Visits owners in the order of their packs, so that each pack is read once. textsByHash lacks the messages
+ * that were lost, and an owner whose message list was lost is not visited.
+ */
+export async function visitStoredMessages<Owner extends ContentOwner>(
   store: ContentStore,
   owners: readonly Owner[],
-  visit: (owner: Owner, content: EncodedContent) => Promise<void> | void,
+  visit: (owner: Owner, list: MessageList, textsByHash: ReadonlyMap<string, string>) => Promise<void> | void,
   task: Task,
-): Promise<Owner[]> {
+): Promise<void> {
   const messageStore = store.packStores.messages;
   const lists = await store.loadMessageLists(owners);
   await messageStore.loadIndex();
-  const lostOwners = owners.filter((_, index) => !lists[index]);
   const items = lists
     .flatMap((list, index) =>
       list
@@ -54,15 +56,34 @@ export async function visitContent<Owner extends ContentOwner>(
 
   let visitedCount = 0;
   for (const batch of batches) {
-    const texts = await messageStore.readRecords(
+    const textsByHash = await messageStore.readRecords(
       batch.flatMap(({ list }) => list.messages.map(({ sha256 }) => sha256)),
     );
     for (const { owner, list } of batch) {
-      const base64Texts = list.messages.flatMap(({ sha256 }) => texts.get(sha256) ?? []);
-      if (base64Texts.length === list.messages.length) await visit(owner, { ...list, base64Texts });
-      else lostOwners.push(owner);
+      await visit(owner, list, textsByHash);
       await task.reportProgress(++visitedCount, items.length);
     }
   }
-  return lostOwners;
+}
+
+/** Visits the owners that have all of their messages, and resolves to the others. */
+export async function visitContent<Owner extends ContentOwner>(
+  store: ContentStore,
+  owners: readonly Owner[],
+  visit: (owner: Owner, content: EncodedContent) => Promise<void> | void,
+  task: Task,
+): Promise<Owner[]> {
+  const incompleteOwners = new Set(owners);
+  await visitStoredMessages(
+    store,
+    owners,
+    (owner, list, textsByHash) => {
+      const base64Texts = list.messages.flatMap(({ sha256 }) => textsByHash.get(sha256) ?? []);
+      if (base64Texts.length < list.messages.length) return;
+      incompleteOwners.delete(owner);
+      return visit(owner, { ...list, base64Texts });
+    },
+    task,
+  );
+  return [...incompleteOwners];
 }

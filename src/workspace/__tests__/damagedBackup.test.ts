@@ -1,0 +1,159 @@
+import { gzipSync } from 'node:zlib';
+
+import fc from 'fast-check';
+
+import { buildDx7Bank } from '@/dev/fixtures/dx7';
+import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
+import { BackupRefusedError } from '@/src/workspace/backup/types';
+
+import {
+  buildNoiseEntries,
+  createCountingCrypto,
+  dumpWorkspace,
+  exportBackupBytes,
+  openPopulatedWorkspace,
+  previewBackupBytes,
+  restartWorkspace,
+} from './support';
+
+let text: string;
+let intact: Awaited<ReturnType<typeof dumpWorkspace>>;
+
+beforeAll(async () => {
+  const { workspace } = await openPopulatedWorkspace({ crypto: createCountingCrypto() });
+  text = Buffer.from(await exportBackupBytes(workspace)).toString();
+  intact = await dumpWorkspace(workspace);
+});
+
+async function restoreBackup(content: Uint8Array | string) {
+  const preview = await previewBackupBytes(content);
+  const { workspace, storage } = await openMemoryWorkspace();
+  await workspace.replaceWithBackup(preview);
+  const restarted = (await restartWorkspace(storage)).workspace;
+  expect(restarted.store.getState().recoveryNotice).toBeNull();
+  return { preview, restored: await dumpWorkspace(restarted) };
+}
+
+test('a change of any one byte gives the checksum warning, unless it raises the version', async () => {
+  const { workspace } = await openMemoryWorkspace();
+  await workspace.addEntries(buildNoiseEntries(1));
+  const bytes = await exportBackupBytes(workspace);
+  const otherResults: string[] = [];
+  for (let byteOffset = 0; byteOffset < bytes.length; byteOffset++) {
+    for (const value of [bytes[byteOffset] ^ 1, bytes[byteOffset] ^ 2, 0x0a, 0x20, 0xff]) {
+      if (value === bytes[byteOffset]) continue;
+      const result = await previewBackupBytes(bytes.with(byteOffset, value)).then(
+        ({ isChecksumValid }) => (isChecksumValid ? 'valid' : 'warning'),
+        (error) => error.code,
+      );
+      if (result !== 'warning') otherResults.push(`${result} at ${byteOffset}`);
+    }
+  }
+  expect(otherResults).toEqual([`newer_version at ${'{"format":"workspace","version":'.length}`]);
+});
+
+test('a changed message is listed and left out, and the other messages of its entry are restored', async () => {
+  const [lostMessage, keptMessage] = intact.entries[1].messages;
+  const lineNumber = text.split('\n').findIndex((line) => line.includes(lostMessage.bytes)) + 1;
+  const { preview, restored } = await restoreBackup(
+    text.replace(lostMessage.bytes, `9${lostMessage.bytes.slice(1)}`),
+  );
+  expect(preview.problems).toEqual([
+    { kind: 'missing_messages', name: 'Rack capture', missingCount: 1, totalCount: 2 },
+    { kind: 'unreadable_line', lineNumber },
+  ]);
+  expect(restored.entries[1].messages.map(({ bytes }) => bytes)).toEqual([keptMessage.bytes]);
+  expect(restored.entries[1].importNotes).toEqual(['Damage destroyed 1 of its 2 messages.']);
+  expect({ ...restored, entries: restored.entries.toSpliced(1, 1) }).toEqual({
+    ...intact,
+    entries: intact.entries.toSpliced(1, 1),
+  });
+});
+
+test('the messages of an unreadable entry record become one recovered entry', async () => {
+  const { preview, restored } = await restoreBackup(
+    text.replace('"name":"Rack capture"', '"name"?"Rack capture"'),
+  );
+  expect(preview.problems).toEqual([
+    { kind: 'unreferenced_messages', messageCount: 2 },
+    { kind: 'missing_entries', name: 'First half', missingCount: 1 },
+    { kind: 'unreadable_line', lineNumber: 4 },
+  ]);
+  expect(restored.entries[3]).toMatchObject({
+    contentHash: intact.entries[1].contentHash,
+    tags: ['recovered'],
+  });
+});
+
+test('a truncated file restores the entries whose messages it still has', async () => {
+  const { preview, restored } = await restoreBackup(
+    text.slice(0, text.indexOf(intact.entries[2].messages[0].bytes)),
+  );
+  expect(preview.problems[0]).toEqual({ kind: 'missing_checksum' });
+  expect(restored.entries).toEqual(intact.entries.slice(0, 2));
+});
+
+test('a file whose first sector is zeroed is still recognised', async () => {
+  const { preview, restored } = await restoreBackup(Buffer.from(text).fill(0, 0, 512));
+  expect(preview).toMatchObject({ header: null, isChecksumValid: false });
+  expect(restored.entries.map(({ contentHash }) => contentHash).sort()).toEqual(
+    intact.entries.map(({ contentHash }) => contentHash).sort(),
+  );
+});
+
+test.each<[string, () => string]>([
+  ['CRLF line endings', () => text.replaceAll('\n', '\r\n')],
+  ['a byte order mark', () => `\ufeff${text}`],
+  ['a final line feed', () => `${text}\n`],
+  ['blank lines and trailing blanks', () => `\n${text.replaceAll('\n', ' \t\n\n')}`],
+])('a file saved with %s equals the exported one', async (_, createText) => {
+  const { preview, restored } = await restoreBackup(createText());
+  expect(preview).toMatchObject({ isChecksumValid: true, problems: [] });
+  expect(restored).toEqual(intact);
+});
+
+test.each<[string, string, () => Uint8Array | string]>([
+  ['a newer version', 'newer_version', () => text.replace('"version":1', '"version":2')],
+  ['a newer version with another layout', 'newer_version', () => '{"format":"workspace","version":12}'],
+  ['indented JSON', 'reformatted', () => JSON.stringify(JSON.parse(text), null, 2)],
+  ['JSON on one line', 'reformatted', () => JSON.stringify(JSON.parse(text))],
+  ['UTF-16', 'reformatted', () => Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['an empty file', 'not_backup', () => ''],
+  ['other JSON', 'not_backup', () => '{"format":"report","version":7}'],
+  ['a SysEx file', 'not_backup', () => buildDx7Bank()],
+  ['a compressed backup', 'not_backup', () => gzipSync(text)],
+])('%s is refused as %s', async (_, code, createContent) => {
+  await expect(previewBackupBytes(createContent())).rejects.toMatchObject({ code });
+});
+
+test('a mutated backup is refused, or restores only messages that the original had', async () => {
+  const intactBytes = [...intact.entries, ...intact.snapshots].flatMap(({ messages }) =>
+    messages.map(({ bytes }) => bytes),
+  );
+  const mutation = fc.record({
+    byteOffset: fc.noBias(fc.nat(text.length)),
+    removedCount: fc.nat(200),
+    inserted: fc.uint8Array({ maxLength: 4 }),
+  });
+  const property = fc.asyncProperty(fc.array(mutation, { minLength: 1, maxLength: 6 }), async (mutations) => {
+    const bytes = mutations.reduce(
+      (current, { byteOffset, removedCount, inserted }) =>
+        Buffer.concat([
+          current.subarray(0, byteOffset),
+          inserted,
+          current.subarray(byteOffset + removedCount),
+        ]),
+      Buffer.from(text),
+    );
+    const result = await restoreBackup(bytes).catch((error) => {
+      if (!(error instanceof BackupRefusedError)) throw error;
+    });
+    if (!result) return;
+    expect(result.restored.entries).toHaveLength(result.preview.plan.entries.length);
+    const restoredBytes = result.restored.entries.flatMap(({ messages }) =>
+      messages.map((message) => message.bytes),
+    );
+    expect(intactBytes).toEqual(expect.arrayContaining(restoredBytes));
+  });
+  await fc.assert(property, { seed: 11, numRuns: 200 });
+});

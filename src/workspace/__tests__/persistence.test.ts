@@ -1,0 +1,216 @@
+import fc from 'fast-check';
+
+import { ManualClock } from '@/dev/clocks/ManualClock';
+import { buildDx7Bank } from '@/dev/fixtures/dx7';
+import { buildNewEntry, buildNoiseMessage } from '@/dev/fixtures/workspace';
+import { MemoryStorage, MemoryWriterLock } from '@/dev/MemoryStorage';
+import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
+import { summarizeMessages } from '@/src/sysex/summarizeMessages';
+import { createStorageActions } from '@/src/workspace/storageActions';
+import { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
+
+import { FaultyStorage } from './FaultyStorage';
+import {
+  buildNoiseEntries,
+  dumpWorkspace,
+  exportBackupBytes,
+  listEntryNames,
+  openPopulatedWorkspace,
+  previewBackupBytes,
+  restartWorkspace,
+} from './support';
+
+describe('layout', () => {
+  test('a restart gives the same state, and reads no pack and writes nothing', async () => {
+    const { workspace, storage } = await openPopulatedWorkspace();
+    const observed = new FaultyStorage(storage.values);
+    const restarted = (await openMemoryWorkspace({ storage: observed })).workspace;
+    expect(restarted.store.getState()).toEqual(workspace.store.getState());
+    expect(observed.readKeys.filter((key) => /^(message|originalFiles|receiptDetails)/.test(key))).toEqual(
+      [],
+    );
+    expect(observed.writes).toEqual([]);
+    expect(await dumpWorkspace(restarted)).toEqual(await dumpWorkspace(workspace));
+  });
+
+  test('any text in notes survives, also across the parts of a long value', async () => {
+    const codeUnits = fc.array(fc.nat(0xffff)).map((codes) => String.fromCharCode(...codes));
+    const examples: [string][] = [
+      ['🎹'.repeat(400_000)],
+      [`x${'🎹'.repeat(400_000)}`],
+      ['音'.repeat(700_000)],
+    ];
+    const property = fc.asyncProperty(codeUnits, async (notes) => {
+      const storage = new FaultyStorage();
+      const { workspace } = await openMemoryWorkspace({ storage });
+      await workspace.addEntry({ ...buildNoiseEntries(1)[0], notes });
+      expect((await restartWorkspace(storage)).workspace.store.getState().entries[0].notes === notes).toBe(
+        true,
+      );
+      expect(storage.maxValueByteCount).toBeLessThanOrEqual(1_000_000);
+    });
+    await fc.assert(property, { seed: 7, numRuns: 40, examples });
+  });
+
+  test('a 2 MB message spans keys of at most 1 MB, and identical files share it', async () => {
+    const storage = new FaultyStorage();
+    const { workspace } = await openMemoryWorkspace({ storage });
+    const bytes = buildNoiseMessage(1, 2_000_000);
+    await workspace.addEntry(buildNewEntry('First', bytes));
+    const restarted = (await openMemoryWorkspace({ storage })).workspace;
+    const copy = await restarted.addEntry(buildNewEntry('Second', bytes));
+
+    expect(Buffer.compare((await restarted.loadMessages(copy.id))[0].bytes, bytes)).toBe(0);
+    expect(storage.maxValueByteCount).toBeLessThanOrEqual(1_000_000);
+    expect(storage.getStoredLength()).toBeLessThan(2_700_000);
+    expect((await restarted.getStoredByteCount()) / storage.getStoredLength()).toBeCloseTo(1, 2);
+  });
+
+  test('a commit of more than 500 shards writes the manifest last', async () => {
+    const storage = new FaultyStorage();
+    const { workspace } = await openMemoryWorkspace({ storage });
+    await workspace.addEntries(
+      buildNoiseEntries(520).map((entry) => ({ ...entry, notes: 'n'.repeat(31_000) })),
+    );
+    const restarted = (await openMemoryWorkspace({ storage })).workspace;
+    expect(listEntryNames(restarted)).toHaveLength(520);
+    expect(storage.maxBatchKeyCount).toBeLessThanOrEqual(500);
+    expect(storage.writes.findIndex(({ keys }) => keys.includes('manifest'))).toBe(storage.writes.length - 1);
+  });
+
+  test('a star rewrites one shard in one call, and a bulk read loads each pack once', async () => {
+    const storage = new FaultyStorage();
+    const { workspace } = await openMemoryWorkspace({ storage });
+    const distinct = buildNoiseEntries(1500, 100, 2000);
+    const entries = await workspace.addEntries([
+      ...distinct,
+      ...distinct.map((_, index) => distinct[(index * 389) % 1500]),
+    ]);
+    storage.writes = [];
+    await workspace.updateEntries([entries[1000].id], { favourite: true });
+    expect(storage.writes).toHaveLength(1);
+    expect(storage.writes[0].byteCount).toBeLessThanOrEqual(131_072);
+
+    const visit = jest.fn();
+    expect(await workspace.visitEntryMessages(['unknown', ...entries.map(({ id }) => id)], visit)).toEqual([
+      'unknown',
+    ]);
+    const packKeys = storage.readKeys.filter((key) => /^messages\/\d+$/.test(key));
+    expect(visit).toHaveBeenCalledTimes(3000);
+    expect(packKeys.length).toBeGreaterThan(10);
+    expect(new Set(packKeys).size).toBe(packKeys.length);
+  });
+
+  test('300 single additions end as a few keys once the cleanup timer fires', async () => {
+    const clock = new ManualClock();
+    const { workspace, storage } = await openMemoryWorkspace({ clock });
+    for (const entry of buildNoiseEntries(300)) await workspace.addEntry(entry);
+    await clock.runUntilIdle();
+    expect(storage.values.size).toBeLessThan(15);
+    expect(await dumpWorkspace((await restartWorkspace(storage)).workspace)).toEqual(
+      await dumpWorkspace(workspace),
+    );
+  });
+});
+
+test('an entry stored before its format was recognised gains its names on the next launch', async () => {
+  const { workspace, ...dependencies } = await openMemoryWorkspace();
+  const bank = buildDx7Bank({ names: ['WARM PAD'] });
+  await workspace.addEntry({
+    ...buildNewEntry('Bank', bank),
+    summary: summarizeMessages([buildNoiseMessage(1, bank.length)]),
+  });
+  const olderVersion = new WorkspaceCore(dependencies);
+  await createStorageActions(olderVersion).open();
+  await olderVersion.updateData(({ entries }) => ({ entries: [{ ...entries[0], recognizerVersion: 0 }] }));
+  expect(olderVersion.getState().entries[0].summary.model).toBeNull();
+
+  const clock = new ManualClock();
+  await openMemoryWorkspace({ storage: dependencies.storage, clock });
+  await clock.runUntilIdle();
+  const [entry] = (await restartWorkspace(dependencies.storage)).workspace.store.getState().entries;
+  expect(entry.summary).toMatchObject({ model: 'DX7', patchNames: expect.stringMatching(/^WARM PAD\n/) });
+  expect(entry.updatedAt).toBe(entry.createdAt);
+});
+
+describe('a workspace that cannot be opened', () => {
+  async function expectUntouched(storage: MemoryStorage, cause: string, writerLock = new MemoryWriterLock()) {
+    const valuesBefore = new Map(storage.values);
+    const { workspace, recoveryFiles } = await openMemoryWorkspace({ storage, writerLock });
+    expect(workspace.store.getState()).toMatchObject({ status: 'failed', openFailure: { cause } });
+    await expect(workspace.addEntries(buildNoiseEntries(1))).rejects.toThrow('must be ready');
+    await Promise.all([workspace.cleanUp(), workspace.retryWrite(), workspace.saveCache('sounds', 'text')]);
+    expect(storage.values).toEqual(valuesBefore);
+    expect(recoveryFiles.files.size).toBe(0);
+    return workspace;
+  }
+
+  test('storage written by a newer version is refused, and no key changes', async () => {
+    const { storage } = await openPopulatedWorkspace();
+    storage.values.set('manifest', '{"version":2,"layout":"unknown"}');
+    await expectUntouched(storage, 'newer_version');
+  });
+
+  test('a read that throws changes nothing, and Retry opens the workspace', async () => {
+    const { storage } = await openPopulatedWorkspace();
+    storage.failingMethods.add('getMany');
+    const workspace = await expectUntouched(storage, 'read_failed');
+    storage.failingMethods.clear();
+    await workspace.open();
+    expect(listEntryNames(workspace)).toHaveLength(4);
+  });
+
+  test('a second tab opens only after the first has closed, with its last changes', async () => {
+    const firstTab = await openPopulatedWorkspace();
+    const writerLock = Object.assign(new MemoryWriterLock(), { isHeldElsewhere: true });
+    const workspace = await expectUntouched(firstTab.storage, 'locked', writerLock);
+    await firstTab.workspace.addEntries(buildNoiseEntries(1));
+    writerLock.isHeldElsewhere = false;
+    await workspace.open();
+    expect(listEntryNames(workspace)).toHaveLength(5);
+  });
+});
+
+describe('full storage', () => {
+  async function overfillStorage() {
+    const { workspace, storage } = await openPopulatedWorkspace();
+    const stored = await dumpWorkspace(workspace);
+    storage.capacity = storage.getStoredLength() + 50_000;
+    const addedEntries = await workspace.addEntries(buildNoiseEntries(3, 100, 30_000));
+    expect(workspace.store.getState().writeError).toMatch('quota');
+    return { workspace, storage, stored, addedEntries };
+  }
+
+  test('the unsaved state stays readable and exportable, and Retry stores it', async () => {
+    const { workspace, storage, stored } = await overfillStorage();
+    await workspace.cleanUp();
+    const unsaved = await dumpWorkspace(workspace);
+    expect(unsaved.entries).toHaveLength(7);
+    expect(await dumpWorkspace((await restartWorkspace(storage)).workspace)).toEqual(stored);
+
+    const otherDevice = (await openMemoryWorkspace()).workspace;
+    await otherDevice.replaceWithBackup(await previewBackupBytes(await exportBackupBytes(workspace)));
+    expect(await dumpWorkspace(otherDevice)).toEqual(unsaved);
+
+    storage.capacity = Infinity;
+    await workspace.retryWrite();
+    expect(workspace.store.getState().writeError).toBeNull();
+    expect(await dumpWorkspace((await restartWorkspace(storage)).workspace)).toEqual(unsaved);
+  });
+
+  test('deleting what did not fit clears the error', async () => {
+    const { workspace, addedEntries } = await overfillStorage();
+    (await workspace.deleteEntries(addedEntries.map(({ id }) => id))).release();
+    await workspace.cleanUp();
+    expect(workspace.store.getState().writeError).toBeNull();
+  });
+
+  test('the space of deleted entries is reclaimed for a write that needs it', async () => {
+    const { workspace, storage } = await openMemoryWorkspace();
+    const [old] = await workspace.addEntries(buildNoiseEntries(1, 100, 90_000));
+    storage.capacity = storage.getStoredLength() + 10_000;
+    (await workspace.deleteEntries([old.id])).release();
+    await workspace.addEntries(buildNoiseEntries(1, 200, 90_000));
+    expect(listEntryNames((await restartWorkspace(storage)).workspace)).toEqual(['Noise 200']);
+  });
+});
