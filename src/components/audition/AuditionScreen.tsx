@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { create } from 'zustand';
 
 import { AppText } from '@/src/components/common/AppText';
@@ -15,13 +15,14 @@ import { PortRow } from '@/src/components/ports/PortRow';
 import { usePorts } from '@/src/context/ports';
 import { dismissToast, showToast } from '@/src/context/toast';
 import { useIsTransferRunning } from '@/src/context/transfer';
-import { useWorkspaceState } from '@/src/context/workspace';
+import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
 import { useAudition } from '@/src/hooks/useAudition';
 import { resolveDestination, type ConnectedPort } from '@/src/midi/portKeys';
 import { playHaptic } from '@/src/services/haptics';
 import { formatHexBytes } from '@/src/sysex/hex';
 import { buildAuditionMessages } from '@/src/transfer/audition';
 import { describeTransportError } from '@/src/transfer/runner/stopReasons';
+import { findLastDestinationId } from '@/src/transfer/sendChoices';
 
 import { describeAction, getFormAction, getMaximumNote, INITIAL_AUDITION_FORM } from './auditionForm';
 
@@ -41,8 +42,11 @@ export function AuditionScreen(): ReactElement {
   const form = useFormStore();
   const { destinations } = usePorts();
   const isTransferRunning = useIsTransferRunning();
-  const lastDestinationId = useWorkspaceState((state) => state.preferences.lastDestinationId);
-  const [destinationId, setDestinationId] = useState(lastDestinationId);
+  const workspace = useWorkspace();
+  const destinationId = useWorkspaceState(
+    ({ preferences }) =>
+      preferences.lastDestinationId ?? findLastDestinationId(preferences.sendChoices, null),
+  );
 
   const resolution = destinationId ? resolveDestination(destinationId, destinations) : null;
   const destination = resolution?.status === 'connected' ? resolution.port : null;
@@ -83,7 +87,10 @@ export function AuditionScreen(): ReactElement {
         />
       )}
       <Card title="Destination">
-        <PortRow portKey={destinationId} onChange={setDestinationId} />
+        <PortRow
+          portKey={destinationId}
+          onChange={(lastDestinationId) => workspace.updatePreferences({ lastDestinationId })}
+        />
         <CardBody>
           <Stepper
             label="MIDI channel"
