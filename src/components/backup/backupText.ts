@@ -15,10 +15,6 @@ export const REFUSAL_TEXTS: Record<BackupRefusalCause, { title: string; message:
     message:
       'Choose the .json file that Export backup made; if it is in a zip, unpack it first. SysEx files are imported in the Library.',
   },
-  reformatted: {
-    title: 'Another program rewrote this backup',
-    message: 'Its lines or its text encoding were changed. Choose the file as Sevenbit exported it.',
-  },
 };
 
 export function describeProblem(problem: BackupProblem): { title: string; detail: string } {

@@ -3,7 +3,7 @@ import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
 import type { CryptoService } from '@/src/transfer/CryptoService';
 import { MAX_RECEIPT_COUNT } from '@/src/transfer/types';
 
-import { assertReadableBackup } from './identifyBackup';
+import { identifyBackup } from './identifyBackup';
 import { MAX_LISTED_PROBLEM_COUNT, scanBackup, type BackupScan } from './scanBackup';
 import type { BackupPreview, BackupProblem, PlannedMessage, PlannedOwner, RestorePlan } from './types';
 
@@ -80,15 +80,15 @@ export async function previewBackup(
   crypto: CryptoService,
   task: Task = BLOCKING_TASK,
 ): Promise<BackupPreview> {
-  await assertReadableBackup(file);
-  const scan = await scanBackup(file, crypto, task);
+  const source = await identifyBackup(file);
+  const scan = await scanBackup(source, crypto, task);
   const isChecksumValid = scan.storedChecksum === scan.computedChecksum;
   const problems: BackupProblem[] = scan.storedChecksum === null ? [{ kind: 'missing_checksum' }] : [];
   const plan = planRestore(scan, isChecksumValid, problems);
   const problemCount = problems.length + scan.unreadableLineCount;
   for (const lineNumber of scan.unreadableLineNumbers) problems.push({ kind: 'unreadable_line', lineNumber });
   return {
-    file,
+    ...source,
     header: scan.header,
     isChecksumValid,
     messageCount: scan.messages.length,

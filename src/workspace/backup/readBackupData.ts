@@ -41,9 +41,10 @@ interface MessageSlot {
  */
 export async function readBackupData(
   core: WorkspaceCore,
-  { file, plan, header, isChecksumValid }: BackupPreview,
+  preview: BackupPreview,
   task: Task,
 ): Promise<WorkspaceData> {
+  const { file, plan, header, isChecksumValid } = preview;
   const { content } = core;
   const entries = new Array<Entry>(plan.entries.length);
   const snapshots = new Array<Snapshot>(plan.snapshots.length);
@@ -111,7 +112,7 @@ export async function readBackupData(
     await Promise.all(completeOwners.map((owner) => owner.finish(owner.messages, owner.records)));
   }
 
-  await readLines(file, visitLines, task);
+  await readLines(preview, visitLines, task);
   const isComplete =
     slotsByLineNumber.size === 0 &&
     receipts.length === plan.receiptLineNumbers.size &&

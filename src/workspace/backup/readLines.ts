@@ -1,8 +1,10 @@
 import { readFileRange } from '@/src/import/fileAccess';
-import type { ImportFile } from '@/src/import/types';
 import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
 import type { Task } from '@/src/sysex/task';
 import { MAX_STORED_MESSAGE_BYTES } from '@/src/workspace/entities';
+
+import { createLayoutRestorer } from './lineLayout';
+import type { BackupSource } from './types';
 
 const CHUNK_BYTE_COUNT = 256 * 1024;
 /** Bounds the count of concurrent digests. */
@@ -41,15 +43,17 @@ function trimLine(bytes: Uint8Array): Uint8Array {
 
 /** Passes the non-blank lines of file to visit, in batches. A line over the limit is truncated. */
 export async function readLines(
-  file: ImportFile,
+  { file, isReformatted }: BackupSource,
   visit: (lines: Line[]) => Promise<void>,
   task: Task,
 ): Promise<void> {
+  const restoreLayout = createLayoutRestorer();
   const partialLine = new ByteBuffer();
   let lineNumber = 0;
   for (let byteOffset = 0; byteOffset < file.byteCount; byteOffset += CHUNK_BYTE_COUNT) {
     const endOffset = Math.min(byteOffset + CHUNK_BYTE_COUNT, file.byteCount);
-    const segments = splitLines(await readFileRange(file, byteOffset, endOffset));
+    const chunk = await readFileRange(file, byteOffset, endOffset);
+    const segments = splitLines(isReformatted ? restoreLayout(chunk) : chunk);
     if (partialLine.length < MAX_LINE_BYTE_COUNT) partialLine.appendBytes(segments[0]);
     const isLastChunk = endOffset === file.byteCount;
     if (segments.length > 1 || isLastChunk) {

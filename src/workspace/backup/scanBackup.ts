@@ -1,13 +1,12 @@
 import { toByteArray } from 'base64-js';
 
-import type { ImportFile } from '@/src/import/types';
 import type { Task } from '@/src/sysex/task';
 import type { CryptoService } from '@/src/transfer/CryptoService';
 
 import { BackupChecksum } from './BackupChecksum';
 import { parseBackupLine, type BackupHeader, type BackupLine, type RecordFields } from './backupFormat';
 import { readLines, type Line } from './readLines';
-import type { PlannedMessage } from './types';
+import type { BackupSource, PlannedMessage } from './types';
 
 export const MAX_LISTED_PROBLEM_COUNT = 100;
 
@@ -86,7 +85,11 @@ async function parseVerifiedLine({ bytes }: Line, crypto: CryptoService): Promis
   return (await crypto.computeSha256(content)) === line.sha256 ? line : { type: 'unreadable' };
 }
 
-export async function scanBackup(file: ImportFile, crypto: CryptoService, task: Task): Promise<BackupScan> {
+export async function scanBackup(
+  source: BackupSource,
+  crypto: CryptoService,
+  task: Task,
+): Promise<BackupScan> {
   const scan = new BackupScan();
   const checksum = new BackupChecksum(crypto);
   const visitLines = async (lines: Line[]): Promise<void> => {
@@ -99,7 +102,7 @@ export async function scanBackup(file: ImportFile, crypto: CryptoService, task: 
       if (scan.unreadableLineCount++ < MAX_LISTED_PROBLEM_COUNT) scan.unreadableLineNumbers.push(number);
     });
   };
-  await readLines(file, visitLines, task);
+  await readLines(source, visitLines, task);
   scan.computedChecksum = await checksum.computeChecksum();
   return scan;
 }

@@ -3,8 +3,7 @@ import type { Task } from '@/src/sysex/task';
 
 import type { RecordFields } from './backupFormat';
 
-/** `reformatted`: the file starts like a backup, but lacks the layout of one record per UTF-8 line. */
-export type BackupRefusalCause = 'newer_version' | 'not_backup' | 'reformatted';
+export type BackupRefusalCause = 'newer_version' | 'not_backup';
 
 export class BackupRefusedError extends Error {
   readonly code: BackupRefusalCause;
@@ -49,8 +48,13 @@ export interface RestorePlan {
   originalFileLineNumbers: ReadonlySet<number>;
 }
 
-export interface BackupPreview {
+export interface BackupSource {
   file: ImportFile;
+  /** Whether another program has indented or minified the JSON. */
+  isReformatted: boolean;
+}
+
+export interface BackupPreview extends BackupSource {
   /** Null if the first line is unreadable. */
   header: { createdAt: string; appVersion: string } | null;
   isChecksumValid: boolean;
