@@ -43,9 +43,12 @@ export class ContentBuilder {
     return message;
   }
 
-  addMessage({ bytes, termination, realTimeByteCount }: LocatedMessage, pauseAfterMs: number | null): void {
+  addMessage(
+    { bytes, termination, isWellFramed, realTimeByteCount }: LocatedMessage,
+    pauseAfterMs: number | null,
+  ): void {
     if (this.messages.length === MAX_FILE_MESSAGES) throw new ImportError('too_many_messages');
-    this.messages.push({ bytes, termination, pauseAfterMs });
+    this.messages.push({ bytes, termination, isWellFramed, pauseAfterMs });
     this.realTimeByteCount += realTimeByteCount;
   }
 

@@ -1,4 +1,4 @@
-import { summarizeMessages } from '@/src/sysex/summarizeMessages';
+import { summarizeCheckedMessages } from '@/src/sysex/summarizeMessages';
 import type { Task } from '@/src/sysex/task';
 
 import { createMemoryFile, readFileRange } from './fileAccess';
@@ -84,7 +84,7 @@ async function readFileBytes(
 ): Promise<void> {
   if (isZip(bytes)) return readZip(createMemoryFile(fileName, bytes), path ?? fileName, context);
   const content = await runWithProgress(readFileContentInSteps(bytes), context.reportFraction);
-  const summary = summarizeMessages(content.messages.map((message) => message.bytes));
+  const summary = summarizeCheckedMessages(content.messages);
   context.results.push({
     error: null,
     name: splitExtension(fileName).baseName,

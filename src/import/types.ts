@@ -10,6 +10,7 @@ export interface ImportFile {
 }
 
 export interface ImportedMessage extends FramedMessage {
+  isWellFramed: boolean;
   /** Whole milliseconds until the next message in a Standard MIDI File; null for the last one and in other files. */
   pauseAfterMs: number | null;
 }

@@ -3,7 +3,6 @@ import { type ReactElement, useEffect, useReducer, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/src/components/common/Screen';
-import { useGoBack } from '@/src/components/navigation/useGoBack';
 import { promptText } from '@/src/components/overlays/promptText';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { useSheetStore } from '@/src/context/sheets';
@@ -28,7 +27,7 @@ import { HexGrid } from './HexGrid';
 import { HexKeypad } from './HexKeypad';
 import { MessageSelector } from './MessageSelector';
 import { ProblemBar } from './ProblemBar';
-import { useDiscardGuard } from './useDiscardGuard';
+import { getDraft, useUnsavedEdits } from './useUnsavedEdits';
 
 export const HEX_EDITOR_TITLE = 'Edit bytes';
 const SIDE_PANEL_WIDTH = 340;
@@ -57,17 +56,20 @@ export function HexEditor({
 }: HexEditorProps): ReactElement {
   const workspace = useWorkspace();
   const runTask = useRunTask();
-  const goBack = useGoBack();
   const isFocused = useIsFocused();
   const hasOpenSheet = useSheetStore(({ sheets }) => sheets.length > 0);
   const { width, height } = useWindowDimensions();
   const [savedEntryId, setSavedEntryId] = useState<string | undefined>();
-  const [state, dispatch] = useReducer(reduceEditorState, null, () =>
-    createEditorState(
-      messages.map(({ bytes }) => bytes),
-      initialMessageIndex,
-      initialOffset,
-    ),
+  const [state, dispatch] = useReducer(
+    reduceEditorState,
+    null,
+    () =>
+      getDraft(entry.id) ??
+      createEditorState(
+        messages.map(({ bytes }) => bytes),
+        initialMessageIndex,
+        initialOffset,
+      ),
   );
   // A keystroke inspects only the dump under the cursor, so its cost does not grow with the entry.
   const [dumpsByMessageIndex] = useState(() =>
@@ -77,9 +79,9 @@ export function HexEditor({
   );
 
   const hasEdits = state.undoHistory !== null && savedEntryId === undefined;
-  useDiscardGuard(hasEdits);
+  const closeEditor = useUnsavedEdits(entry.id, hasEdits ? state : null);
 
-  // Navigation waits for the render in which the discard guard is off.
+  // Navigation waits for the render in which closing no longer asks.
   useEffect(() => {
     if (savedEntryId === undefined) return;
     router.back();
@@ -119,7 +121,7 @@ export function HexEditor({
     <Screen
       title={HEX_EDITOR_TITLE}
       scroll={false}
-      leftAction={{ label: 'Close', icon: 'close', onPress: goBack }}
+      leftAction={{ label: 'Close', icon: 'close', onPress: closeEditor }}
       rightActions={[{ label: 'Save copy', disabled: !canSave, onPress: saveCopy }]}
     >
       {isFocused && !hasOpenSheet && (

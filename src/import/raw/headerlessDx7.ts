@@ -1,4 +1,5 @@
 import { buildBulkMessage } from '@/src/sysex/formats/yamaha/frame';
+import { getFramingProblem } from '@/src/sysex/framing/framingProblem';
 import { findStatusByte, MAX_DATA_BYTE, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { inspectMessages } from '@/src/sysex/inspectMessages';
 import { extractPatch } from '@/src/sysex/patchOperations';
@@ -17,6 +18,14 @@ const BANK_BYTES = BANK_VOICE_COUNT * PACKED_VOICE_BYTES;
 /** In both layouts a voice ends with its transpose value and its name. */
 const NAME_BYTES = 10;
 const MAX_TRANSPOSE = 48;
+
+function hasSmallValues(bytes: Uint8Array, minFraction: number): boolean {
+  let missingCount = Math.ceil(bytes.length * minFraction);
+  for (let offset = 0; offset < bytes.length; offset++) {
+    if (bytes[offset] < 9 && --missingCount === 0) return true;
+  }
+  return false;
+}
 
 /**
  * DX7 voices have mostly printable names, which 4-operator voices lack at these offsets, and many values
@@ -41,11 +50,10 @@ function holdsVoices(bytes: Uint8Array, voiceByteCount: number): boolean {
       if (bytes[offset] >= 0x20 && bytes[offset] <= MAX_DATA_BYTE) printableCount++;
     }
   }
-  const sample = bytes.subarray(0, BANK_VOICE_COUNT * voiceByteCount);
   return (
     printableCount >= 0.75 * voiceCount * NAME_BYTES &&
     (isBankSized || validTransposeCount >= 0.9 * voiceCount) &&
-    sample.filter((byte) => byte < 9).length >= sample.length / (isBankSized ? 8 : 4)
+    hasSmallValues(bytes.subarray(0, BANK_VOICE_COUNT * voiceByteCount), isBankSized ? 1 / 8 : 1 / 4)
   );
 }
 
@@ -94,7 +102,12 @@ export function readHeaderlessDx7(fileBytes: Uint8Array): FileContent | null {
       : splitEvenly(fileBytes, voiceByteCount).map((data) => frameData(VOICE_FORMAT, data));
   const voices = formatCount(fileBytes.length / voiceByteCount, 'DX7 voice');
   return {
-    messages: messages.map((bytes) => ({ bytes, termination: 'f7', pauseAfterMs: null })),
+    messages: messages.map((bytes) => ({
+      bytes,
+      termination: 'f7',
+      isWellFramed: getFramingProblem(bytes) === null,
+      pauseAfterMs: null,
+    })),
     notes: [`The file held ${voices} without a SysEx header. The header and checksum were added.`],
     isReframed: true,
     originalBytes: fileBytes,
