@@ -1,0 +1,1 @@
+export { PipelineCheckScreen as default } from '@/src/components/explore/PipelineCheckScreen';

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { SampleScreen } from '@/src/components/explore/SampleScreen';
+
+export default function SampleRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <SampleScreen sampleId={id} />;
+}

@@ -1,0 +1,1 @@
+export { SamplesScreen as default } from '@/src/components/explore/SamplesScreen';
