@@ -19,7 +19,7 @@ export function formatHexOffset(byteOffset: number, digitCount = 4): string {
 
 /** Parses an offset in the given radix; "0x1B", "$1B" and "1Bh" are always hexadecimal. Returns null otherwise. */
 export function parseOffset(text: string, radix: 10 | 16): number | null {
-  const match = /^(0x|\$)?([0-9a-f]+)(h)?$/i.exec(text.trim());
+  const match = /^(0x|\$)?([0-9a-f]+)(h)?$/i.exec(text.trim().replace(/,(?=\d{3})/g, ''));
   if (!match) return null;
   const [, prefix, digits, suffix] = match;
   if (radix === 16 || prefix || suffix) return parseInt(digits, 16);

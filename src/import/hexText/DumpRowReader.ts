@@ -3,9 +3,14 @@ import { MAX_FILE_BYTES } from '../limits';
 import { createLineError, parseHexToken, quoteToken } from './tokens';
 
 const ROW = /^\s*(?:0x|\$)?([0-9a-f]{2,16})h?(?:\s*[:|]\s|\s|$)(.*)$/i;
-// An offset of zero that cannot be read as a byte, or any offset with a colon before a message.
-const FIRST_ROW =
-  /^\s*(?:0x|\$)?(?:0{3,16}h?\s*[:|\s]|00(?::\s|\s\s|\s\|)|[0-9a-f]{3,16}h?:(?=\s+f0))\s*[0-9a-f]{2}/i;
+// Each form has a first column that cannot be data.
+const FIRST_ROW_FORMS = [
+  /^(?:0x|\$)?0{3,16}h?[\s|]+(?:[0-7][0-9a-f])?f0/i,
+  /^00[\s:|]{2,}f0/i,
+  /^(?:0x|\$)?[0-9a-f]{3,16}h?\s*:\s+f0/i,
+  /^(?:0x|\$)?0{3,16}h?\s*:\s+[0-9a-f]{2}/i,
+  /^0{6,16}\s+[0-9a-f]{2}\s/i,
+];
 const BYTE_SWAPPED_START = /^\s*[0-7][0-9a-f]f0\s/i;
 const MAX_ROW_LENGTH = 1024;
 
@@ -42,7 +47,7 @@ export class DumpRowReader {
   /** Returns the bytes of a dump row, or null for any other line. */
   readRow(line: string, lineNumber: number, isInsideMessage: boolean): Uint8Array | null {
     if (line.length > MAX_ROW_LENGTH) return null;
-    const canStartDump = !isInsideMessage && FIRST_ROW.test(line);
+    const canStartDump = !isInsideMessage && FIRST_ROW_FORMS.some((form) => form.test(line));
     if (this.firstOffsetDigits === null && !canStartDump) return null;
     if (line.trim() === '*') {
       this.isRepeating = true;

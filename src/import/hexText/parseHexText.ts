@@ -1,5 +1,5 @@
 import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
-import { findStatusByte, SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
+import { findStatusByte, MAX_DATA_BYTE, SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 
 import { ImportError } from '../ImportError';
 import { MAX_FILE_BYTES } from '../limits';
@@ -25,6 +25,7 @@ const UNITS_PER_STEP = 2048;
 // A spreadsheet row, where ";" separates bytes. On any other line it starts a comment.
 const SEMICOLON_ROW =
   /^;*"?(?:0x|\$)?[0-9a-f]{1,3}h?"?;(?:\s*"?(?:0x|\$)?(?:[0-9a-f]{1,2}|\d{3})h?"?\s*)?(?:;|$)/i;
+const MISTYPED_MESSAGE = /^f[0o][0-7o]\w*f7$/i;
 const LINE_LABEL = /^[a-f]{0,8}[g-z][a-z]{0,24}:\s/i;
 // MIDI-OX logs a message in several buffers, each under a line of this form.
 const BUFFER_HEADING = /\bF0\s+Buffer:\s+\d+ Bytes/;
@@ -156,6 +157,7 @@ class TextParser {
       return;
     }
     if (bytes) this.rejectEndWithoutStart(bytes);
+    else if (MISTYPED_MESSAGE.test(token)) this.readMessageToken(token);
     this.firstSkippedWord ??= token;
   }
 
@@ -167,7 +169,9 @@ class TextParser {
 
   /** Without this check, a message whose first bytes are mistyped would be skipped as words. */
   private rejectEndWithoutStart(bytes: Uint8Array): void {
-    if (bytes.length === 1 && bytes[0] === SYSEX_END && this.parseToken(this.previousToken)?.length === 1) {
+    if (bytes.length > 1 || bytes[0] !== SYSEX_END) return;
+    const previousBytes = this.parseToken(this.previousToken);
+    if (previousBytes?.length === 1 && previousBytes[0] <= MAX_DATA_BYTE) {
       throw createLineError(
         this.lineNumber,
         'a message ends here with F7, but its start is missing or mistyped. It must begin with F0 (F, zero).',

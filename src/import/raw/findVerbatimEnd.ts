@@ -21,11 +21,12 @@ function containsMessage(bytes: Uint8Array, startOffset: number, endOffset: numb
     offset > 0;
     offset = range.indexOf(SYSEX_START, offset + 1)
   ) {
-    const isWellFramed = range[findStatusByte(range, offset + 1, range.length)] === SYSEX_END;
+    const statusOffset = findStatusByte(range, offset + 1, range.length);
+    const isWellFramed = range[statusOffset] === SYSEX_END;
     const isPlausible =
-      range[offset + 1] === range[1] ||
+      (range[offset + 1] === range[1] && range[offset + 2] === range[2]) ||
       range[offset - 1] === SYSEX_END ||
-      getExpectedLengths(range, offset).length > 0;
+      getExpectedLengths(range, offset).includes(statusOffset + 1 - offset);
     if ((isWellFramed && isPlausible) || ++startCount > MAX_INNER_START_COUNT) return true;
   }
   return false;

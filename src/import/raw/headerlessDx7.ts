@@ -50,11 +50,11 @@ function holdsVoices(bytes: Uint8Array, voiceByteCount: number): boolean {
       if (bytes[offset] >= 0x20 && bytes[offset] <= MAX_DATA_BYTE) printableCount++;
     }
   }
-  return (
-    printableCount >= 0.75 * voiceCount * NAME_BYTES &&
-    (isBankSized || validTransposeCount >= 0.9 * voiceCount) &&
-    hasSmallValues(bytes.subarray(0, BANK_VOICE_COUNT * voiceByteCount), isBankSized ? 1 / 8 : 1 / 4)
-  );
+  if (printableCount < 0.75 * voiceCount * NAME_BYTES) return false;
+  const sample = bytes.subarray(0, BANK_VOICE_COUNT * voiceByteCount);
+  if (validTransposeCount < 0.9 * voiceCount) return isBankSized && hasSmallValues(sample, 1 / 8);
+  // Valid transpose values in a whole bank are evidence enough to admit voices with random parameters.
+  return hasSmallValues(sample, voiceCount >= BANK_VOICE_COUNT ? 1 / 16 : 1 / 4);
 }
 
 function frameData(formatByte: number, data: Uint8Array): Uint8Array {
