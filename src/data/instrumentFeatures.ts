@@ -6,7 +6,7 @@ export interface InstrumentFeature {
   isSupported(instrument: Instrument): boolean;
 }
 
-export const INSTRUMENT_FEATURES: readonly InstrumentFeature[] = [
+const MAIN_FEATURES: readonly InstrumentFeature[] = [
   {
     label: 'Names',
     description: 'List patch names',
@@ -19,6 +19,10 @@ export const INSTRUMENT_FEATURES: readonly InstrumentFeature[] = [
   },
   { label: 'Requests', description: 'Request dumps', isSupported: ({ requests }) => requests.length > 0 },
   { label: 'Backup', description: 'Back up in one go', isSupported: ({ backup }) => backup.length > 0 },
+];
+
+export const INSTRUMENT_FEATURES: readonly InstrumentFeature[] = [
+  ...MAIN_FEATURES,
   {
     label: 'Channel',
     description: 'Change the device channel',
@@ -46,6 +50,6 @@ export const INSTRUMENT_FEATURES: readonly InstrumentFeature[] = [
   },
 ];
 
-export function listFeatureLabels(instrument: Instrument): string[] {
-  return INSTRUMENT_FEATURES.filter(({ isSupported }) => isSupported(instrument)).map(({ label }) => label);
+export function listMainFeatureLabels(instrument: Instrument): string[] {
+  return MAIN_FEATURES.filter(({ isSupported }) => isSupported(instrument)).map(({ label }) => label);
 }

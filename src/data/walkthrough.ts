@@ -24,11 +24,11 @@ export const WALKTHROUGH_STEPS: readonly WalkthroughStep[] = [
   },
   {
     id: 'prepare',
-    title: 'Let the instrument talk',
+    title: 'Switch SysEx on',
     figureDescription: 'An instrument’s display shows system exclusive switched on, and MIDI channel 1.',
     paragraphs: [
       'Sounds travel as system exclusive messages, SysEx for short. Many instruments have them switched off until you enable them in their MIDI settings.',
-      'Note the MIDI channel or device ID too. Request in the Monitor lists the set-up steps for each model.',
+      'Note the MIDI channel or device ID too. The Monitor’s Request page lists the set-up steps for each model.',
     ],
     troubleshooting: {
       title: 'Notes arrive, but no dump?',
@@ -40,7 +40,7 @@ export const WALKTHROUGH_STEPS: readonly WalkthroughStep[] = [
     title: 'Listen in the Monitor',
     figureDescription: 'A ticked source in the Monitor, with a green dot that shows notes arriving.',
     paragraphs: [
-      'Open the Monitor tab and tick your interface. Play a key: the source shows that notes arrive.',
+      'Open the Monitor tab and check that your interface is ticked. Play a key: the source shows that notes arrive.',
       'Keep Sevenbit on screen. It stops listening in the background.',
     ],
     troubleshooting: {
@@ -54,7 +54,7 @@ export const WALKTHROUGH_STEPS: readonly WalkthroughStep[] = [
     figureDescription:
       'The bytes of a dump: F0 starts it, then come the maker, the format and the sounds, and F7 ends it.',
     paragraphs: [
-      'Tap Request, choose your instrument and confirm in Review. Back up an instrument asks for every stored sound in turn.',
+      'Tap Request, choose your instrument and confirm in Review. “Back up an instrument” asks for every stored sound in turn.',
       'Some instruments, the original DX7 among them, answer no request. Start the dump on their panel instead.',
     ],
     troubleshooting: {
@@ -68,7 +68,7 @@ export const WALKTHROUGH_STEPS: readonly WalkthroughStep[] = [
     title: 'Check it, then save',
     figureDescription: 'Two captured banks: one is complete with a valid checksum, and one is partial.',
     paragraphs: [
-      'Open the capture and look for your patch names. Then select it and tap Save as entry.',
+      'Open the capture and look for your patch names. Then select it and tap “Save as entry”.',
       'A capture is in your library only once you have saved it.',
     ],
     troubleshooting: {

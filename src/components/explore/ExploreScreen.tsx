@@ -12,19 +12,19 @@ const TOPICS: readonly Topic[] = [
   { title: 'Samples', detail: 'Nine dumps to inspect, play and repair', icon: 'note', href: '/samples' },
   {
     title: 'Capture walkthrough',
-    detail: 'From cables to a saved backup in five steps',
+    detail: 'Five steps from cables to a backup',
     icon: 'guide',
     href: '/walkthrough',
   },
   {
     title: 'Offline pipeline check',
-    detail: 'Test the app itself, with nothing connected',
+    detail: 'Test the app with nothing connected',
     icon: 'success',
     href: '/pipeline-check',
   },
   {
     title: 'Supported instruments',
-    detail: 'See what Sevenbit can do with your synth',
+    detail: 'See what works with your synth',
     icon: 'instrument',
     href: '/instruments',
   },

@@ -7,7 +7,7 @@ import { Button } from '@/src/components/common/Button';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { INSTRUMENT_FEATURES } from '@/src/data/instrumentFeatures';
 import type { Instrument } from '@/src/sysex/instruments';
-import { layoutStyles, spacing } from '@/src/theme/layout';
+import { layoutStyles, sizes, spacing } from '@/src/theme/layout';
 
 export function InstrumentDetails({ instrument }: { instrument: Instrument }): ReactElement {
   const { id, format, requests, panelSteps, backupOmits } = instrument;
@@ -47,5 +47,10 @@ export function InstrumentDetails({ instrument }: { instrument: Instrument }): R
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.gap, paddingHorizontal: spacing.card, paddingBottom: spacing.card },
+  details: {
+    maxWidth: sizes.maxDialogWidth,
+    gap: spacing.gap,
+    paddingHorizontal: spacing.card,
+    paddingBottom: spacing.card,
+  },
 });

@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import type { Instrument } from '@/src/sysex/instruments';
-import { spacing } from '@/src/theme/layout';
 
 interface InstrumentListProps {
   /** Ordered by manufacturer. */
@@ -25,10 +23,10 @@ export function InstrumentList({
     const { manufacturer } = item;
     const isLast = instruments[index + 1]?.manufacturer !== manufacturer;
     return (
-      <View style={isLast && styles.groupEnd}>
+      <>
         {instruments[index - 1]?.manufacturer !== manufacturer && <CardBand title={manufacturer} />}
         <CardSegment isLast={isLast}>{renderInstrument(item)}</CardSegment>
-      </View>
+      </>
     );
   }
 
@@ -42,7 +40,3 @@ export function InstrumentList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  groupEnd: { paddingBottom: spacing.gap },
-});

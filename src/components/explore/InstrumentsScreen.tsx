@@ -8,7 +8,7 @@ import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { SearchField } from '@/src/components/common/SearchField';
 import { RECOGNITION_LABELS } from '@/src/components/inspector/verificationStatus';
-import { listFeatureLabels } from '@/src/data/instrumentFeatures';
+import { listMainFeatureLabels } from '@/src/data/instrumentFeatures';
 import { searchInstruments } from '@/src/data/instrumentSearch';
 import { useToggledSet } from '@/src/hooks/useToggledSet';
 import type { Instrument } from '@/src/sysex/instruments';
@@ -32,7 +32,7 @@ export function InstrumentsScreen(): ReactElement {
       <>
         <Row
           title={name}
-          detail={listFeatureLabels(instrument).join(' · ') || 'Recognised, stored and sent'}
+          detail={listMainFeatureLabels(instrument).join(' · ') || 'Recognised, stored and sent'}
           expanded={isExpanded}
           onPress={() => expandedIds.toggleValue(id)}
         >

@@ -169,7 +169,7 @@ export const DX7_BANK_DESIGNS: readonly Dx7Design[] = [
   designPercussion('STEEL PAN', SHORT_DECAY, [1, 2, 3.03], 1.5),
   designOrgan('DRAWBARS', [96, 96, 94, 70, 0, 0]),
   designOrgan('FULL ORGAN', [94, 94, 92, 92, 88, 88]),
-  designOrgan('CHAPEL', [0, 98, 0, 88, 0, 76]),
+  designOrgan('CHAPEL', [82, 98, 0, 88, 0, 76]),
   designOrgan('WHISTLER', [96, 84, 0, 0, 0, 92]),
   designPluck('CLAV BITE', 5, 86),
   designPluck('NYLON', 1, 72),

@@ -15,6 +15,7 @@ import { VOYAGER_FORMAT } from './moog/voyager';
 import { CIRCUIT_FORMATS } from './novation/circuit';
 import { NOVATION_SYNTH_FORMATS } from './novation/synths';
 import { MATRIX_FORMAT } from './oberheim/matrix';
+import { ALPHA_JUNO_FORMAT } from './roland/alphaJuno';
 import { ROLAND_BLOCK_FORMATS } from './roland/blockPatches';
 import { D50_FORMAT } from './roland/d50';
 import { JD800_FORMAT } from './roland/jd800';
@@ -49,6 +50,7 @@ export const ALL_FORMATS: readonly SysexFormat[] = [
   MT32_FORMAT,
   JD800_FORMAT,
   ...ROLAND_BLOCK_FORMATS,
+  ALPHA_JUNO_FORMAT,
   ...ROLAND_OPCODE_FORMATS,
   GS_FORMAT,
   OTHER_ROLAND_FORMAT,

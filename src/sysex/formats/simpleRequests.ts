@@ -59,6 +59,8 @@ export function createSimpleRequest(
     slots,
     channel: device && (context.channel ?? MIDI_CHANNEL_FIELD),
     readsBack: reply.payload ? reply : undefined,
+    // A dump with a further message, such as a write command, has another target than this reply.
+    canReadBack: (dumpMessages) => dumpMessages.length <= (definition.replyMessageCount ?? 1),
     buildSteps({ channel, slotIndex }) {
       const address = getAddress(slotIndex);
       const bytes = buildRequest(address);

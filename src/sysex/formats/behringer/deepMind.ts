@@ -41,6 +41,12 @@ function listLengths(bytes: Uint8Array, payloadOffset: number): number[] {
   return payloadLengths.map((payloadLength) => payloadOffset + payloadLength + 1);
 }
 
+function listNotes(bytes: Uint8Array): string[] {
+  return bytes[7] === 7
+    ? ['The length of this newer program version is documented only by the community.']
+    : [];
+}
+
 const STORED_PROGRAM: MessageType = {
   header: `${HEADER} 02 vv`,
   label: 'Stored program',
@@ -48,6 +54,7 @@ const STORED_PROGRAM: MessageType = {
   lengths: (bytes) => listLengths(bytes, 10),
   payload: { offset: 10, codec: SEVEN_IN_EIGHT_CODEC },
   records: RECORDS,
+  notes: listNotes,
   getSlotIndex: (bytes) => bytes[8] * 128 + bytes[9],
 };
 
@@ -58,6 +65,7 @@ const CURRENT_PROGRAM: MessageType = {
   lengths: (bytes) => listLengths(bytes, 8),
   payload: { offset: 8, codec: SEVEN_IN_EIGHT_CODEC },
   records: RECORDS,
+  notes: listNotes,
 };
 
 const GLOBAL_SETTINGS: MessageType = {

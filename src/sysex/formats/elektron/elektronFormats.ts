@@ -41,7 +41,6 @@ export const ELEKTRON_FORMATS: readonly SysexFormat[] = MODELS.map(({ id, name, 
     byteCount: { offset: (bytes) => bytes.length - 3, overhead: 10 },
     checksum: CHECKSUM,
     payload: PAYLOAD,
-    records: (bytes) => [{ kind: SOUND, length: getSoundLength(bytes) }],
     getSlotIndex: (bytes) => bytes[9],
   };
   const request = createSimpleRequest(CONTEXT, {
@@ -63,7 +62,9 @@ export const ELEKTRON_FORMATS: readonly SysexFormat[] = MODELS.map(({ id, name, 
     device: DEVICE,
     formatByteOffset: 6,
     messageTypes: [sound, request.messageType, createFallbackType(header)],
-    patchKinds: [SOUND],
+    dumpLayouts: [
+      { label: 'Stored sound', patch: SOUND, parts: [{ types: [sound], dataLength: getSoundLength }] },
+    ],
     instruments: [
       {
         id,

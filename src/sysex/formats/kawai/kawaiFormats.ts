@@ -68,14 +68,18 @@ function createRecordMessages(
   const kind: PatchKind = {
     noun,
     name: NAME,
-    formatSlot,
+    // The card's slots follow the internal ones.
+    formatSlot: createBankedFormatter(
+      slotCount,
+      (area, number) => (area > 0 ? 'Card ' : '') + formatSlot(number),
+    ),
     getSoundBytes: (data) => data.subarray(NAME.length, -1),
   };
   if (hasEditBuffer) {
     kind.buildEditBuffer = ({ data }) => [buildMessage(editBufferHeader, data)];
   } else {
     kind.buildSingle = ({ data, messages, slotIndex }) => [
-      buildMessage(getHeader('20'), [messages[0][6], firstNumber + (slotIndex ?? 0)], data),
+      buildMessage(getHeader('20'), [messages[0][6], firstNumber + ((slotIndex ?? 0) % slotCount)], data),
     ];
   }
   const oneRecord = { ...describeRecords([1, length]), payload: PAYLOAD, records: [{ kind, length }] };
@@ -84,15 +88,15 @@ function createRecordMessages(
     header: getHeader('20'),
     matches: (bytes) =>
       (bytes[6] === 0 || bytes[6] === model.cardArea) && (bytes[7] & FIRST_MULTI_NUMBER) === firstNumber,
-    label: (bytes) => `Stored ${noun}${bytes[6] === 0 ? '' : ' for the card'}`,
+    label: `Stored ${noun}`,
     effect: 'stored',
-    getSlotIndex: (bytes) => bytes[7] - firstNumber,
+    getSlotIndex: (bytes) => bytes[7] - firstNumber + (bytes[6] === 0 ? 0 : slotCount),
   };
   const block: MessageType = {
     ...stored,
     ...describeRecords([blockSize, length]),
     header: getHeader('21'),
-    label: (bytes) => `${blockSize} ${noun}s${bytes[6] === 0 ? '' : ' for the card'}`,
+    label: `${blockSize} ${noun}s`,
     records: [{ kind, length, count: blockSize }],
   };
   const current: MessageType = {
@@ -209,6 +213,7 @@ const K4_OTHER_TYPES: readonly MessageType[] = [
     header: 'F0 40 0n 22 00 04',
     label: 'All singles, multis, drums and effects',
     effect: 'stored',
+    getSlotIndex: (bytes) => (bytes[6] === 0 ? 0 : 64),
     payload: PAYLOAD,
     records: [
       { kind: K4_SINGLES.kind, length: 131, count: 64 },

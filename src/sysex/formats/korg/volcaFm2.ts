@@ -1,9 +1,10 @@
 import { SEVEN_IN_EIGHT_CODEC } from '@/src/sysex/codecs/sevenInEight';
 import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
-import { createAsciiName, createFallbackType, createSuggestedGap } from '@/src/sysex/formats/commonFields';
+import { createFallbackType, createSuggestedGap } from '@/src/sysex/formats/commonFields';
 import { replaceHeader } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';
 import { formatOrdinal } from '@/src/sysex/formats/slotLabels';
+import { DX7_PACKED_VOICE } from '@/src/sysex/formats/yamaha/dx7Voice';
 
 import { createStatusTypes, KORG_CHANNEL_STEP, KORG_DEVICE } from './korgCommon';
 
@@ -13,7 +14,9 @@ const CONTEXT = { gap: createSuggestedGap(120), device: KORG_DEVICE };
 /** A packed DX7 voice of 128 bytes, then 12 bytes of envelope offsets, octave and operator switches. */
 const PROGRAM: PatchKind = {
   noun: 'program',
-  name: createAsciiName(118, 10),
+  name: DX7_PACKED_VOICE.name,
+  getField: DX7_PACKED_VOICE.getField,
+  fmVoice: DX7_PACKED_VOICE.fmVoice,
   buildEditBuffer: ({ messages }) => [replaceHeader(messages[0], 8, CURRENT_PROGRAM.header)],
 };
 

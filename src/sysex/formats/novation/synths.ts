@@ -156,6 +156,7 @@ function createNovationFormat(model: NovationModel): SysexFormat {
     gap: DEFAULT_GAP,
     formatByteOffset: model.addressOffsets[0],
     messageTypes: [current, stored, ...listRequestTypes(requests), createFallbackType(header)],
+    patchKinds: [kind],
     instruments: [
       {
         id,

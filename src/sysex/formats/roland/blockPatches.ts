@@ -106,10 +106,19 @@ const MODELS: readonly BlockModel[] = [
   },
 ];
 
+function getBlockSize({ sizes }: Block, instrumentIndex: number): number {
+  return sizes[instrumentIndex] ?? sizes[0];
+}
+
+/** Returns the count of bytes around a block's data: header, command, address, checksum and F7. */
+function getFrameLength({ modelId }: BlockModel): number {
+  return getCommandOffset(modelId) + 7;
+}
+
 function createLayout(model: BlockModel, kind: PatchKind, effect: 'stored' | 'edit-buffer'): DumpLayout {
   const addressOffset = getCommandOffset(model.modelId) + 1;
   const payload = { offset: addressOffset + 4 };
-  const frameLength = payload.offset + 2;
+  const frameLength = getFrameLength(model);
   const isStored = effect === 'stored';
   const dataSetHeader = getDataSetHeader(model.modelId);
   const patchHeader = isStored
@@ -143,11 +152,19 @@ function requestPatch(
   deviceId: number,
   patchAddress: readonly number[],
 ): RequestStep[] {
-  return model.blocks.map(({ addressByte, sizes }) => {
-    const address = [...patchAddress, addressByte, 0x00];
-    const request = buildDataRequest(model.modelId, deviceId, address, sizes[instrumentIndex] ?? sizes[0]);
+  return model.blocks.map((block) => {
+    const address = [...patchAddress, block.addressByte, 0x00];
+    const request = buildDataRequest(model.modelId, deviceId, address, getBlockSize(block, instrumentIndex));
     return createRequestStep(request, extendHeader(getDataSetHeader(model.modelId), address));
   });
+}
+
+/** Returns whether each message has the size of a block of the instrument at `instrumentIndex`. */
+function hasBlockSizes(model: BlockModel, instrumentIndex: number, messages: readonly Uint8Array[]): boolean {
+  const frameLength = getFrameLength(model);
+  return messages.every(({ length }) =>
+    model.blocks.some((block) => frameLength + getBlockSize(block, instrumentIndex) === length),
+  );
 }
 
 function createBlockFormat(model: BlockModel): SysexFormat {
@@ -188,6 +205,7 @@ function createBlockFormat(model: BlockModel): SysexFormat {
         channel: DEVICE_ID_FIELD,
         gap: DATA_SET_GAP,
         readsBack: temporaryLayout.parts[0].types[0],
+        canReadBack: (dumpMessages) => hasBlockSizes(model, instrumentIndex, dumpMessages),
         buildSteps: ({ channel }) => requestPatch(model, instrumentIndex, channel, temporaryAddress),
       };
       const storedRequest: RequestPreset = {

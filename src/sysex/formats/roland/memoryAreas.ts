@@ -30,6 +30,8 @@ export interface MemoryAreaDefinition {
   stride?: number;
   /** Count of bytes after the last patch that belong to the same dump. */
   trailingLength?: number;
+  /** True when each patch is a dump of its own, because the instrument accepts and returns single patches. */
+  hasSeparateDumps?: boolean;
   notes?: readonly string[];
 }
 
@@ -54,6 +56,7 @@ export function createMemoryArea(modelId: string, definition: MemoryAreaDefiniti
     label,
     effect,
     payload: PAYLOAD,
+    getSlotIndex: (bytes) => (effect === 'stored' ? Math.floor(getAreaOffset(bytes) / stride) : null),
     notes: definition.notes,
   });
   return { ...definition, stride, type, getAreaOffset };
@@ -76,7 +79,9 @@ function groupArea(area: MemoryArea, messages: readonly RecognizedMessage[], sta
   while (messages[endIndex]?.type === area.type) {
     const { bytes } = messages[endIndex];
     if (bytes[ROLAND_DEVICE.offset] !== deviceId) break;
-    if (!addressMap.addMessage(endIndex, area.getAreaOffset(bytes), getDataLength(bytes))) break;
+    const areaOffset = area.getAreaOffset(bytes);
+    if (area.hasSeparateDumps && endIndex > startIndex && areaOffset % area.stride === 0) break;
+    if (!addressMap.addMessage(endIndex, areaOffset, getDataLength(bytes))) break;
     endIndex++;
   }
   const patches = addressMap

@@ -54,11 +54,12 @@ const PART_TONES: MemoryArea = createMemoryArea(MODEL_ID, {
 
 const STORED_TONES = createMemoryArea(MODEL_ID, {
   ...TONE_LAYOUT,
-  label: 'Tone memory',
+  label: 'Stored tone',
   effect: 'stored',
   address: [0x08, 0x00, 0x00],
   patchCount: 64,
   stride: 256,
+  hasSeparateDumps: true,
 });
 
 const CURRENT_PATCH: MemoryArea = createMemoryArea(MODEL_ID, {

@@ -1,11 +1,10 @@
-import { NIBBLE_CODEC } from '@/src/sysex/codecs/nibbles';
-import type { MessageType, NameCharset, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, SysexFormat } from '@/src/sysex/descriptor';
 import { createAsciiName, createWriteLayout, DEFAULT_GAP } from '@/src/sysex/formats/commonFields';
-import { formatGroupedOctalSlot, formatOctalSlot } from '@/src/sysex/formats/slotLabels';
+import { formatGroupedOctalSlot } from '@/src/sysex/formats/slotLabels';
 
 // The formats before 1987: F0 41 <opcode> <channel> ... F7, with no checksum and no dump request.
 
-const SHARED_FIELDS = {
+export const OPCODE_FORMAT_FIELDS = {
   manufacturer: 'Roland',
   recognition: 'community',
   isCheckedOnRealDump: true,
@@ -26,7 +25,7 @@ const JUNO_106_PATCH: MessageType = {
 };
 
 const JUNO_106_FORMAT: SysexFormat = {
-  ...SHARED_FIELDS,
+  ...OPCODE_FORMAT_FIELDS,
   id: 'roland-juno106',
   model: 'Juno-106',
   messageTypes: [JUNO_106_PATCH, { ...JUNO_106_PATCH, header: 'F0 41 31 0n', label: 'Manual mode patch' }],
@@ -37,62 +36,6 @@ const JUNO_106_FORMAT: SysexFormat = {
       panelSteps: [
         'Set the MIDI function switch on the rear panel to III.',
         'Select a patch. The Juno sends each patch that you select.',
-      ],
-    },
-  ],
-};
-
-/** In a bank, the two high bits of each name byte hold parameters. */
-const ALPHA_JUNO_CHARSET: NameCharset = {
-  glyphs: 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789 -',
-  codeMask: 0x3f,
-};
-
-/** The mapping from a bank's packed tone to a single tone is not confirmed, so tones are not extracted. */
-const ALPHA_JUNO_FORMAT: SysexFormat = {
-  ...SHARED_FIELDS,
-  id: 'roland-alpha-juno',
-  model: 'Alpha Juno',
-  messageTypes: [
-    {
-      header: 'F0 41 35 0n 23 20 01',
-      label: 'Current tone',
-      effect: 'edit-buffer',
-      lengths: [54],
-      payload: { offset: 7 },
-      records: [
-        { kind: { noun: 'tone', name: { offset: 36, length: 10, charset: ALPHA_JUNO_CHARSET } }, length: 46 },
-      ],
-    },
-    {
-      header: 'F0 41 37 0n 23 20 01 00',
-      label: 'Four stored tones',
-      effect: 'stored',
-      lengths: [266],
-      payload: { offset: 9, codec: NIBBLE_CODEC },
-      records: [
-        {
-          kind: {
-            noun: 'tone',
-            soundType: 'roland-alpha-juno/packed-tone',
-            name: { offset: 21, length: 10, charset: ALPHA_JUNO_CHARSET },
-            formatSlot: formatOctalSlot,
-          },
-          length: 32,
-          count: 4,
-        },
-      ],
-      getSlotIndex: (bytes) => bytes[8],
-    },
-    { header: 'F0 41 37 0n 23', label: 'Other bank data', effect: 'stored' },
-  ],
-  instruments: [
-    {
-      id: 'roland-alpha-juno',
-      name: 'Alpha Juno 1, 2 and MKS-50',
-      panelSteps: [
-        'In the MIDI settings, switch Exclusive on.',
-        'Start a one-way bulk dump of the tones with the Data Transfer button.',
       ],
     },
   ],
@@ -116,7 +59,7 @@ const JX8P_WRITE_COMMAND: MessageType = {
 };
 
 const JX8P_FORMAT: SysexFormat = {
-  ...SHARED_FIELDS,
+  ...OPCODE_FORMAT_FIELDS,
   id: 'roland-jx8p',
   model: 'JX-8P',
   messageTypes: [JX8P_TONE, JX8P_WRITE_COMMAND],
@@ -134,7 +77,7 @@ const JX8P_FORMAT: SysexFormat = {
 };
 
 const JX10_FORMAT: SysexFormat = {
-  ...SHARED_FIELDS,
+  ...OPCODE_FORMAT_FIELDS,
   id: 'roland-jx10',
   model: 'JX-10',
   messageTypes: [
@@ -144,9 +87,4 @@ const JX10_FORMAT: SysexFormat = {
   instruments: [{ id: 'roland-jx10', name: 'JX-10 and MKS-70' }],
 };
 
-export const ROLAND_OPCODE_FORMATS: readonly SysexFormat[] = [
-  JUNO_106_FORMAT,
-  ALPHA_JUNO_FORMAT,
-  JX8P_FORMAT,
-  JX10_FORMAT,
-];
+export const ROLAND_OPCODE_FORMATS: readonly SysexFormat[] = [JUNO_106_FORMAT, JX8P_FORMAT, JX10_FORMAT];

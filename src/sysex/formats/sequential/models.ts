@@ -1,4 +1,5 @@
 import { createBankedFormatter, padNumber, type SlotFormatter } from '@/src/sysex/formats/slotLabels';
+import { formatHexBytes } from '@/src/sysex/hex';
 
 /** One model of the program dump protocol that Sequential and recent Oberheim instruments share. */
 export interface SequentialModel {
@@ -64,6 +65,12 @@ export const SEQUENTIAL_MODELS: readonly SequentialModel[] = [
   { id: 'teo-5', name: 'TEO-5', isOberheim: true, modelId: 0x5a, messageLength: 4695,
     nameOffsets: [159], bankCount: 16, bankSize: 16, published: 'nothing' },
 ];
+
+/** Returns the manufacturer ID and the model ID in hexadecimal, for the main ID and then the alternate one. */
+export function listModelCodes({ isOberheim, modelId, alternateId }: SequentialModel): string[] {
+  const modelIds = alternateId === undefined ? [modelId] : [modelId, alternateId];
+  return modelIds.map((id) => formatHexBytes([isOberheim ? 0x10 : 0x01, id]));
+}
 
 const USER_FACTORY_BANKS = ['U1', 'U2', 'U3', 'U4', 'F1', 'F2', 'F3', 'F4'];
 

@@ -10,7 +10,7 @@ import {
 import { splitSlotIndex } from '@/src/sysex/formats/slotLabels';
 import type { InstrumentDefinition } from '@/src/sysex/instrumentDescriptor';
 
-import { createSlotFormatter, type SequentialModel } from './models';
+import { createSlotFormatter, listModelCodes, type SequentialModel } from './models';
 
 export const SEQUENTIAL_GAP = createSuggestedGap(150);
 
@@ -130,8 +130,7 @@ export function createSequentialFormat(model: SequentialModel, extension: ModelE
   const { messageTypes = [], requests = [], backup = [], backupOmits } = extension;
   const manufacturer = model.isOberheim ? 'Oberheim' : 'Sequential';
   const id = `${manufacturer.toLowerCase()}-${model.id}`;
-  const modelIds = model.alternateId === undefined ? [model.modelId] : [model.modelId, model.alternateId];
-  const headers = modelIds.map((modelId) => extendHeader(model.isOberheim ? 'F0 10' : 'F0 01', [modelId]));
+  const headers = listModelCodes(model).map((code) => `F0 ${code}`);
   const kind = createProgramKind(model);
   const variants = headers.map((header) => createVariant(model, kind, header, headers));
   const { instrument } = variants[0];
