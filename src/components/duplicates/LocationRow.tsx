@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Row } from '@/src/components/common/Row';
@@ -15,7 +16,7 @@ export function LocationRow({
   return (
     <Row
       title={
-        <AppText variant="mono">
+        <AppText variant="mono" style={styles.title}>
           <AppText variant="mono" tone="secondary">
             {formatSlotLabel(slotLabel)}
           </AppText>{' '}
@@ -27,3 +28,8 @@ export function LocationRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The bundled monospace font has one weight, and a Row title is otherwise bold.
+  title: { fontWeight: 'normal' },
+});

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/src/components/common/AppText';
 import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
-import { Screen } from '@/src/components/common/Screen';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import { ScreenScroll } from '@/src/components/common/ScreenScroll';
 import { TaskStatus } from '@/src/components/comparison/TaskStatus';
@@ -19,12 +18,18 @@ import {
   MAX_GROUP_NAME_COUNT,
   type SoundGroup,
 } from '@/src/workspace/duplicates/soundQueries';
+import type { Entry } from '@/src/workspace/entities';
 import { filterByQuery } from '@/src/workspace/search/searchText';
 
-import type { DuplicatesViewProps } from './DuplicatesViewProps';
 import { LocationRow } from './LocationRow';
 
 const MAX_PREVIEW_COUNT = 3;
+
+interface SameSoundViewProps {
+  /** Restricts the view to the sounds of one entry. */
+  entry?: Entry;
+  query: string;
+}
 
 function SoundGroupCard({
   group: { namedLocations, locationCount },
@@ -64,11 +69,7 @@ function PendingSounds({ task }: { task: PendingTaskValue }): ReactElement {
   );
 }
 
-function SoundGroupList({
-  index,
-  entry,
-  query,
-}: Omit<DuplicatesViewProps, 'controls'> & { index: SoundIndex }): ReactElement {
+function SoundGroupList({ index, entry, query }: SameSoundViewProps & { index: SoundIndex }): ReactElement {
   const result = useTaskValue(index, (task) =>
     entry ? findRepeatedSounds(index, entry, task) : findRenamedSounds(index, task),
   );
@@ -106,16 +107,8 @@ function SoundGroupList({
   );
 }
 
-export function SameSoundView({ entry, query, controls }: DuplicatesViewProps): ReactElement {
+export function SameSoundView({ entry, query }: SameSoundViewProps): ReactElement {
   const index = useSoundIndex();
-  return (
-    <Screen title="Duplicates" scroll={false}>
-      {controls}
-      {index.status === 'ready' ? (
-        <SoundGroupList index={index.value} entry={entry} query={query} />
-      ) : (
-        <PendingSounds task={index} />
-      )}
-    </Screen>
-  );
+  if (index.status !== 'ready') return <PendingSounds task={index} />;
+  return <SoundGroupList key={entry?.id} index={index.value} entry={entry} query={query} />;
 }

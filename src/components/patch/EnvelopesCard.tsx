@@ -18,24 +18,27 @@ const PLOT_INSET = 1;
 const LABEL_GAP = 3;
 const LARGE_FONT_SCALE = 1.2;
 
-function createEnvelopePolylines(
-  { envelope, isCarrier }: FmOperator,
-  origin: Point,
-  width: number,
-): Polyline[] {
+const hasVisibleRelease = ({ envelope }: FmOperator): boolean => envelope.releaseX < 0.98;
+
+function createEnvelopePolylines(operator: FmOperator, origin: Point, width: number): Polyline[] {
+  const { envelope, isCarrier } = operator;
   const toCanvasPoint = ({ x, y }: Point): Point => ({
     x: origin.x + PLOT_INSET + x * (width - 2 * PLOT_INSET),
     y: origin.y + PLOT_INSET + (1 - y) * (PLOT_HEIGHT - 2 * PLOT_INSET),
   });
   const area = [{ x: 0, y: 0 }, ...envelope.points, { x: 1, y: 0 }];
-  const releaseLine = [0, 1].map((y) => ({ x: envelope.releaseX, y }));
+  const releaseLine: Polyline = {
+    points: [0, 1].map((y) => toCanvasPoint({ x: envelope.releaseX, y })),
+    color: colors.disabled,
+    style: 'stroke',
+  };
   return [
     {
       points: area.map(toCanvasPoint),
       color: isCarrier ? colors.accentSurface : colors.control,
       style: 'fill',
     },
-    { points: releaseLine.map(toCanvasPoint), color: colors.disabled, style: 'stroke' },
+    ...(hasVisibleRelease(operator) ? [releaseLine] : []),
     {
       points: envelope.points.map(toCanvasPoint),
       color: isCarrier ? colors.accent : colors.secondary,
@@ -83,7 +86,11 @@ function createEnvelopesContent(operators: FmOperator[], width: number, fontScal
 export function EnvelopesCard({ operators }: { operators: FmOperator[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Card padded title="Operator envelopes" accessory="Line: key off">
+    <Card
+      padded
+      title="Operator envelopes"
+      accessory={operators.some(hasVisibleRelease) ? '| Key off' : undefined}
+    >
       <Figure
         description={operators.map(describeOperator).join('\n')}
         createContent={(width) => createEnvelopesContent(operators, width, fontScale)}

@@ -1,39 +1,28 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/src/components/common/EmptyState';
-import { LoadingState } from '@/src/components/common/LoadingState';
+import { LoadedContent } from '@/src/components/common/LoadedContent';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
-import { useEntry, useWorkspace } from '@/src/context/workspace';
-import { useAsyncValue } from '@/src/hooks/useAsyncValue';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { useEntryContent } from '@/src/components/entry/useEntryContent';
+import { useEntry } from '@/src/context/workspace';
 
 import { PatchView } from './PatchView';
 
 export function PatchScreen({ entryId, patchIndex }: { entryId: string; patchIndex: number }): ReactElement {
-  const workspace = useWorkspace();
   const entry = useEntry(entryId);
-  const inspection = useAsyncValue(entry?.id, async () =>
-    inspectMessages((await workspace.loadMessages(entryId)).map(({ bytes }) => bytes)),
-  );
+  const content = useEntryContent(entryId);
 
   if (!entry) return <MissingScreen subject="patch" />;
-  if (inspection.status !== 'ready') {
+  if (content.status !== 'ready') {
     return (
-      <Screen title="Patch">
-        {inspection.status === 'loading' ? (
-          <LoadingState label="Reading the patch" />
-        ) : (
-          <EmptyState
-            icon="error"
-            title="The patch could not be read"
-            message="Try again, or restore its entry from a backup."
-            actions={[{ label: 'Retry', onPress: inspection.retry }]}
-          />
-        )}
+      <Screen title="Patch" scroll={false}>
+        <LoadedContent subject="patch" content={content}>
+          {() => null}
+        </LoadedContent>
       </Screen>
     );
   }
-  if (!inspection.value.patches[patchIndex]) return <MissingScreen subject="patch" />;
-  return <PatchView entry={entry} inspection={inspection.value} patchIndex={patchIndex} />;
+  const { inspection } = content.value;
+  if (!inspection.patches[patchIndex]) return <MissingScreen subject="patch" />;
+  return <PatchView entry={entry} inspection={inspection} patchIndex={patchIndex} />;
 }

@@ -11,6 +11,7 @@ import { Screen } from '@/src/components/common/Screen';
 import { ValueStrip, type StripValue } from '@/src/components/common/ValueStrip';
 import type { MenuItem } from '@/src/components/overlays/openMenu';
 import { useWorkspace } from '@/src/context/workspace';
+import { useAddVoiceToBank } from '@/src/hooks/useBankDraft';
 import { useIsWideScreen } from '@/src/hooks/useIsWideScreen';
 import { announceMessage } from '@/src/services/announce';
 import { playHaptic } from '@/src/services/haptics';
@@ -18,6 +19,7 @@ import { readFmVoice, type FmVoice } from '@/src/sysex/fm/fmVoice';
 import type { InspectedPatch, Inspection } from '@/src/sysex/inspection';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { layoutStyles, spacing } from '@/src/theme/layout';
+import { getVoiceFamily } from '@/src/workspace/banks/searchVoices';
 import type { Entry } from '@/src/workspace/entities';
 
 import { AlgorithmCard } from './AlgorithmCard';
@@ -57,6 +59,7 @@ interface PatchViewProps {
 export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): ReactElement {
   const workspace = useWorkspace();
   const actions = usePatchActions();
+  const addVoiceToBank = useAddVoiceToBank();
   const isWideScreen = useIsWideScreen();
   const { patches } = inspection;
   const patch = patches[patchIndex];
@@ -103,6 +106,13 @@ export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): Re
       onPress: () => actions.exportPatch(entry, patchIndex),
     },
   ];
+  if (getVoiceFamily(entry, patchIndex) !== null) {
+    menuItems.push({
+      label: 'Add to bank builder',
+      icon: 'bank',
+      onPress: () => addVoiceToBank(entry.id, patchIndex),
+    });
+  }
   const columnStyle = [layoutStyles.stack, isWideScreen && layoutStyles.grow];
   const columnsStyle = isWideScreen ? styles.columns : layoutStyles.stack;
 

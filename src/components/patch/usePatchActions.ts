@@ -15,10 +15,10 @@ import {
   getMaxNameLength,
   renamePatch,
 } from '@/src/sysex/patchOperations';
-import type { Entry } from '@/src/workspace/entities';
+import { createEntryCopy } from '@/src/workspace/createEntryCopy';
+import type { Entry, Message, NewEntry } from '@/src/workspace/entities';
 
 import { formatPatchTitle } from './patchLabels';
-import { getExtractedEntryName, getRenamedEntryName } from './derivedNames';
 import { getUnavailableReason } from './unavailableReasons';
 
 /** Without patchIndex, the action asks which patch. */
@@ -31,12 +31,17 @@ interface PatchActions {
 }
 
 interface ChosenPatch {
+  messages: Message[];
   inspection: Inspection;
   patch: InspectedPatch;
   patchIndex: number;
 }
 
 const VERBS = { canExtract: 'Extract', canRename: 'Rename' };
+
+function getSinglePatchName(entry: Entry, { name, slotLabel }: InspectedPatch): string {
+  return name?.trim() || `${slotLabel} of ${entry.name}`;
+}
 
 export function usePatchActions(): PatchActions {
   const { exportMessages } = useExportEntries();
@@ -48,11 +53,12 @@ export function usePatchActions(): PatchActions {
     knownIndex: number | undefined,
     capability: keyof typeof VERBS,
   ): Promise<ChosenPatch | undefined> {
-    const inspection = await runTask(
+    const messages = await runTask(
       { title: 'Reading the entry', failureMessage: 'The entry could not be read.' },
-      async () => inspectMessages((await workspace.loadMessages(entry.id)).map(({ bytes }) => bytes)),
+      () => workspace.loadMessages(entry.id),
     );
-    if (!inspection) return undefined;
+    if (!messages) return undefined;
+    const inspection = inspectMessages(messages.map(({ bytes }) => bytes));
     const { patches } = inspection;
     let patchIndex = knownIndex ?? 0;
     if (
@@ -75,27 +81,15 @@ export function usePatchActions(): PatchActions {
     const problem = patch
       ? getUnavailableReason(patch, capability)
       : 'Sevenbit recognises no patch in this entry.';
-    if (problem === undefined) return { inspection, patch, patchIndex };
+    if (problem === undefined) return { messages, inspection, patch, patchIndex };
     showToast({ kind: 'error', message: problem });
     return undefined;
   }
 
-  async function saveCopy(parent: Entry, name: string, messages: Uint8Array[]): Promise<Entry | undefined> {
+  async function saveCopy(newEntry: NewEntry): Promise<Entry | undefined> {
     const copy = await runTask(
       { title: 'Saving the copy', failureMessage: 'The copy could not be saved.' },
-      async (task) => {
-        const parentMessages = await workspace.loadMessages(parent.id);
-        // A copy with all of its parent's messages keeps their pauses, which pace a transfer.
-        const metadata = parentMessages.length === messages.length ? parentMessages : [];
-        const newMessages = messages.map((bytes, index) => ({
-          bytes,
-          pauseAfterMs: metadata[index]?.pauseAfterMs ?? null,
-        }));
-        return workspace.addEntry(
-          { name, origin: 'edit', parentId: parent.id, tags: parent.tags, messages: newMessages },
-          task,
-        );
-      },
+      (task) => workspace.addEntry(newEntry, task),
     );
     if (copy) playHaptic('success');
     return copy;
@@ -105,11 +99,13 @@ export function usePatchActions(): PatchActions {
     async extractPatch(entry, patchIndex) {
       const chosen = await choosePatch(entry, patchIndex, 'canExtract');
       if (!chosen) return;
-      const copy = await saveCopy(
-        entry,
-        getExtractedEntryName(entry, chosen.patch),
-        extractPatch(chosen.inspection, chosen.patchIndex),
-      );
+      const copy = await saveCopy({
+        name: getSinglePatchName(entry, chosen.patch),
+        origin: 'edit',
+        parentId: entry.id,
+        tags: entry.tags,
+        messages: extractPatch(chosen.inspection, chosen.patchIndex).map((bytes) => ({ bytes })),
+      });
       if (!copy) return;
       showToast({
         kind: 'success',
@@ -137,11 +133,9 @@ export function usePatchActions(): PatchActions {
       });
       if (name === undefined) return;
       if (name === patch.name) return showToast({ message: 'The name is the same, so no copy was made.' });
-      const copy = await saveCopy(
-        entry,
-        getRenamedEntryName(entry, name),
-        renamePatch(chosen.inspection, chosen.patchIndex, name),
-      );
+      const renamedMessages = renamePatch(chosen.inspection, chosen.patchIndex, name);
+      const newEntry = createEntryCopy(entry, chosen.messages, renamedMessages, 'edit');
+      const copy = await saveCopy(entry.summary.patchCount === 1 ? { ...newEntry, name } : newEntry);
       if (!copy) return;
       router.push({ pathname: '/entry/[id]', params: { id: copy.id } });
       showToast({ kind: 'success', message: `Saved as “${copy.name}”.` });
@@ -151,7 +145,7 @@ export function usePatchActions(): PatchActions {
       const chosen = await choosePatch(entry, patchIndex, 'canExtract');
       if (!chosen) return;
       await exportMessages(
-        getExtractedEntryName(entry, chosen.patch),
+        getSinglePatchName(entry, chosen.patch),
         extractPatch(chosen.inspection, chosen.patchIndex),
         'syx',
       );

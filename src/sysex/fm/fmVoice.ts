@@ -4,6 +4,7 @@ import { getVoiceParameters } from '@/src/sysex/voiceParameters';
 import { DX7_ALGORITHMS, FOUR_OPERATOR_ALGORITHMS, type FmAlgorithm } from './algorithms';
 import { computeDx7Envelope, computeFourOperatorEnvelope, type EnvelopeShape } from './envelopes';
 import { formatDx7Frequency, formatFourOperatorFrequency } from './frequencies';
+import { formatNoteName } from './noteNames';
 
 export interface FmOperator {
   number: number;
@@ -27,17 +28,13 @@ export interface FmVoice {
   operators: FmOperator[];
 }
 
-const NOTE_NAMES = ['C', 'C#', 'D', 'D#', 'E', 'F', 'F#', 'G', 'G#', 'A', 'A#', 'B'];
+/** The panel shows transpose as the note that middle C plays. A stored 24 is C3. */
+const LOWEST_TRANSPOSE_NOTE = 36;
 const DX7_LFO_WAVES = ['TRI', 'SAW DN', 'SAW UP', 'SQR', 'SIN', 'S/H'];
 const FOUR_OPERATOR_LFO_WAVES = ['SAW UP', 'SQR', 'TRI', 'S/H'];
 // The position in the data of OP1, OP2 and so on.
 const DX7_OPERATOR_POSITIONS = [5, 4, 3, 2, 1, 0];
 const FOUR_OPERATOR_POSITIONS = [3, 1, 2, 0];
-
-/** The panel shows the note that middle C plays; 24 is C3. */
-function formatTranspose(value: number): string {
-  return `${NOTE_NAMES[value % 12]}${Math.floor(value / 12) + 1}`;
-}
 
 function readDx7Voice(vced: Uint8Array): FmVoice {
   const [algorithmIndex, feedback, , , , , , , lfoWave, , transpose] = vced.subarray(134);
@@ -59,7 +56,7 @@ function readDx7Voice(vced: Uint8Array): FmVoice {
     algorithmNumber: algorithmIndex + 1,
     algorithm,
     feedback,
-    transposeNote: formatTranspose(transpose),
+    transposeNote: formatNoteName(LOWEST_TRANSPOSE_NOTE + transpose),
     lfoWave: DX7_LFO_WAVES[lfoWave] ?? '?',
     operators,
   };
@@ -85,7 +82,7 @@ function readFourOperatorVoice(vced: Uint8Array, aced: Uint8Array): FmVoice {
     algorithmNumber: algorithmIndex + 1,
     algorithm,
     feedback,
-    transposeNote: formatTranspose(transpose),
+    transposeNote: formatNoteName(LOWEST_TRANSPOSE_NOTE + transpose),
     lfoWave: FOUR_OPERATOR_LFO_WAVES[lfoWave] ?? '?',
     operators,
   };

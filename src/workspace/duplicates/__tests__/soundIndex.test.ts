@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
