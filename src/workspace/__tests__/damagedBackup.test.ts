@@ -115,13 +115,24 @@ test.each<[string, () => string]>([
   expect(restored).toEqual(intact);
 });
 
-test('a file with sorted keys gives the warning and restores everything', async () => {
-  const { preview, restored } = await restoreBackup(
-    JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(text)).sort())),
+test('damage to the metadata of a message keeps its bytes', async () => {
+  const { restored } = await restoreBackup(
+    text.replace('"timeout"', '"timeouu"').replace('"pauseAfterMs":250', '"pause?fterMs":250'),
   );
-  expect(preview.isChecksumValid).toBe(false);
-  expect(restored).toEqual(intact);
+  expect(restored.entries[3].messages).toEqual([
+    { ...intact.entries[3].messages[0], termination: 'file', pauseAfterMs: null },
+  ]);
 });
+
+test.each(['sort', 'reverse'] as const)(
+  'after a %s of the keys, a file gives the warning and restores everything',
+  async (method) => {
+    const fields = Object.entries(JSON.parse(text))[method]();
+    const { preview, restored } = await restoreBackup(JSON.stringify(Object.fromEntries(fields)));
+    expect(preview.isChecksumValid).toBe(false);
+    expect(restored).toEqual(intact);
+  },
+);
 
 test.each<[string, string, () => Uint8Array | string]>([
   ['a newer version', 'newer_version', () => text.replace('"version":1', '"version":2')],

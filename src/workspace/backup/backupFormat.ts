@@ -36,6 +36,8 @@ const headerSchema = z.object({
 });
 export type BackupHeader = z.infer<typeof headerSchema>;
 
+const metadataShape = messageMetadataSchema.shape;
+
 // A record names its own type, so that an unreadable section line does not affect the records after it.
 const recordSchema = z.discriminatedUnion('type', [
   z.object({
@@ -72,10 +74,15 @@ const recordSchema = z.discriminatedUnion('type', [
     bankDraft: z.nullable(bankDraftSchema),
   }),
   z.extend(receiptSchema, { type: z.literal('receipt') }),
-  z.extend(messageMetadataSchema, {
+  // sha256 vouches for the bytes, so damage to another field does not cost the message.
+  z.object({
     type: z.literal('message'),
-    id: z.string(),
+    id: z.catch(z.string(), ''),
     sha256: sha256Schema,
+    source: z.catch(metadataShape.source, null),
+    termination: z.catch(metadataShape.termination, 'file'),
+    capturedAt: z.catch(metadataShape.capturedAt, null),
+    pauseAfterMs: z.catch(metadataShape.pauseAfterMs, null),
     bytes: z.string(),
   }),
   z.object({ type: z.literal('originalFile'), sha256: sha256Schema, bytes: z.string() }),

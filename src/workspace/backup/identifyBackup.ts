@@ -8,8 +8,8 @@ const FORMAT_PATTERN = /"format"\s*:\s*"workspace"/;
 const VERSION_PATTERN = /"version"\s*:\s*(\d+)\s*[,}]/;
 const FIRST_SECTION_PATTERN = /\n"entries":\[\s*\n(\{"type"|\],)/;
 const ENDING_PATTERN = /\n\],\s*\n"checksum":"[0-9a-f]{64}"\}/;
-/** The start of a backup whose keys were sorted, which moves `format` behind the entries and `version` to the end. */
-const SORTED_START_PATTERN = /"appVersion"[^{]*"checksum"[^{]*"createdAt"[^{]*"entries"/;
+/** Sorting the keys moves `format` to the middle of the file, and these two fields to its start. */
+const SORTED_START_PATTERN = /"appVersion"[^,]*,\s*"checksum"\s*:\s*"[0-9a-f]{64}"/;
 
 /** Rejects with BackupRefusedError unless either end of file shows a backup that this version reads. */
 export async function identifyBackup(file: ImportFile): Promise<BackupSource> {
@@ -18,7 +18,7 @@ export async function identifyBackup(file: ImportFile): Promise<BackupSource> {
   const start = await readSample(0);
   const end = await readSample(Math.max(0, file.byteCount - SAMPLE_BYTE_COUNT));
 
-  const hasHeader = FORMAT_PATTERN.test(start) || SORTED_START_PATTERN.test(start);
+  const hasHeader = FORMAT_PATTERN.test(start + end) || SORTED_START_PATTERN.test(start);
   const hasEnding = ENDING_PATTERN.test(end);
   if (!hasHeader && !hasEnding) {
     throw new BackupRefusedError(
