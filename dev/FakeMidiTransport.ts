@@ -99,7 +99,9 @@ export class FakeMidiTransport implements MidiTransport {
       throw new MidiError('io_error', 'bytes must hold complete messages when supportsFragments is false');
     }
     if (fault) await this.applyFault(fault, device);
-    this.getDevice(portId).acceptChunk(chunk);
+    // A call in flight holds its port, so it cannot reach another device that has taken the id.
+    if (this.getDevice(portId) !== device) throw new MidiError('disconnected', `Port ${portId} was replaced`);
+    device.acceptChunk(chunk);
     this.sendLog.push({ portId, bytes: chunk, acceptedAtMs: this.clock.getMonotonicMs() });
   }
 
