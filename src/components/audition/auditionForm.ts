@@ -1,6 +1,5 @@
+import { formatNoteName } from '@/src/sysex/fm/noteNames';
 import { CHORD_INTERVALS, listActionNotes, type AuditionAction } from '@/src/transfer/audition';
-
-const NOTE_NAMES = ['C', 'C#', 'D', 'D#', 'E', 'F', 'F#', 'G', 'G#', 'A', 'A#', 'B'];
 
 export interface AuditionForm {
   actionType: AuditionAction['type'];
@@ -18,11 +17,6 @@ export function getMaximumNote(actionType: AuditionAction['type']): number {
 export function getFormAction({ actionType: type, note, program }: AuditionForm): AuditionAction {
   if (type === 'program') return { type, program };
   return type === 'allNotesOff' ? { type } : { type, note: Math.min(note, getMaximumNote(type)) };
-}
-
-/** Note 60 is C3, as on Yamaha instruments. */
-function formatNoteName(note: number): string {
-  return `${NOTE_NAMES[note % 12]}${Math.floor(note / 12) - 2}`;
 }
 
 export function describeAction(action: AuditionAction, channel: number): { title: string; detail: string } {

@@ -1,20 +1,14 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { ActionBar } from '@/src/components/common/ActionBar';
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
-import { CardSegment } from '@/src/components/common/Card';
-import { Chip } from '@/src/components/common/Chip';
 import { CheckRow } from '@/src/components/common/Row';
-import { ScreenList } from '@/src/components/common/ScreenList';
-import { SearchField } from '@/src/components/common/SearchField';
 import { SummaryLine } from '@/src/components/inspector/SummaryLine';
+import { NO_PICKER_FILTER, PickerList } from '@/src/components/pickers/PickerList';
 import { setSheetHasUnsavedInput } from '@/src/context/sheets';
 import { useWorkspaceState } from '@/src/context/workspace';
 import { formatCount } from '@/src/sysex/quantities';
-import { layoutStyles, spacing } from '@/src/theme/layout';
 import type { Entry } from '@/src/workspace/entities';
 import { filterEntries, NO_FILTERS } from '@/src/workspace/search/libraryFilters';
 import { searchEntries } from '@/src/workspace/search/searchEntries';
@@ -45,11 +39,9 @@ function useCandidateEntries(favouritesOnly: boolean): readonly Entry[] {
 
 /** onSubmit receives the entry ids in the order in which the user checked them. */
 export function EntryPicker({ onSubmit }: { onSubmit(entryIds: string[]): void }): ReactElement {
-  const listRef = useRef<FlashListRef<Entry>>(null);
-  const [query, setQuery] = useState('');
-  const [favouritesOnly, setFavouritesOnly] = useState(false);
+  const [filter, setFilter] = useState(NO_PICKER_FILTER);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const matches = searchEntries(useCandidateEntries(favouritesOnly), query);
+  const matches = searchEntries(useCandidateEntries(filter.favouritesOnly), filter.query);
 
   function selectEntry(entryId: string, isSelected: boolean): void {
     const entryIds = isSelected ? [...selectedIds, entryId] : selectedIds.filter((id) => id !== entryId);
@@ -57,51 +49,32 @@ export function EntryPicker({ onSubmit }: { onSubmit(entryIds: string[]): void }
     setSheetHasUnsavedInput(entryIds.length > 0);
   }
 
-  function changeQuery(text: string): void {
-    setQuery(text);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  function renderEntry(entry: Entry): ReactElement {
+    const selectionIndex = selectedIds.indexOf(entry.id);
+    return (
+      <CheckRow
+        title={entry.name}
+        detail={entry.path ?? undefined}
+        value={selectionIndex < 0 ? undefined : String(selectionIndex + 1)}
+        checked={selectionIndex >= 0}
+        onChange={(isChecked) => selectEntry(entry.id, isChecked)}
+      >
+        <SummaryLine summary={entry.summary} />
+        <MatchingPatches entry={entry} query={filter.query} />
+      </CheckRow>
+    );
   }
 
   return (
     <>
-      <View style={styles.filters}>
-        <SearchField label="Search the library" value={query} onChangeText={changeQuery} />
-        <View style={layoutStyles.row}>
-          <AppText variant="detail" style={layoutStyles.grow}>
-            {formatCount(matches.length, 'entry')}
-          </AppText>
-          <Chip
-            role="checkbox"
-            icon="star"
-            label="Favourites"
-            selected={favouritesOnly}
-            onPress={() => setFavouritesOnly(!favouritesOnly)}
-          />
-        </View>
-      </View>
-      <ScreenList
-        ref={listRef}
-        data={matches}
+      <PickerList
+        searchLabel="Search the library"
+        filter={filter}
+        onChangeFilter={setFilter}
+        status={formatCount(matches.length, 'entry')}
+        items={matches}
         keyExtractor={(entry) => entry.id}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={<AppText tone="secondary">Nothing matches. Try fewer words or filters.</AppText>}
-        renderItem={({ item: entry, index }) => {
-          const selectionIndex = selectedIds.indexOf(entry.id);
-          return (
-            <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
-              <CheckRow
-                title={entry.name}
-                detail={entry.path ?? undefined}
-                value={selectionIndex < 0 ? undefined : String(selectionIndex + 1)}
-                checked={selectionIndex >= 0}
-                onChange={(isChecked) => selectEntry(entry.id, isChecked)}
-              >
-                <SummaryLine summary={entry.summary} />
-                <MatchingPatches entry={entry} query={query} />
-              </CheckRow>
-            </CardSegment>
-          );
-        }}
+        renderRow={renderEntry}
       />
       <ActionBar>
         <Button
@@ -117,8 +90,3 @@ export function EntryPicker({ onSubmit }: { onSubmit(entryIds: string[]): void }
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.screen, paddingTop: spacing.small },
-  list: { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
-});
