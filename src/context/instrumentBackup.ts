@@ -10,48 +10,50 @@ import { memoizePerServices, useServices } from './services';
 import { useOpenReview } from './transfer';
 import { getWorkspace } from './workspace';
 
-export interface BackupResult {
+export interface BackupSession {
   backup: InstrumentBackup;
-  /** Null when nothing was saved. After a failed save it is the entry of the previous attempt. */
+  /** Null when nothing is saved. After a failed save it is the entry of the previous attempt. */
   entry: Entry | null;
-  hasSaveFailed: boolean;
+  hasSaveFailed?: boolean;
+  /** The Review whose overwrite warning led to this backup. */
+  returnTo?: string;
 }
 
 export interface BackupActions {
-  /** Opens Review with the requests for what backup lacks, and saves the result. */
-  reviewBackup(backup: InstrumentBackup, earlierEntry: Entry | null): void;
-  saveBackup(backup: InstrumentBackup, earlierEntry: Entry | null): Promise<void>;
+  /** Opens Review with the requests for what the backup lacks, and saves the result. */
+  reviewBackup(session: BackupSession): void;
+  saveBackup(session: BackupSession): Promise<void>;
 }
 
-const getResultStore = memoizePerServices(() =>
-  createStore<{ result: BackupResult | null }>(() => ({ result: null })),
+const getSessionStore = memoizePerServices(() =>
+  createStore<{ session: BackupSession | null }>(() => ({ session: null })),
 );
 
-/** Returns the result of the latest instrument backup since launch. */
-export function useBackupResult(): BackupResult | null {
-  return useStore(getResultStore(useServices()), (state) => state.result);
+/** Returns the latest instrument backup that has run since launch. */
+export function useLatestBackupSession(): BackupSession | null {
+  return useStore(getSessionStore(useServices()), (state) => state.session);
 }
 
 export function useBackupActions(): BackupActions {
   const services = useServices();
   const openReview = useOpenReview();
 
-  async function saveBackup(backup: InstrumentBackup, earlierEntry: Entry | null): Promise<void> {
-    const result = await saveInstrumentBackup(getWorkspace(services), backup, earlierEntry).then(
-      (entry) => ({ backup, entry, hasSaveFailed: false }),
+  async function saveBackup(session: BackupSession): Promise<void> {
+    const changes = await saveInstrumentBackup(getWorkspace(services), session.backup, session.entry).then(
+      (entry) => ({ entry, hasSaveFailed: false }),
       (error: unknown) => {
         console.warn(error);
-        return { backup, entry: earlierEntry, hasSaveFailed: true };
+        return { hasSaveFailed: true };
       },
     );
-    getResultStore(services).setState({ result });
+    getSessionStore(services).setState({ session: { ...session, ...changes } });
   }
 
   return {
     saveBackup,
-    reviewBackup: (backup, earlierEntry) =>
+    reviewBackup: (session) =>
       openReview({
-        ...buildBackupRequest(backup, (finishedBackup) => saveBackup(finishedBackup, earlierEntry)),
+        ...buildBackupRequest(session.backup, (backup) => saveBackup({ ...session, backup })),
         nextScreen: { href: '/instrument-backup-result', label: 'See what arrived' },
       }),
   };

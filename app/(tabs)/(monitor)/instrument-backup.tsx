@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { InstrumentBackupScreen } from '@/src/components/instrumentBackup/InstrumentBackupScreen';
+import {
+  InstrumentBackupScreen,
+  type InstrumentBackupParams,
+} from '@/src/components/instrumentBackup/InstrumentBackupScreen';
 
 export default function InstrumentBackupRoute(): ReactElement {
-  const { instrumentId, model, destinationId } = useLocalSearchParams<{
-    instrumentId?: string;
-    model?: string;
-    destinationId?: string;
-  }>();
-  const params = { instrumentId, model, destinationId };
+  const { instrumentId, model, destinationId, returnTo } = useLocalSearchParams<InstrumentBackupParams>();
+  const params = { instrumentId, model, destinationId, returnTo };
   return <InstrumentBackupScreen key={JSON.stringify(params)} {...params} />;
 }

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/src/components/common/Banner';
-import { Button } from '@/src/components/common/Button';
+import { Button, type ButtonAction } from '@/src/components/common/Button';
 import { Card, CardBand, CardSegment } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { Row } from '@/src/components/common/Row';
@@ -11,7 +11,7 @@ import { ScreenList } from '@/src/components/common/ScreenList';
 import { ValueStrip } from '@/src/components/common/ValueStrip';
 import { SummaryLine } from '@/src/components/inspector/SummaryLine';
 import { NoReplyBanner } from '@/src/components/monitor/NoReplyBanner';
-import { useBackupActions, useBackupResult, type BackupResult } from '@/src/context/instrumentBackup';
+import { useBackupActions, useLatestBackupSession, type BackupSession } from '@/src/context/instrumentBackup';
 import { useEntry } from '@/src/context/workspace';
 import { getPortKeyName } from '@/src/midi/portKeys';
 import { formatInteger } from '@/src/sysex/quantities';
@@ -19,14 +19,13 @@ import {
   countMissingParts,
   hasIgnoredProgramChanges,
   listMissingRanges,
-  type InstrumentBackup,
   type MissingReason,
 } from '@/src/transfer/instrumentBackup/instrumentBackup';
 
 const TITLE = 'Instrument backup';
 
 const REASON_LABELS: Record<MissingReason, string> = {
-  'not-requested': 'Not requested before the backup stopped',
+  pending: 'The backup stopped before this arrived',
   'no-reply': 'No reply',
   incomplete: 'Only part of the reply arrived',
   damaged: 'Arrived damaged',
@@ -36,14 +35,14 @@ function openEntry(id: string): void {
   router.push({ pathname: '/entry/[id]', params: { id } }, { withAnchor: true });
 }
 
-function openBackupForm({ instrument, destinationId }: InstrumentBackup): void {
+function openBackupForm({ backup: { instrument, destinationId }, returnTo }: BackupSession): void {
   router.dismissTo({
     pathname: '/instrument-backup',
-    params: { instrumentId: instrument.id, destinationId },
+    params: { instrumentId: instrument.id, destinationId, ...(returnTo && { returnTo }) },
   });
 }
 
-function OutcomeBanner({ backup, entry, hasSaveFailed }: BackupResult): ReactElement {
+function OutcomeBanner({ backup, entry, hasSaveFailed }: BackupSession): ReactElement {
   const { instrument, destinationId, channel, parts } = backup;
   if (hasSaveFailed) {
     return (
@@ -99,35 +98,25 @@ function OutcomeBanner({ backup, entry, hasSaveFailed }: BackupResult): ReactEle
   );
 }
 
-function PrimaryAction({ backup, entry, hasSaveFailed }: BackupResult): ReactElement {
+function usePrimaryAction(session: BackupSession): ButtonAction {
   const { reviewBackup, saveBackup } = useBackupActions();
-  if (hasSaveFailed)
-    return <Button grow variant="primary" label="Save again" onPress={() => saveBackup(backup, entry)} />;
-  if (!entry)
-    return (
-      <Button
-        grow
-        variant="primary"
-        label="Check settings and try again"
-        onPress={() => openBackupForm(backup)}
-      />
-    );
-  if (countMissingParts(backup) === 0)
-    return <Button grow variant="primary" label="Open the entry" onPress={() => openEntry(entry.id)} />;
-  return (
-    <Button
-      grow
-      variant="primary"
-      label="Request what is missing…"
-      onPress={() => reviewBackup(backup, entry)}
-    />
-  );
+  const { backup, entry, hasSaveFailed, returnTo } = session;
+  if (hasSaveFailed) return { label: 'Save again', onPress: () => saveBackup(session) };
+  if (!entry) return { label: 'Check settings and try again', onPress: () => openBackupForm(session) };
+  if (countMissingParts(backup) > 0)
+    return { label: 'Request what is missing…', onPress: () => reviewBackup(session) };
+  if (returnTo) return { label: 'Back to the transfer', onPress: () => router.push(returnTo as Href) };
+  return { label: 'Open the entry', onPress: () => openEntry(entry.id) };
+}
+
+function PrimaryButton({ session }: { session: BackupSession }): ReactElement {
+  return <Button grow variant="primary" {...usePrimaryAction(session)} />;
 }
 
 export function BackupResultScreen(): ReactElement {
-  const result = useBackupResult();
-  const entry = useEntry(result?.entry?.id);
-  if (!result) {
+  const session = useLatestBackupSession();
+  const entry = useEntry(session?.entry?.id);
+  if (!session) {
     return (
       <Screen title={TITLE}>
         <EmptyState
@@ -142,11 +131,11 @@ export function BackupResultScreen(): ReactElement {
     );
   }
 
-  const { backup } = result;
+  const { backup } = session;
   const missingCount = countMissingParts(backup);
   const missingRanges = listMissingRanges(backup);
   return (
-    <Screen title={TITLE} scroll={false} footer={<PrimaryAction {...result} />}>
+    <Screen title={TITLE} scroll={false} footer={<PrimaryButton session={session} />}>
       <ScreenList
         data={missingRanges}
         renderItem={({ item, index }) => (
@@ -159,7 +148,7 @@ export function BackupResultScreen(): ReactElement {
         )}
         header={
           <>
-            <OutcomeBanner {...result} />
+            <OutcomeBanner {...session} />
             {entry && (
               <>
                 <ValueStrip

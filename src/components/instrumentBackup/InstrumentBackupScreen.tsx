@@ -8,18 +8,19 @@ import { Card, CardBody } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
-import { pickOption } from '@/src/components/overlays/pickOption';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { OpenMonitorButton } from '@/src/components/requests/OpenMonitorButton';
 import { PanelDumpSteps } from '@/src/components/requests/PanelDumpSteps';
 import { RequestTargetCard } from '@/src/components/requests/RequestTargetCard';
 import { StepsCard } from '@/src/components/requests/StepsCard';
 import { useRequestTarget } from '@/src/components/requests/useRequestTarget';
-import { useBackupActions, useBackupResult } from '@/src/context/instrumentBackup';
+import { useBackupActions, useLatestBackupSession } from '@/src/context/instrumentBackup';
 import { findInstrument, type Instrument } from '@/src/sysex/instruments';
 import { formatCount } from '@/src/sysex/quantities';
 import { countMissingParts, createInstrumentBackup } from '@/src/transfer/instrumentBackup/instrumentBackup';
-import { findInstrumentByModel, listInstrumentModels } from '@/src/transfer/requestTargets';
+import { findInstrumentByModel } from '@/src/transfer/requestTargets';
+
+import { pickInstrument } from './pickInstrument';
 
 const TITLE = 'Back up an instrument';
 
@@ -31,13 +32,13 @@ function describeBackupContent({ backup, backupOmits }: Instrument): string {
 }
 
 function UnfinishedBackupBanner(): ReactElement | null {
-  const result = useBackupResult();
-  if (!result || !(result.hasSaveFailed || (result.entry && countMissingParts(result.backup) > 0)))
+  const session = useLatestBackupSession();
+  if (!session || !(session.hasSaveFailed || (session.entry && countMissingParts(session.backup) > 0)))
     return null;
   return (
     <Banner
       kind="warning"
-      message={`Your last ${result.backup.instrument.name} backup is incomplete.`}
+      message={`Your last ${session.backup.instrument.name} backup is incomplete.`}
       actions={[{ label: 'Finish it', onPress: () => router.push('/instrument-backup-result') }]}
     />
   );
@@ -46,16 +47,17 @@ function UnfinishedBackupBanner(): ReactElement | null {
 interface BackupFormProps {
   instrument: Instrument;
   instrumentRow: ReactNode;
+  returnTo?: string;
   destinationId?: string;
 }
 
-function BackupForm({ instrument, instrumentRow, destinationId }: BackupFormProps): ReactElement {
+function BackupForm({ instrument, instrumentRow, destinationId, returnTo }: BackupFormProps): ReactElement {
   const fields = useRequestTarget(instrument, instrument.backup[0], destinationId);
   const { reviewBackup } = useBackupActions();
 
   async function openReview(): Promise<void> {
     const target = await fields.completeTarget();
-    if (target) reviewBackup(createInstrumentBackup(target), null);
+    if (target) reviewBackup({ backup: createInstrumentBackup(target), entry: null, returnTo });
   }
 
   return (
@@ -74,32 +76,27 @@ function BackupForm({ instrument, instrumentRow, destinationId }: BackupFormProp
   );
 }
 
-export interface InstrumentBackupParams {
+export type InstrumentBackupParams = {
   instrumentId?: string;
   /** A model badge, used when there is no instrumentId. */
   model?: string;
   destinationId?: string;
-}
+  /** The link of a Review to offer after the backup. Any other link is ignored. */
+  returnTo?: string;
+};
 
 export function InstrumentBackupScreen({
   instrumentId = '',
   model,
   destinationId,
+  returnTo,
 }: InstrumentBackupParams): ReactElement {
   const [instrument, setInstrument] = useState(
     () => findInstrument(instrumentId) ?? findInstrumentByModel(model),
   );
 
-  async function pickInstrument(): Promise<void> {
-    const isLinkedModel = ({ format }: Instrument): number => Number(format.model === model);
-    const options = listInstrumentModels()
-      .sort((first, second) => isLinkedModel(second) - isLinkedModel(first))
-      .map((value) => ({
-        value,
-        label: value.name,
-        detail: value.backup.length > 0 ? value.manufacturer : `${value.manufacturer} · from its panel`,
-      }));
-    setInstrument((await pickOption({ title: 'Choose an instrument', options })) ?? instrument);
+  async function changeInstrument(): Promise<void> {
+    setInstrument((await pickInstrument(model)) ?? instrument);
   }
 
   if (!instrument) {
@@ -110,7 +107,7 @@ export function InstrumentBackupScreen({
           icon="backup"
           title="Keep every sound"
           message="Sevenbit asks the instrument for each stored sound, checks it, and saves them all as one library entry."
-          actions={[{ label: 'Choose an instrument', onPress: pickInstrument }]}
+          actions={[{ label: 'Choose an instrument', onPress: changeInstrument }]}
         />
       </Screen>
     );
@@ -120,7 +117,7 @@ export function InstrumentBackupScreen({
       title={instrument.name}
       detail={instrument.manufacturer}
       accessibilityLabel={`Change instrument: ${instrument.name} ${instrument.manufacturer}`}
-      onPress={pickInstrument}
+      onPress={changeInstrument}
     />
   );
   if (instrument.backup.length > 0) {
@@ -130,6 +127,7 @@ export function InstrumentBackupScreen({
         instrument={instrument}
         instrumentRow={instrumentRow}
         destinationId={destinationId}
+        returnTo={String(returnTo).startsWith('/review?') ? String(returnTo) : undefined}
       />
     );
   }

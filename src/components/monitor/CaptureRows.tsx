@@ -48,7 +48,7 @@ export function CaptureRow({
   onToggleSelected,
   onToggleExpanded,
 }: CaptureRowProps): ReactElement {
-  const { id, messages, model, manufacturerName, problem, isSaved } = capture;
+  const { id, messages, model, manufacturerName, problem, isJoined, isSaved } = capture;
   const title = getCaptureTitle(capture);
   return (
     <View testID="capture-row" style={styles.captureRow}>
@@ -81,7 +81,9 @@ export function CaptureRow({
             {messages.length > 1 && (
               <AppText variant="detail">{formatCount(messages.length, 'message')}</AppText>
             )}
-            {(isSaved || !problem) && <StatusLabel tone="success" label={isSaved ? 'Saved' : 'Complete'} />}
+            {(isSaved || !problem) && (
+              <StatusLabel tone="success" label={isSaved ? 'Saved' : isJoined ? 'Intact' : 'Complete'} />
+            )}
           </View>
           {problem ? <StatusLabel tone="warning" label={problem} /> : null}
           <AppText variant="monoDetail">{formatArrival(messages)}</AppText>

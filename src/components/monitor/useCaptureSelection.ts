@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Capture } from '@/src/midi/monitor/captures';
+import { findLatestTransmission, type Capture } from '@/src/midi/monitor/captures';
 
 export interface CaptureSelection {
   ids: ReadonlySet<number>;
@@ -11,12 +11,12 @@ export interface CaptureSelection {
   resetSelection(): void;
 }
 
-/** Until the user chooses, and again after resetSelection, the newest capture is selected unless it is saved. */
+/** Until the user chooses, and again after resetSelection, the unsaved part of the latest transmission is selected. */
 export function useCaptureSelection(allCaptures: readonly Capture[]): CaptureSelection {
   const [chosenIds, setChosenIds] = useState<ReadonlySet<number> | null>(null);
   const captures = chosenIds
     ? allCaptures.filter(({ id }) => chosenIds.has(id))
-    : allCaptures.slice(-1).filter(({ isSaved }) => !isSaved);
+    : findLatestTransmission(allCaptures).filter(({ isSaved }) => !isSaved);
   const ids = chosenIds ?? new Set(captures.map(({ id }) => id));
   const selectCaptures = (nextCaptures: readonly Capture[]): void =>
     setChosenIds(new Set(nextCaptures.map(({ id }) => id)));

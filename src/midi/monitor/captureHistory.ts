@@ -5,7 +5,9 @@ import type { IncomingMessage } from '../midiInput';
 import {
   continuesBank,
   countMessageBytes,
+  estimatePauseMs,
   joinDumps,
+  MAX_TRANSMISSION_PAUSE_MS,
   splitIntoDumps,
   type Capture,
   type CapturedDump,
@@ -18,8 +20,6 @@ export const PUBLISH_INTERVAL_MS = 100;
 
 /** Bounds the work of one publication. The remaining messages follow in the next event-loop turns. */
 const MAX_BATCH_MESSAGE_COUNT = 250;
-/** A message that ends later than this after the previous one of its source starts a new capture. */
-const MAX_PAUSE_WITHIN_CAPTURE_MS = 10_000;
 
 export interface CaptureHistoryState {
   /** In order of arrival. */
@@ -60,11 +60,10 @@ function groupBySource(messages: readonly IncomingMessage[]): Map<string, Incomi
   return messagesBySourceId;
 }
 
-function canExtendCapture({ lastDump }: OpenCapture, message: IncomingMessage): boolean {
-  const lastMessage = lastDump.messages[lastDump.messages.length - 1];
+function canExtendCapture({ lastDump }: OpenCapture, messages: readonly IncomingMessage[]): boolean {
   return (
-    lastMessage.source.connectionId === message.source.connectionId &&
-    message.receivedAt.getTime() - lastMessage.receivedAt.getTime() <= MAX_PAUSE_WITHIN_CAPTURE_MS
+    lastDump.messages[0].source.connectionId === messages[0].source.connectionId &&
+    estimatePauseMs(lastDump.messages, messages) <= MAX_TRANSMISSION_PAUSE_MS
   );
 }
 
@@ -88,7 +87,7 @@ export function createCaptureHistory(clock: Clock): CaptureHistory {
 
   function appendMessages(sourceId: string, messages: readonly IncomingMessage[]): void {
     let open = openCapturesBySourceId.get(sourceId);
-    if (open && !(capturesById.has(open.id) && canExtendCapture(open, messages[0]))) open = undefined;
+    if (open && !(capturesById.has(open.id) && canExtendCapture(open, messages))) open = undefined;
     splitIntoDumps(open ? open.lastDump.messages.concat(messages) : messages).forEach((dump, index) => {
       if (open && index === 0) {
         open = { ...open, lastDump: dump };

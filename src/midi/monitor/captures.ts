@@ -4,6 +4,10 @@ import { formatCount, formatInteger, pluralizeNoun } from '@/src/sysex/quantitie
 
 import type { IncomingMessage } from '../midiInput';
 
+/** After a longer silence on a source, its next message starts a new capture. */
+export const MAX_TRANSMISSION_PAUSE_MS = 2000;
+const DIN_MS_PER_BYTE = 0.32;
+
 interface CapturedPatch {
   name: string | null;
   noun: string;
@@ -19,6 +23,8 @@ export interface CapturedDump {
   patches: readonly CapturedPatch[];
   /** What is wrong, for users; null when the dump is intact. */
   problem: string | null;
+  /** True for a run of dumps. Nothing in a run says whether further slots should have followed. */
+  isJoined: boolean;
 }
 
 /** One row of the Monitor: a dump, or the run of dumps in which an instrument sends a bank. */
@@ -55,6 +61,7 @@ function describeDump(
     messages,
     label,
     model,
+    isJoined: false,
     manufacturerName: inspection.messages[startIndex].manufacturerName,
     patches: inspection.patches
       .slice(firstPatchIndex, firstPatchIndex + patchCount)
@@ -69,39 +76,64 @@ export function splitIntoDumps(messages: readonly IncomingMessage[]): CapturedDu
   return inspection.dumps.map((dump) => describeDump(dump, inspection, messages));
 }
 
-/** Returns whether next holds later stored slots of the same memory as previous. */
-export function continuesBank(previous: CapturedDump, next: CapturedDump): boolean {
-  const lastPatch = previous.patches.at(-1);
-  const [nextPatch] = next.patches;
-  return (
-    previous.model === next.model &&
-    lastPatch?.slot != null &&
-    nextPatch?.slot != null &&
-    lastPatch.noun === nextPatch.noun &&
-    lastPatch.slot < nextPatch.slot
-  );
+/** Returns the silence between the last message of previous and the first of next, assuming DIN speed. */
+export function estimatePauseMs(
+  previous: readonly IncomingMessage[],
+  [next]: readonly IncomingMessage[],
+): number {
+  const elapsedMs = next.receivedAt.getTime() - previous[previous.length - 1].receivedAt.getTime();
+  return elapsedMs - next.bytes.length * DIN_MS_PER_BYTE;
 }
 
+/** Returns the count of stored slots between two dumps of one memory, or null unless second comes later in it. */
+function countSkippedSlots(first: CapturedDump, second: CapturedDump): number | null {
+  const lastPatch = first.patches.at(-1);
+  const nextPatch = second.patches.at(0);
+  if (lastPatch?.slot == null || nextPatch?.slot == null) return null;
+  const isSameMemory = first.model === second.model && lastPatch.noun === nextPatch.noun;
+  return isSameMemory && nextPatch.slot > lastPatch.slot ? nextPatch.slot - lastPatch.slot - 1 : null;
+}
+
+/** Returns whether next is a later slot of the bank that the instrument was sending with previous. */
+export function continuesBank(previous: CapturedDump, next: CapturedDump): boolean {
+  return countSkippedSlots(previous, next) !== null;
+}
+
+/** Joins two dumps for which continuesBank holds. */
 export function joinDumps(first: CapturedDump | null, second: CapturedDump): CapturedDump {
   if (!first) return second;
+  const skippedSlotsProblem = countSkippedSlots(first, second)
+    ? `Nothing arrived between ${first.patches[first.patches.length - 1].slotLabel} and ${second.patches[0].slotLabel}`
+    : null;
   return {
     ...first,
+    isJoined: true,
     messages: first.messages.concat(second.messages),
     patches: first.patches.concat(second.patches),
-    problem: first.problem ?? second.problem,
+    problem: first.problem ?? skippedSlotsProblem ?? second.problem,
   };
 }
 
-/** Names a capture: "Night Keys", "DX7 32-voice bank", "Prophet '08 programs A1–A128". */
-export function getCaptureTitle({ label, model, patches, messages }: CapturedDump): string {
-  const [firstPatch] = patches;
-  if (patches.length === 1 && firstPatch.name?.trim()) return firstPatch.name.trim();
-  if (patches.length === 0 || model === null) return label;
-  const lastPatch = patches[patches.length - 1];
-  if (messages.length > 1 && firstPatch !== lastPatch && firstPatch.noun === lastPatch.noun) {
-    return `${model} ${pluralizeNoun(firstPatch.noun)} ${firstPatch.slotLabel}–${lastPatch.slotLabel}`;
+/** Returns the newest capture and those that its source sent in the same transmission, in order of arrival. */
+export function findLatestTransmission(captures: readonly Capture[]): Capture[] {
+  const transmission = captures.slice(-1);
+  for (let index = captures.length - 2; index >= 0; index--) {
+    const { messages } = captures[index];
+    const nextMessages = transmission[transmission.length - 1].messages;
+    if (messages[0].source.id !== nextMessages[0].source.id) continue;
+    if (estimatePauseMs(messages, nextMessages) > MAX_TRANSMISSION_PAUSE_MS) break;
+    transmission.push(captures[index]);
   }
-  return `${model} ${label}`;
+  return transmission.reverse();
+}
+
+/** Names a capture: "Night Keys", "DX7 32-voice bank", "DeepMind 12 programs A001 to A128". */
+export function getCaptureTitle({ label, model, patches, isJoined }: CapturedDump): string {
+  if (patches.length === 0 || model === null) return label;
+  const [{ name, noun, slotLabel }] = patches;
+  if (isJoined)
+    return `${model} ${pluralizeNoun(noun)} ${slotLabel} to ${patches[patches.length - 1].slotLabel}`;
+  return (patches.length === 1 && name?.trim()) || `${model} ${label}`;
 }
 
 /** Proposes a name for the entry or snapshot that holds captures. */

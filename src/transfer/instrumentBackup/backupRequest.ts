@@ -12,6 +12,7 @@ function checkReplies(
   expectedReplyCount: number,
 ): Pick<BackupPart, 'status' | 'reply'> {
   const reply = replies.flatMap(({ messages }) => messages);
+  if (replies.some(({ isInterrupted }) => isInterrupted)) return { status: 'pending', reply: [] };
   if (reply.length === 0) return { status: 'no-reply', reply: [] };
   if (replies.filter(({ isComplete }) => isComplete).length < expectedReplyCount)
     return { status: 'incomplete', reply: [] };

@@ -5,7 +5,7 @@ import { convertToStoredForm } from '@/src/sysex/requests';
 
 import type { RequestTarget } from '../requestTargets';
 
-export type MissingReason = 'not-requested' | 'no-reply' | 'incomplete' | 'damaged';
+export type MissingReason = 'pending' | 'no-reply' | 'incomplete' | 'damaged';
 
 /** What one request reads: a slot, or a whole bank. */
 export interface BackupPart {
@@ -21,7 +21,7 @@ export interface InstrumentBackup extends RequestTarget {
 }
 
 export interface MissingRange {
-  /** "Programs A5–A9". */
+  /** "Programs A005 to A009". */
   label: string;
   reason: MissingReason;
 }
@@ -31,7 +31,7 @@ export function createInstrumentBackup(target: RequestTarget): InstrumentBackup 
     Array.from({ length: preset.slots?.count ?? 1 }, (_, slotIndex): BackupPart => ({
       preset,
       slotIndex,
-      status: 'not-requested',
+      status: 'pending',
       reply: [],
     })),
   );
@@ -58,7 +58,7 @@ export function listBackupMessages({ parts }: InstrumentBackup): IncomingMessage
 function formatRange({ label, slots }: RequestPreset, firstSlotIndex: number, lastSlotIndex: number): string {
   if (!slots) return label;
   if (firstSlotIndex === lastSlotIndex) return `${slots.label} ${slots.formatSlot(firstSlotIndex)}`;
-  return `${pluralizeNoun(slots.label)} ${slots.formatSlot(firstSlotIndex)}–${slots.formatSlot(lastSlotIndex)}`;
+  return `${pluralizeNoun(slots.label)} ${slots.formatSlot(firstSlotIndex)} to ${slots.formatSlot(lastSlotIndex)}`;
 }
 
 /** Lists the missing parts, joining consecutive slots that are missing for the same reason. */

@@ -3,7 +3,7 @@ import { createDevRig, DROPPED_BYTE_FAULT } from '@/dev/createDevRig';
 
 import { createMidiHarness, createTestMessage, toHex } from '../../__tests__/midiHarness';
 import { Emitter } from '../../Emitter';
-import { getCaptureTitle } from '../captures';
+import { findLatestTransmission, getCaptureTitle } from '../captures';
 import { createMonitor } from '../createMonitor';
 
 async function setUp() {
@@ -56,6 +56,27 @@ describe('grouping', () => {
       [128, null],
       [128, null],
       [128, null],
+    ]);
+  });
+
+  it('flags a bank from which a whole program is absent', async () => {
+    const { clock, prophet08, getCaptures } = await setUp();
+    for (const slot of [0, 1, 3, 4]) prophet08.device.transmit(prophet08.buildProgramDump(slot));
+    await clock.runUntilIdle();
+    expect(summarizeCaptures(getCaptures())).toEqual([[4, expect.stringMatching(/between .*2 and .*4$/)]]);
+  });
+
+  it('treats the dumps of one source as one transmission until a pause of over 2 s', async () => {
+    const { clock, dx7, device, getCaptures } = await setUp();
+    dx7.device.inject(createTestMessage(4));
+    await clock.advance(2100);
+    dx7.device.inject(createTestMessage(5));
+    await clock.advance(1900);
+    device.inject(createTestMessage(6));
+    dx7.device.transmit(createTestMessage(10_000));
+    await clock.runUntilIdle();
+    expect(findLatestTransmission(getCaptures()).map(({ messages }) => messages[0].bytes.length)).toEqual([
+      5, 10_000,
     ]);
   });
 
