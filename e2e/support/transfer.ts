@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { joinMessages } from '@/dev/fixtures/bytes';
+import { buildDx7Bank } from '@/dev/fixtures/dx7';
+
 import type { AppDriver } from './AppDriver';
 
 /** In Review, chooses the port of the first card whose destination is missing or, without one, of the first card. */
@@ -44,4 +47,26 @@ export async function runCableTest(app: AppDriver, portLabel: string) {
   await app.pressButton('Start test…');
   await confirmTransfer(app);
   await expect(app.getButton('Test again…')).toBeVisible({ timeout: 60_000 });
+}
+
+/** Returns the bytes that the simulated operating system accepted for one device, or for all. */
+export async function getAcceptedBytes(app: AppDriver, deviceName?: string): Promise<Uint8Array> {
+  const bytes = await app.page.evaluate((name) => {
+    const { sendLog, devices } = sevenbitDev.rig.transport;
+    const portId = devices.find((device) => device.name === name)?.destinationId;
+    return sendLog.filter((send) => !name || send.portId === portId).flatMap((send) => [...send.bytes]);
+  }, deviceName);
+  return Uint8Array.from(bytes);
+}
+
+/** Opens the app in real time and starts a transfer of over a minute. Resolves to its messages after the first byte. */
+export async function startLongTransfer(app: AppDriver): Promise<Uint8Array[]> {
+  const banks = Array.from({ length: 40 }, (_, seed) => buildDx7Bank({ seed }));
+  await app.open('/', { clockSpeed: 1 });
+  await app.importEntry('Many banks', joinMessages(banks));
+  await app.pressButton('Send…');
+  await chooseDestination(app, 'Simulated DX7');
+  await confirmTransfer(app);
+  await app.page.waitForFunction(() => sevenbitDev.rig.transport.sendLog.length > 0);
+  return banks;
 }

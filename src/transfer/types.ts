@@ -88,8 +88,8 @@ const receiptStepSchema = z.object({
   gapMs: countSchema,
   gapSource: gapSourceSchema,
   /**
-   * `interrupted`: the transfer ended inside the message. `rejected`: a send call failed or timed out.
-   * `unknown`: the app ended before it recorded a result.
+   * `interrupted`: the transfer ended inside the message. `rejected`: a send call failed.
+   * `unknown`: a send call timed out, or the app ended before it recorded a result.
    */
   osResult: z.enum(['accepted', 'interrupted', 'rejected', 'not-sent', 'unknown']),
   length: countSchema,

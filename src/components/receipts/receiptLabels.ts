@@ -52,7 +52,7 @@ export function getStepStatus({
     case 'not-sent':
       return { label: 'Not sent', tone: 'secondary', icon: 'circle' };
     case 'unknown':
-      return { label: 'Not known', tone: 'warning', icon: 'unknown' };
+      return { label: 'May or may not have been sent', tone: 'warning', icon: 'unknown' };
   }
 }
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/src/components/common/Banner';
@@ -8,13 +7,14 @@ import { ValueStrip, type StripValue } from '@/src/components/common/ValueStrip'
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { useIsTransferRunning } from '@/src/context/transfer';
 import { formatDuration, formatInteger } from '@/src/sysex/quantities';
-import type { DraftItem, TransferDraft } from '@/src/transfer/draft';
+import type { TransferDraft } from '@/src/transfer/draft';
 import { NO_DESTINATION_TEXT } from '@/src/transfer/draftProblems';
 import type { ReviewSession, ReviewState } from '@/src/transfer/reviewSession';
 
 import { DestinationBand } from './DestinationBand';
 import { ItemOptions } from './ItemOptions';
 import { PlanItemLines, PlanStepLines } from './PlanLines';
+import { SysexWarning } from './SysexWarning';
 import { TransferList } from './TransferList';
 import { REVIEW_TITLE, useCloseAction } from './useCloseAction';
 
@@ -37,27 +37,6 @@ function listTotals({ items, stepCount, byteCount, durationMs }: TransferDraft):
     { label: 'Bytes', value: formatInteger(byteCount) },
     { label: 'Estimate', value: formatDuration(durationMs) },
   ];
-}
-
-function SysexWarning({ items }: { items: readonly DraftItem[] }): ReactElement {
-  const overwritingItem = items.find(({ steps }) =>
-    steps.some(({ effect }) => effect.kind === 'stored' || effect.kind === 'unknown'),
-  );
-  const openBackup = ({ destinationId, model }: DraftItem): void =>
-    router.dismissTo(
-      {
-        pathname: '/instrument-backup',
-        params: { ...(destinationId && { destinationId }), ...(model && { model }) },
-      },
-      { withAnchor: true },
-    );
-  return (
-    <Banner
-      kind="warning"
-      message={`SysEx can change your instrument’s sounds and settings.${overwritingItem ? ' Sevenbit cannot undo that.' : ''}`}
-      actions={overwritingItem && [{ label: 'Back up first', onPress: () => openBackup(overwritingItem) }]}
-    />
-  );
 }
 
 interface PlanScreenProps extends Pick<ReviewState, 'plan' | 'buildProgress'> {

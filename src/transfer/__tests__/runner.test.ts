@@ -155,7 +155,7 @@ describe('failures', () => {
 
     const receipt = await finish();
     expect(receipt).toMatchObject({ outcome: 'failed', error: expect.stringContaining('5 seconds') });
-    expect(listResults(receipt)).toEqual(['accepted', 'rejected', 'not-sent']);
+    expect(listResults(receipt)).toEqual(['accepted', 'unknown', 'not-sent']);
   });
 
   test('the timeout applies per call, and the gap starts after a slow acceptance', async () => {

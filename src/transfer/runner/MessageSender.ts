@@ -1,5 +1,5 @@
 import type { Clock } from '@/src/midi/Clock';
-import type { MidiTransport } from '@/src/midi/MidiTransport';
+import { MidiError, type MidiTransport } from '@/src/midi/MidiTransport';
 import { SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 
 import { computeWireTimeMs } from '../pacing';
@@ -55,7 +55,8 @@ export class MessageSender {
         await this.waitForWire();
       }
     } catch (error) {
-      this.osResult = 'rejected';
+      // A call that timed out may still deliver its bytes.
+      this.osResult = error instanceof MidiError && error.code === 'timeout' ? 'unknown' : 'rejected';
       throw error;
     }
     // The outcome is already decided, and any later status byte also ends the message.
