@@ -15,7 +15,7 @@ const LAYERS = [
   ['sysex'],
 ];
 const PLATFORM_INDEPENDENT_FILES = ['src/{workspace,transfer,midi,import,sysex}/**'];
-const TEST_FILES = ['**/__tests__/**'];
+const TEST_FILES = ['**/__tests__/**', 'scripts/fuzz.ts'];
 
 const toSourcePath = (directory) => `./src/${directory}`;
 const layerZones = LAYERS.slice(1).map((layer, index) => ({

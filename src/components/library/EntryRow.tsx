@@ -25,7 +25,7 @@ interface EntryDescriptionProps {
 function EntryDescription({ entry, words }: EntryDescriptionProps): ReactElement {
   return (
     <View style={styles.description}>
-      <AppText variant="title" numberOfLines={2}>
+      <AppText testID="entry-name" variant="title" numberOfLines={2}>
         <HighlightedText text={entry.name} words={words} />
       </AppText>
       <SummaryLine summary={entry.summary} />
@@ -74,55 +74,60 @@ export function EntryRow({
   return (
     <View testID="entry-row" style={styles.item}>
       <SwipeToDelete enabled={!isSelecting} onDelete={() => deleteEntries([entry.id])}>
-        <View style={[styles.card, isSelected && styles.selectedCard]}>
-          {isSelecting ? (
-            <Toggle
-              role="checkbox"
-              checked={isSelected}
-              onPress={() => onToggleSelection(entry.id)}
-              style={styles.body}
-            >
-              <Icon
-                name={isSelected ? 'success' : 'circle'}
-                tone={isSelected ? 'accent' : 'secondary'}
-                size={24}
-              />
-              <EntryDescription entry={entry} words={words} />
-            </Toggle>
-          ) : (
-            <>
-              <View style={styles.line}>
-                <Pressable
-                  role="button"
-                  accessibilityActions={DELETE_ACTIONS}
-                  onAccessibilityAction={() => deleteEntries([entry.id])}
-                  onPress={() => onOpen(entry.id)}
-                  style={({ pressed }) => [styles.body, styles.openTarget, pressed && layoutStyles.pressed]}
-                >
-                  <EntryDescription entry={entry} words={words} />
-                </Pressable>
-                <Toggle
-                  role="checkbox"
-                  accessibilityLabel={`Favourite ${entry.name}`}
-                  checked={entry.favourite}
-                  onPress={toggleFavourite}
-                  style={styles.star}
-                >
-                  <Icon
-                    name={entry.favourite ? 'starFilled' : 'star'}
-                    tone={entry.favourite ? 'accent' : 'secondary'}
-                  />
-                </Toggle>
-              </View>
-              <PatchLinks
-                entry={entry}
-                words={words}
-                isExpanded={showsAllPatches}
-                onShowMore={() => (showsAllPatches ? onOpen(entry.id) : setShowsAllPatches(true))}
-              />
-            </>
-          )}
-        </View>
+        {(isSwiping) => (
+          <View style={[styles.card, isSelected && styles.selectedCard]}>
+            {isSelecting ? (
+              <Toggle
+                role="checkbox"
+                checked={isSelected}
+                onPress={() => onToggleSelection(entry.id)}
+                style={styles.body}
+              >
+                <Icon
+                  name={isSelected ? 'success' : 'circle'}
+                  tone={isSelected ? 'accent' : 'secondary'}
+                  size={24}
+                />
+                <EntryDescription entry={entry} words={words} />
+              </Toggle>
+            ) : (
+              <>
+                <View style={styles.line}>
+                  <Pressable
+                    role="button"
+                    disabled={isSwiping}
+                    accessibilityActions={DELETE_ACTIONS}
+                    onAccessibilityAction={() => deleteEntries([entry.id])}
+                    onPress={() => onOpen(entry.id)}
+                    style={({ pressed }) => [styles.body, styles.openTarget, pressed && layoutStyles.pressed]}
+                  >
+                    <EntryDescription entry={entry} words={words} />
+                  </Pressable>
+                  <Toggle
+                    role="checkbox"
+                    accessibilityLabel={`Favourite ${entry.name}`}
+                    checked={entry.favourite}
+                    disabled={isSwiping}
+                    onPress={toggleFavourite}
+                    style={styles.star}
+                  >
+                    <Icon
+                      name={entry.favourite ? 'starFilled' : 'star'}
+                      tone={entry.favourite ? 'accent' : 'secondary'}
+                    />
+                  </Toggle>
+                </View>
+                <PatchLinks
+                  entry={entry}
+                  words={words}
+                  disabled={isSwiping}
+                  isExpanded={showsAllPatches}
+                  onShowMore={() => (showsAllPatches ? onOpen(entry.id) : setShowsAllPatches(true))}
+                />
+              </>
+            )}
+          </View>
+        )}
       </SwipeToDelete>
     </View>
   );

@@ -21,13 +21,20 @@ const EXPANDED_PATCH_COUNT = 64;
 interface PatchLinksProps {
   entry: Entry;
   words: readonly string[];
+  disabled: boolean;
   isExpanded: boolean;
   /** Called when more patches match than are shown. */
   onShowMore(): void;
 }
 
 /** The patches of an entry that match the search or, without a search, its starred patches. */
-export function PatchLinks({ entry, words, isExpanded, onShowMore }: PatchLinksProps): ReactElement | null {
+export function PatchLinks({
+  entry,
+  words,
+  disabled,
+  isExpanded,
+  onShowMore,
+}: PatchLinksProps): ReactElement | null {
   const patchIndexes =
     words.length > 0 ? findMatchingPatchIndexes(entry, words) : entry.favouritePatchIndexes;
   if (patchIndexes.length === 0) return null;
@@ -40,6 +47,7 @@ export function PatchLinks({ entry, words, isExpanded, onShowMore }: PatchLinksP
           <Pressable
             key={position}
             role="button"
+            disabled={disabled}
             aria-label={formatPatchTitle(slotLabel, name)}
             onPress={() => router.push(getPatchHref(entry.id, patchIndex))}
             style={({ pressed }) => [styles.link, pressed && layoutStyles.pressed]}
@@ -57,6 +65,7 @@ export function PatchLinks({ entry, words, isExpanded, onShowMore }: PatchLinksP
       {patchIndexes.length > shownCount && (
         <Pressable
           role="button"
+          disabled={disabled}
           onPress={onShowMore}
           style={({ pressed }) => [styles.link, pressed && layoutStyles.pressed]}
         >

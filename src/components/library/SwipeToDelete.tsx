@@ -19,7 +19,8 @@ export function SwipeToDelete({
 }: {
   enabled: boolean;
   onDelete(): void;
-  children: ReactNode;
+  /** The content must ignore presses while isSwiping: in a browser, releasing a mouse drag also clicks. */
+  children(isSwiping: boolean): ReactNode;
 }): ReactElement {
   const offset = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
@@ -49,9 +50,7 @@ export function SwipeToDelete({
             <StatusLabel tone="error" icon="delete" label="Delete" />
           </View>
         )}
-        <Animated.View style={offsetStyle}>{children}</Animated.View>
-        {/* In a browser, the release of a mouse drag would otherwise also click the row. */}
-        {isSwiping && <View style={StyleSheet.absoluteFill} />}
+        <Animated.View style={offsetStyle}>{children(isSwiping)}</Animated.View>
       </View>
     </GestureDetector>
   );
