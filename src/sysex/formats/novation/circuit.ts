@@ -156,10 +156,9 @@ const TRACKS_FORMAT: SysexFormat = {
 
 /** The source does not record the three bytes after the header. Command 00 is read as on the other Circuits. */
 const MONO_STATION_PATCH: MessageType = {
-  header: `${MONO_STATION_HEADER} 0c`,
-  matches: (bytes) => bytes[6] <= 0x01,
-  label: 'Patch',
-  effect: (bytes) => (bytes[6] === 0x00 ? 'edit-buffer' : 'unknown'),
+  header: `${MONO_STATION_HEADER} 00`,
+  label: 'Current patch',
+  effect: 'edit-buffer',
   lengths: [135],
   payload: { offset: 9 },
   records: [{ kind: { noun: 'patch', name: createAsciiName(0, 16) }, length: 125 }],
@@ -186,6 +185,7 @@ const MONO_STATION_FORMAT: SysexFormat = {
   formatByteOffset: 6,
   messageTypes: [
     MONO_STATION_PATCH,
+    { ...MONO_STATION_PATCH, header: `${MONO_STATION_HEADER} 01`, label: 'Patch', effect: 'unknown' },
     MONO_STATION_REQUEST.messageType,
     createFallbackType(MONO_STATION_HEADER),
   ],

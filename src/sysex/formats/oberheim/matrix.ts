@@ -92,7 +92,7 @@ export const MATRIX_FORMAT: SysexFormat = {
       label: 'Current patch (Matrix-1000 only)',
       effect: 'edit-buffer',
     },
-    { header: `${HEADER} 0A`, label: 'Bank selection', effect: 'settings', lengths: [6] },
+    { header: `${HEADER} 0A`, label: 'Bank selection', effect: 'settings', lengths: [6], selectsBank: true },
     ...listRequestTypes([CURRENT_REQUEST, PATCH_REQUEST]),
     createFallbackType(HEADER),
   ],
@@ -100,6 +100,7 @@ export const MATRIX_FORMAT: SysexFormat = {
     {
       id: 'oberheim-matrix-6',
       name: 'Matrix-6 and 6R',
+      capabilities: { canConvertToEditBuffer: false },
       setupSteps: ['In the Master settings, switch System Exclusive on.'],
       requests: [PATCH_REQUEST],
       backup: [PATCH_REQUEST],
