@@ -1,15 +1,17 @@
-import type { NameField } from './descriptor';
+import type { NameField, PatchKind } from './descriptor';
 import {
   BANK_VOICE_COUNT,
   createDx7InitVoice,
   DX7_BANK_FORMAT_BYTE,
   DX7_PACKED_NAME,
+  DX7_PACKED_VOICE,
   PACKED_VOICE_LENGTH,
 } from './formats/yamaha/dx7Voice';
 import {
   createFourOpInitVoice,
   FOUR_OP_BANK_FORMAT_BYTE,
   FOUR_OP_PACKED_NAME,
+  FOUR_OP_PACKED_VOICE,
 } from './formats/yamaha/fourOpVoice';
 import { buildBulkMessage } from './formats/yamaha/frame';
 import { findStatusByte } from './framing/statusBytes';
@@ -20,14 +22,21 @@ import type { BankFamily } from './summary';
 
 interface BankLayout {
   formatByte: number;
+  kind: PatchKind;
   name: NameField;
   createInitVoice(): Uint8Array;
 }
 
 const BANK_LAYOUTS: Record<BankFamily, BankLayout> = {
-  dx7: { formatByte: DX7_BANK_FORMAT_BYTE, name: DX7_PACKED_NAME, createInitVoice: createDx7InitVoice },
+  dx7: {
+    formatByte: DX7_BANK_FORMAT_BYTE,
+    kind: DX7_PACKED_VOICE,
+    name: DX7_PACKED_NAME,
+    createInitVoice: createDx7InitVoice,
+  },
   'four-op': {
     formatByte: FOUR_OP_BANK_FORMAT_BYTE,
+    kind: FOUR_OP_PACKED_VOICE,
     name: FOUR_OP_PACKED_NAME,
     createInitVoice: createFourOpInitVoice,
   },
@@ -39,12 +48,16 @@ export interface PackedVoice {
   bytes: Uint8Array;
 }
 
-/** Returns null unless the patch is an intact DX7 or 4-operator voice. */
+/** Returns null unless the patch is an intact DX7 or 4-operator voice whose values fit the bit fields of a bank. */
 export function getPackedVoice(inspection: Inspection, patchIndex: number): PackedVoice | null {
   const { location, capabilities } = inspection.patches[patchIndex];
   const form = location.kind.fmVoice;
   if (!form || !capabilities.canCompare) return null;
-  return { family: form.family, bytes: form.pack(readSegments(inspection.messages, location.segments)) };
+  const data = readSegments(inspection.messages, location.segments);
+  const bytes = form.pack(data);
+  const storedValues = BANK_LAYOUTS[form.family].kind.fmVoice?.unpack(bytes);
+  const isLossless = form.unpack(data).every((value, index) => value === storedValues?.[index]);
+  return isLossless ? { family: form.family, bytes } : null;
 }
 
 /** Returns the packed INIT VOICE of a family. */

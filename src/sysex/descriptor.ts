@@ -144,7 +144,7 @@ export interface MessageType {
    * The matching type with the most fixed nibbles wins, so a short header serves as a fallback.
    */
   header: string;
-  /** A further condition, such as an address range. It wins over an equal header without one. */
+  /** A further condition, such as an address range. Among equal headers, the first type whose condition holds wins. */
   matches?(bytes: Uint8Array): boolean;
   /** In a musician's words: "32-voice bank". */
   label: PerMessage<string>;
@@ -159,6 +159,8 @@ export interface MessageType {
   records?: PerMessage<readonly PatchRecords[]>;
   /** Returns the first stored slot that the message addresses. It applies to the message's whole dump. */
   getSlotIndex?(bytes: Uint8Array): number | null;
+  /** True when the message chooses the bank that receives the dumps after it. */
+  selectsBank?: boolean;
   /** Remarks that the Inspector shows. */
   notes?: PerMessage<readonly string[]>;
   /** Marks data that a volca fm accepts. */

@@ -1,14 +1,13 @@
 import { getChecksumLayout, getChecksumResult, verifyChecksums } from './checksums';
 import {
   resolveValue,
-  type Dump,
   type EffectKind,
   type Gap,
   type PatchLocation,
   type RecognizedMessage,
 } from './descriptor';
 import { getDeviceChannel, getDeviceChannelCount } from './deviceChannel';
-import { getMessageLabel, groupDumps } from './dumps';
+import { getMessageLabel, outlineDumps, type DumpOutline } from './dumps';
 import { describeEffect } from './effects';
 import type {
   ChecksumCheck,
@@ -21,6 +20,7 @@ import { getManufacturerName, readManufacturerId } from './manufacturers';
 import { createIncompleteDumpWarning, listMessageWarnings } from './messageWarnings';
 import { getPatchCapabilities } from './patchCapabilities';
 import { formatPatchSlot, getPatchMessageIndex, getSoundType, readPatchName } from './patchData';
+import { expandSeries, readSeriesNames } from './patchSeries';
 import { getEffectKind, getModel, getRecognition, getTypeLengths, recognizeMessage } from './registry';
 
 const UNKNOWN_FORMAT_GAP: Gap = { ms: 100, source: 'suggested' };
@@ -80,16 +80,51 @@ function inspectMessage(message: RecognizedMessage, context: MessageContext): In
   };
 }
 
-/** Lists, for each message of a dump, the indexes in `dump.patches` of the patches with data in it. */
-function listPatchesByMessage(dump: Dump): number[][] {
-  const indexLists = Array.from({ length: dump.messageCount }, (): number[] => []);
-  dump.patches.forEach(({ segments }, index) => {
-    for (const { messageIndex } of segments) {
+/** Lists, for each message of a dump, the indexes in `patches` of the patches with data in it. */
+function listPatchesByMessage(dump: InspectedDump, patches: readonly InspectedPatch[]): number[][] {
+  const indexLists: number[][] = [];
+  while (indexLists.length < dump.messageCount) indexLists.push([]);
+  for (let index = dump.firstPatchIndex; index < dump.firstPatchIndex + dump.patchCount; index++) {
+    for (const { messageIndex } of patches[index].location.segments) {
       const indexes = messageIndex < 0 ? null : indexLists[messageIndex - dump.startIndex];
       if (indexes && indexes[indexes.length - 1] !== index) indexes.push(index);
     }
-  });
+  }
   return indexLists;
+}
+
+function appendPatches(
+  patches: InspectedPatch[],
+  messages: readonly RecognizedMessage[],
+  { patchSeries }: DumpOutline,
+  dumpIndex: number,
+): void {
+  const patchCount = patchSeries.reduce((total, series) => total + series.count, 0);
+  for (const series of patchSeries) {
+    const messageIndex = getPatchMessageIndex(series.first);
+    const message = messages[messageIndex];
+    const { kind } = series.first;
+    const model = getModel(message) ?? '';
+    const nameRecognition = message.format?.hasCommunityNames ? 'community' : getRecognition(message);
+    const soundType = getSoundType(message, kind);
+    const capabilities = getPatchCapabilities(messages, patchCount, series.first);
+    const bankNames = series.count > 1 && kind.name ? readSeriesNames(messages, series).split('\n') : null;
+    expandSeries([series]).forEach((location, index) => {
+      patches.push({
+        name: bankNames ? bankNames[index] : readPatchName(messages, location),
+        noun: kind.noun,
+        model,
+        nameRecognition,
+        slot: location.slotIndex,
+        slotLabel: formatPatchSlot(location, patches.length),
+        messageIndex,
+        dumpIndex,
+        soundType,
+        capabilities,
+        location,
+      });
+    });
+  }
 }
 
 /** Reports everything that is known about an entry's messages. It accepts any bytes and never throws. */
@@ -97,48 +132,26 @@ export function inspectMessages(messageBytes: readonly Uint8Array[]): Inspection
   const recognized = messageBytes.map(recognizeMessage);
   const messages: InspectedMessage[] = [];
   const patches: InspectedPatch[] = [];
-  const dumps = groupDumps(recognized).map((dump, dumpIndex): InspectedDump => {
-    const { label, startIndex, messageCount, missingBlocks } = dump;
+  const dumps = outlineDumps(recognized).map((outline, dumpIndex): InspectedDump => {
+    const { label, startIndex, messageCount, missingBlocks, effect } = outline;
     const firstPatchIndex = patches.length;
-    for (const location of dump.patches) {
-      const messageIndex = getPatchMessageIndex(location);
-      const message = recognized[messageIndex];
-      patches.push({
-        name: readPatchName(recognized, location),
-        noun: location.kind.noun,
-        model: getModel(message) ?? '',
-        nameRecognition: message.format?.hasCommunityNames ? 'community' : getRecognition(message),
-        slot: location.slotIndex,
-        slotLabel: formatPatchSlot(location, patches.length),
-        messageIndex,
-        dumpIndex,
-        soundType: getSoundType(message, location.kind),
-        capabilities: getPatchCapabilities(recognized, dump, location),
-        location,
-      });
-    }
-    listPatchesByMessage(dump).forEach((indexes, indexInDump) => {
+    appendPatches(patches, recognized, outline, dumpIndex);
+    const patchCount = patches.length - firstPatchIndex;
+    const model = patchCount > 0 ? patches[firstPatchIndex].model : getModel(recognized[startIndex]);
+    const dump = { label, model, startIndex, messageCount, missingBlocks, firstPatchIndex, patchCount };
+    listPatchesByMessage(dump, patches).forEach((patchIndexes, indexInDump) => {
+      const targetIndexes = patchCount === 1 ? [firstPatchIndex] : patchIndexes;
       messages.push(
         inspectMessage(recognized[startIndex + indexInDump], {
           dumpIndex,
-          patchIndexes: indexes.map((index) => firstPatchIndex + index),
-          targetPatches:
-            dump.patches.length === 1 ? dump.patches : indexes.map((index) => dump.patches[index]),
+          patchIndexes,
+          targetPatches: targetIndexes.map((index) => patches[index].location),
           missingBlocks: indexInDump === 0 ? missingBlocks : [],
-          effect: dump.effect,
+          effect,
         }),
       );
     });
-    const model = patches[firstPatchIndex]?.model ?? messages[startIndex].model;
-    return {
-      label,
-      model,
-      startIndex,
-      messageCount,
-      missingBlocks,
-      firstPatchIndex,
-      patchCount: dump.patches.length,
-    };
+    return dump;
   });
   return { messages, dumps, patches };
 }

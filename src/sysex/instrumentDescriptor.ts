@@ -57,6 +57,16 @@ export interface RequestPreset {
   buildStoredForm?(reply: readonly Uint8Array[], slotIndex: number): Uint8Array[];
 }
 
+export interface FormatCapabilities {
+  hasPatchNames: boolean;
+  hasChecksum: boolean;
+  hasDeviceChannel: boolean;
+  canExtract: boolean;
+  canRename: boolean;
+  canConvertToEditBuffer: boolean;
+  canFindDuplicates: boolean;
+}
+
 export interface InstrumentDefinition {
   /** Unique across formats, in kebab case: "yamaha-tx81z". */
   id: string;
@@ -71,6 +81,8 @@ export interface InstrumentDefinition {
   backup?: readonly RequestPreset[];
   /** The stored data that `backup` does not read, in the user's words: "combinations and sequences". */
   backupOmits?: string;
+  /** The capabilities in which this instrument differs from its format. */
+  capabilities?: Partial<FormatCapabilities>;
 }
 
 export const MIDI_CHANNEL_FIELD: ChannelField = { label: 'MIDI channel', count: 16, defaultChannel: 1 };

@@ -1,17 +1,7 @@
 import type { PatchKind, SysexFormat } from './descriptor';
 import { ALL_FORMATS } from './formats/allFormats';
-import type { RequestPreset } from './instrumentDescriptor';
+import type { FormatCapabilities, RequestPreset } from './instrumentDescriptor';
 import { getWritableLength } from './names';
-
-export interface FormatCapabilities {
-  hasPatchNames: boolean;
-  hasChecksum: boolean;
-  hasDeviceChannel: boolean;
-  canExtract: boolean;
-  canRename: boolean;
-  canConvertToEditBuffer: boolean;
-  canFindDuplicates: boolean;
-}
 
 export interface Instrument {
   id: string;
@@ -79,7 +69,7 @@ export function listInstruments(): readonly Instrument[] {
       manufacturer: format.manufacturer,
       name: definition.name,
       format,
-      capabilities,
+      capabilities: { ...capabilities, ...definition.capabilities },
       setupSteps: definition.setupSteps ?? [],
       panelSteps: definition.panelSteps ?? [],
       requests: definition.requests ?? [],

@@ -5,7 +5,7 @@ import {
   writeChecksums,
   writeUint14,
 } from './checksums';
-import { resolveValue, type RecognizedMessage } from './descriptor';
+import { resolveValue, type PatchKind, type RecognizedMessage } from './descriptor';
 import { MAX_DATA_BYTE, SYSEX_END } from './framing/statusBytes';
 import { findByteCountMismatch, hasWrongLength } from './lengthChecks';
 import { getTypeLengths, recognizeMessage } from './registry';
@@ -42,27 +42,28 @@ const appendEnd: Fix = ({ bytes, type }) => {
   return hasValidChecksum(recognizeMessage(result)) ? result : null;
 };
 
+function countImplausibleBytes(kind: PatchKind, record: Uint8Array): number {
+  const { offset: nameOffset = 0, length: nameLength = 0 } = kind.name ?? {};
+  return record.filter((byte, offset) => {
+    if (offset >= nameOffset && offset < nameOffset + nameLength) return byte < 0x20;
+    return byte > (kind.getField?.(offset)?.range?.[1] ?? MAX_DATA_BYTE);
+  }).length;
+}
+
 /**
- * A message that is one byte short has lost either its checksum or a data byte. In the second case the last
- * record has moved down by one byte, so its parameters fit their ranges better when read one byte earlier.
+ * A message that is one byte short has lost either its checksum or a data byte, and a lost data byte moves the
+ * last record down by one. Returns true only when that record fits its parameter ranges better where it belongs.
  */
-function hasShiftedRecords({ bytes, type }: RecognizedMessage): boolean {
+function isLastRecordAligned({ bytes, type }: RecognizedMessage): boolean {
   const records = type?.records ? resolveValue(type.records, bytes) : [];
   if (records.length === 0 || !type?.payload || type.payload.codec) return false;
   const { kind, length, count = 1, dataOffset = 0 } = records[records.length - 1];
+  if (!kind.getField) return false;
   const recordOffset = type.payload.offset + dataOffset + (count - 1) * length;
-  const countViolations = (start: number): number =>
-    bytes
-      .subarray(start, start + length)
-      .filter((byte, index) => byte > (kind.getField?.(index)?.range?.[1] ?? byte)).length +
-    (kind.name
-      ? countControlCodes(bytes.subarray(start + kind.name.offset).subarray(0, kind.name.length))
-      : 0);
-  return countViolations(recordOffset - 1) < countViolations(recordOffset);
-}
-
-function countControlCodes(codes: Uint8Array): number {
-  return codes.filter((code) => code < 0x20).length;
+  const [alignedCount, shiftedCount] = [recordOffset, recordOffset - 1].map((start) =>
+    countImplausibleBytes(kind, bytes.subarray(start, start + length)),
+  );
+  return alignedCount < shiftedCount;
 }
 
 const insertChecksum: Fix = (message) => {
@@ -71,7 +72,7 @@ const insertChecksum: Fix = (message) => {
   if (!hasWrongLength(message) || !getTypeLengths(type, bytes).includes(bytes.length + 1)) return null;
   if (typeof layout?.ranges !== 'number' || layout.algorithm.byteLength === 2) return null;
   // A checksum that is valid at this length means that a data byte of zero was lost.
-  if (hasValidChecksum(message) || hasShiftedRecords(message)) return null;
+  if (hasValidChecksum(message) || !isLastRecordAligned(message)) return null;
   const result = recognizeMessage(appendBytes(bytes.subarray(0, -1), [0x00, SYSEX_END]));
   writeChecksums(result);
   return result.bytes;

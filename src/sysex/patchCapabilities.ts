@@ -1,4 +1,4 @@
-import { resolveValue, type Dump, type PatchLocation, type RecognizedMessage } from './descriptor';
+import { resolveValue, type PatchLocation, type RecognizedMessage } from './descriptor';
 import type { PatchCapabilities } from './inspection';
 import { hasWrongLength } from './lengthChecks';
 import { getWritableLength } from './names';
@@ -24,7 +24,7 @@ function listSegmentMessages(messages: Messages, { segments }: PatchLocation): R
 
 export function getPatchCapabilities(
   messages: Messages,
-  dump: Dump,
+  dumpPatchCount: number,
   location: PatchLocation,
 ): PatchCapabilities {
   if (!isPatchIntact(messages, location)) {
@@ -32,7 +32,7 @@ export function getPatchCapabilities(
   }
   const { kind } = location;
   const dataMessages = listSegmentMessages(messages, location);
-  const isSingle = isSinglePatchDump(messages, dump.patches.length, location);
+  const isSingle = isSinglePatchDump(messages, dumpPatchCount, location);
   // With a wrong length, the position of the checksum is uncertain.
   const isEditable = dataMessages.every((message) => message.isWellFramed && !hasWrongLength(message));
   const hasName = getWritableLength(kind.name) > 0 && readPatchName(messages, location) !== null;

@@ -43,14 +43,23 @@ export function listSounds(messageBytes: readonly Uint8Array[]): (Sound | null)[
   );
 }
 
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
+/** An odd multiplier with evenly spread bits: 2^32 divided by the golden ratio. */
+const HASH_MULTIPLIER = 0x9e3779b1 | 0;
 
-/** Returns an unsigned 32-bit FNV-1a hash of a sound's bytes. Confirm a match with areSoundsEqual. */
+/** Returns an unsigned 32-bit hash of a sound's bytes. Confirm a match with areSoundsEqual. */
 export function computeFingerprint({ bytes }: Sound): number {
-  let hash = FNV_OFFSET_BASIS;
-  for (let index = 0; index < bytes.length; index++) hash = Math.imul(hash ^ bytes[index], FNV_PRIME);
-  return hash >>> 0;
+  const { length } = bytes;
+  let hash = length;
+  let offset = 0;
+  // One multiplication per four bytes, because calls dominate the cost on an engine without a JIT.
+  for (; offset + 4 <= length; offset += 4) {
+    const word =
+      bytes[offset] | (bytes[offset + 1] << 8) | (bytes[offset + 2] << 16) | (bytes[offset + 3] << 24);
+    hash = Math.imul(hash ^ word, HASH_MULTIPLIER);
+    hash ^= hash >>> 17;
+  }
+  while (offset < length) hash = Math.imul(hash ^ bytes[offset++], HASH_MULTIPLIER);
+  return (hash ^ (hash >>> 17)) >>> 0;
 }
 
 export function areSoundsEqual(first: Sound, second: Sound): boolean {

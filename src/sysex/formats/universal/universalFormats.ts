@@ -1,4 +1,5 @@
 import type { ChecksumLayout, Gap, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import { findIdentityModel } from '@/src/sysex/formats/identityModels';
 import { formatHexBytes } from '@/src/sysex/hex';
 import { getManufacturerName } from '@/src/sysex/manufacturers';
 import { ASCII_CHARSET } from '@/src/sysex/names';
@@ -40,6 +41,11 @@ function defineSetting(header: string, label: string, length?: number): MessageT
   return { header, label, effect: 'settings', lengths: length === undefined ? [] : [length] };
 }
 
+function getIdentityLabel(bytes: Uint8Array): string {
+  const model = findIdentityModel(bytes);
+  return model ? `Identity reply from ${model}` : 'Identity reply';
+}
+
 function describeIdentity(bytes: Uint8Array): string[] {
   const familyOffset = bytes[5] === 0x00 ? 8 : 6;
   if (bytes.length < familyOffset + 6) return [];
@@ -65,7 +71,7 @@ const UNIVERSAL_FORMAT: SysexFormat = {
   formatByteOffset: 3,
   messageTypes: [
     { header: 'F0 7E xx 06 01', label: 'Identity request', effect: 'request', lengths: [6] },
-    { header: IDENTITY_REPLY_HEADER, label: 'Identity reply', effect: 'none', notes: describeIdentity },
+    { header: IDENTITY_REPLY_HEADER, label: getIdentityLabel, effect: 'none', notes: describeIdentity },
     { ...defineSetting('F0 7E xx 09 01', 'General MIDI On', 6), gap: RESET_GAP },
     defineSetting('F0 7E xx 09 02', 'General MIDI Off', 6),
     defineSetting('F0 7E xx 09 03', 'General MIDI 2 On', 6),

@@ -28,7 +28,7 @@ const VOICE: PatchKind = {
   formatSlot: (slotIndex) =>
     `${Math.floor(slotIndex / VOICES_PER_BANK) + 1}/${(slotIndex % VOICES_PER_BANK) + 1}`,
   buildEditBuffer: ({ data }) => [
-    Uint8Array.of(...SINGLE_VOICE_PREFIX, ...encodePayload(NIBBLE_CODEC, data), 0xf7),
+    Uint8Array.of(...SINGLE_VOICE_PREFIX, ...encodePayload(NIBBLE_CODEC, data), 0x00, 0xf7),
   ],
 };
 
