@@ -2,10 +2,11 @@
 import { parseArgs } from 'node:util';
 import { Worker } from 'node:worker_threads';
 
+import { BACKUP_READER_TARGET } from '@/dev/fuzzing/backupReaderTarget';
 import { FILE_READER_TARGET } from '@/dev/fuzzing/fileReaderTarget';
 import { type FuzzTarget, runFuzzTarget } from '@/dev/fuzzing/runFuzzTarget';
 
-const FUZZ_TARGETS: FuzzTarget[] = [FILE_READER_TARGET];
+const FUZZ_TARGETS: FuzzTarget[] = [FILE_READER_TARGET, BACKUP_READER_TARGET];
 const RUN_TIMEOUT_MS = 10_000;
 /** The heap limit in package.json does not cover typed arrays; this limit does. */
 const MAX_RESIDENT_MIB = 512;

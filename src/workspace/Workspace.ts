@@ -113,8 +113,6 @@ export interface StorageActions {
   dismissRecoveryNotice(): void;
   /** Removes unreferenced keys now. It also runs by itself shortly after launch and after changes. */
   cleanUp(): Promise<void>;
-  /** Recomputes the summaries of another RECOGNIZER_VERSION. It also runs by itself after launch. */
-  rebuildSummaries(): Promise<void>;
   getStoredByteCount(): Promise<number>;
   /** Resolves to null if the cache is absent or unreadable. A cache may be dropped at any time. */
   loadCache(name: string): Promise<string | null>;

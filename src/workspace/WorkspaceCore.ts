@@ -9,6 +9,7 @@ import {
   type Message,
   type WorkspaceData,
 } from './entities';
+import { CacheStore } from './storage/CacheStore';
 import { ContentStore, PACK_STORE_NAMES } from './storage/ContentStore';
 import { DataStore } from './storage/DataStore';
 import { getErrorMessage, MissingContentError } from './storage/errors';
@@ -44,7 +45,7 @@ export class WorkspaceCore {
     previousWorkspace: null,
   }));
   readonly dependencies: WorkspaceDependencies;
-  readonly values: ValueStore;
+  readonly caches: CacheStore;
   readonly content: ContentStore;
   readonly data: DataStore;
   /** Orders commits and cleanup. */
@@ -63,9 +64,10 @@ export class WorkspaceCore {
       this.scheduleCleanup();
     };
     this.dependencies = dependencies;
-    this.values = new ValueStore(dependencies);
-    this.content = new ContentStore(this.values, dependencies.crypto, onReset);
-    this.data = new DataStore(this.values, dependencies.crypto, onReset);
+    const values = new ValueStore(dependencies);
+    this.caches = new CacheStore(values);
+    this.content = new ContentStore(values, dependencies.crypto, onReset);
+    this.data = new DataStore(values, dependencies.crypto, onReset);
   }
 
   createId(): string {
@@ -140,7 +142,7 @@ export class WorkspaceCore {
     return this.queue.enqueue(async () => {
       try {
         await this.commitState().catch(async () => {
-          await this.runCleanup(() => true).catch(() => undefined);
+          await Promise.allSettled([this.runCleanup(() => true), this.caches.removeCaches()]);
           await this.commitState();
         });
         this.scheduleCleanup();

@@ -13,7 +13,7 @@ const ENTRIES_PER_COMMIT = 2000;
 const ENTRIES_PER_YIELD = 16;
 
 /** Recomputes the summaries that another RECOGNIZER_VERSION produced, while the workspace stays usable. */
-export async function rebuildSummaries(core: WorkspaceCore): Promise<void> {
+async function rebuildSummaries(core: WorkspaceCore): Promise<void> {
   const task: Task = {
     reportProgress: (completedCount) =>
       completedCount % ENTRIES_PER_YIELD === 0 ? core.dependencies.clock.yieldToEventLoop() : undefined,

@@ -1,15 +1,9 @@
-import { rebuildSummaries, startSummaryRebuild } from './rebuildSummaries';
+import { startSummaryRebuild } from './rebuildSummaries';
 import { prependReceipt } from './receiptActions';
 import { getErrorMessage, StorageAccessError } from './storage/errors';
 import { SerialQueue } from './storage/SerialQueue';
 import type { StorageActions } from './Workspace';
 import type { WorkspaceCore } from './WorkspaceCore';
-
-const CACHE_PREFIX = 'cache/';
-
-function getCacheKey(name: string): string {
-  return CACHE_PREFIX + encodeURIComponent(name);
-}
 
 async function openWorkspace(core: WorkspaceCore): Promise<void> {
   if (core.store.getState().status === 'ready') return;
@@ -38,7 +32,6 @@ async function openWorkspace(core: WorkspaceCore): Promise<void> {
 
 export function createStorageActions(core: WorkspaceCore): StorageActions {
   const openQueue = new SerialQueue();
-  const cacheQueue = new SerialQueue();
   return {
     open: () => openQueue.enqueue(() => openWorkspace(core)),
 
@@ -50,31 +43,19 @@ export function createStorageActions(core: WorkspaceCore): StorageActions {
 
     cleanUp: () => core.cleanUp(),
 
-    rebuildSummaries: () => rebuildSummaries(core),
-
     getStoredByteCount: () =>
       core.withContent(async () => {
-        const cacheKeys = (await core.values.listStorageKeys()).filter((key) => key.startsWith(CACHE_PREFIX));
-        const lengths = await Promise.all([
-          core.data.getStoredLength(),
-          ...Object.values(core.content.packStores).map((packStore) => packStore.getStoredLength()),
-          ...(await core.values.readRaw(cacheKeys)).map((text) => text?.length ?? 0),
-        ]);
+        const stores = [core.data, core.caches, ...Object.values(core.content.packStores)];
+        const lengths = await Promise.all(stores.map((store) => store.getStoredLength()));
         return lengths.reduce((sum, length) => sum + length, 0);
       }),
 
-    loadCache: (name) =>
-      cacheQueue
-        .enqueue(async () => (await core.values.readValues([getCacheKey(name)]))[0])
-        .catch(() => null),
+    loadCache: (name) => core.caches.readCache(name).catch(() => null),
 
-    saveCache: (name, text) =>
-      cacheQueue
-        .enqueue(async () => {
-          if (core.getState().writeError !== null) return;
-          await core.values.removeValues((key) => key === getCacheKey(name));
-          await core.values.writeValues([[getCacheKey(name), text]]);
-        })
-        .catch(() => undefined),
+    async saveCache(name, text) {
+      const { status, writeError } = core.store.getState();
+      if (status === 'ready' && writeError === null)
+        await core.caches.writeCache(name, text).catch(() => undefined);
+    },
   };
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { confirmAction } from '@/src/components/overlays/confirmAction';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { useServices } from '@/src/context/services';
-import { showToast } from '@/src/context/toast';
+import { dismissToast, showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import { formatCount } from '@/src/sysex/quantities';
 import { previewBackup } from '@/src/workspace/backup/previewBackup';
@@ -71,6 +71,7 @@ export function useBackupRestore(): BackupRestore {
         async (task) => {
           const [file] = await files.pickFiles({ multiple: false });
           if (!file) return;
+          dismissToast();
           setResult(null);
           await previewBackup(file, crypto, task).then(setResult, (error: unknown) =>
             error instanceof BackupRefusedError ? setResult(error.code) : Promise.reject(error),

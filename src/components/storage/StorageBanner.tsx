@@ -15,7 +15,7 @@ function describeRecovery(recoveredEntryCount: number): string {
     recoveredEntryCount > 0
       ? ` ${formatCount(recoveredEntryCount, 'entry')} came back with the tag “${RECOVERED_TAG}”.`
       : '';
-  return `Everything else is intact, and Settings keeps a copy of the damaged part.${recovered} If something is missing, merge a backup.`;
+  return `Settings has a copy of that part.${recovered} If anything is missing, merge a backup.`;
 }
 
 /** Reports a failed write or a recovery at the top of the focused screen. */
@@ -49,7 +49,7 @@ export function StorageBanner(): ReactElement | null {
         <Banner
           kind="error"
           title="Your latest changes are not saved"
-          message={`They last only while Sevenbit stays open. Free up space and retry, or export a backup. (${writeError})`}
+          message="Storage may be full. Keep Sevenbit open until Retry works, or export a backup."
           actions={[
             { label: 'Retry', onPress: retryWrite },
             { label: 'Export', onPress: exportBackup },

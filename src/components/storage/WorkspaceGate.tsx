@@ -8,6 +8,7 @@ import { FactRow } from '@/src/components/common/FactRow';
 import { LoadingState } from '@/src/components/common/LoadingState';
 import { ScreenScroll } from '@/src/components/common/ScreenScroll';
 import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
+import { setUnloadGuard } from '@/src/services/unloadGuard';
 import { colors } from '@/src/theme/colors';
 import type { OpenFailureCause } from '@/src/workspace/storage/errors';
 
@@ -36,10 +37,13 @@ export function WorkspaceGate({ children }: { children: ReactNode }): ReactEleme
   const workspace = useWorkspace();
   const isReady = useWorkspaceState(({ status }) => status === 'ready');
   const failure = useWorkspaceState(({ openFailure }) => openFailure);
+  const hasUnsavedChanges = useWorkspaceState(({ writeError }) => writeError !== null);
 
   useEffect(() => {
     void workspace.open();
   }, [workspace]);
+
+  useEffect(() => setUnloadGuard('workspace', hasUnsavedChanges), [hasUnsavedChanges]);
 
   if (isReady) return <>{children}</>;
   return (

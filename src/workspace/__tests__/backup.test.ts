@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { buildReceipt } from '@/dev/fixtures/workspace';
+import { buildReceipt, exportBackupBytes } from '@/dev/fixtures/workspace';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { TaskCancelledError } from '@/src/sysex/task';
 
@@ -8,7 +8,6 @@ import {
   buildNoiseEntries,
   createCancellingTask,
   dumpWorkspace,
-  exportBackupBytes,
   findEntry,
   listEntryNames,
   openPopulatedWorkspace,

@@ -1,16 +1,13 @@
 import { gzipSync } from 'node:zlib';
 
-import fc from 'fast-check';
-
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
+import { exportBackupBytes } from '@/dev/fixtures/workspace';
+import { createCountingCrypto } from '@/dev/nodeCrypto';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
-import { BackupRefusedError } from '@/src/workspace/backup/types';
 
 import {
   buildNoiseEntries,
-  createCountingCrypto,
   dumpWorkspace,
-  exportBackupBytes,
   openPopulatedWorkspace,
   previewBackupBytes,
   restartWorkspace,
@@ -143,36 +140,4 @@ test.each<[string, string, () => Uint8Array | string]>([
   ['a compressed backup', 'not_backup', () => gzipSync(text)],
 ])('%s is refused as %s', async (_, code, createContent) => {
   await expect(previewBackupBytes(createContent())).rejects.toMatchObject({ code });
-});
-
-test('a mutated backup is refused, or restores only messages that the original had', async () => {
-  const intactBytes = [...intact.entries, ...intact.snapshots].flatMap(({ messages }) =>
-    messages.map(({ bytes }) => bytes),
-  );
-  const mutation = fc.record({
-    byteOffset: fc.noBias(fc.nat(text.length)),
-    removedCount: fc.nat(200),
-    inserted: fc.uint8Array({ maxLength: 4 }),
-  });
-  const property = fc.asyncProperty(fc.array(mutation, { minLength: 1, maxLength: 6 }), async (mutations) => {
-    const bytes = mutations.reduce(
-      (current, { byteOffset, removedCount, inserted }) =>
-        Buffer.concat([
-          current.subarray(0, byteOffset),
-          inserted,
-          current.subarray(byteOffset + removedCount),
-        ]),
-      Buffer.from(text),
-    );
-    const result = await restoreBackup(bytes).catch((error) => {
-      if (!(error instanceof BackupRefusedError)) throw error;
-    });
-    if (!result) return;
-    expect(result.restored.entries).toHaveLength(result.preview.plan.entries.length);
-    const restoredBytes = result.restored.entries.flatMap(({ messages }) =>
-      messages.map((message) => message.bytes),
-    );
-    expect(intactBytes).toEqual(expect.arrayContaining(restoredBytes));
-  });
-  await fc.assert(property, { seed: 11, numRuns: 200 });
 });

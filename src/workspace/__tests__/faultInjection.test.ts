@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { buildNewEntry, buildNoiseMessage, buildReceipt } from '@/dev/fixtures/workspace';
+import { buildNewEntry, buildNoiseMessage, buildReceipt, exportBackupBytes } from '@/dev/fixtures/workspace';
 import type { MemoryStorage } from '@/dev/MemoryStorage';
+import { createCountingCrypto } from '@/dev/nodeCrypto';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import type { BackupPreview } from '@/src/workspace/backup/types';
 import type { Workspace } from '@/src/workspace/Workspace';
@@ -9,9 +10,7 @@ import type { Workspace } from '@/src/workspace/Workspace';
 import { FAULT_MODES, FaultyStorage } from './FaultyStorage';
 import {
   buildNoiseEntries,
-  createCountingCrypto,
   dumpWorkspace,
-  exportBackupBytes,
   openPopulatedWorkspace,
   previewBackupBytes,
   restartWorkspace,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
-import { buildNewEntry, buildNoiseMessage } from '@/dev/fixtures/workspace';
+import { buildNewEntry, buildNoiseMessage, exportBackupBytes } from '@/dev/fixtures/workspace';
 import { MemoryStorage, MemoryWriterLock } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { summarizeMessages } from '@/src/sysex/summarizeMessages';
@@ -13,7 +13,6 @@ import { FaultyStorage } from './FaultyStorage';
 import {
   buildNoiseEntries,
   dumpWorkspace,
-  exportBackupBytes,
   listEntryNames,
   openPopulatedWorkspace,
   previewBackupBytes,
@@ -205,12 +204,13 @@ describe('full storage', () => {
     expect(workspace.store.getState().writeError).toBeNull();
   });
 
-  test('the space of deleted entries is reclaimed for a write that needs it', async () => {
+  test('the space of caches and deleted entries is reclaimed for a write that needs it', async () => {
     const { workspace, storage } = await openMemoryWorkspace();
     const [old] = await workspace.addEntries(buildNoiseEntries(1, 100, 90_000));
+    await workspace.saveCache('sounds', 'x'.repeat(60_000));
     storage.capacity = storage.getStoredLength() + 10_000;
     (await workspace.deleteEntries([old.id])).release();
-    await workspace.addEntries(buildNoiseEntries(1, 200, 90_000));
+    await workspace.addEntries(buildNoiseEntries(1, 200, 130_000));
     expect(listEntryNames((await restartWorkspace(storage)).workspace)).toEqual(['Noise 200']);
   });
 });

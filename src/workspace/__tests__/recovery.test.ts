@@ -1,5 +1,5 @@
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
-import { buildNewEntry, buildNoiseMessage, buildReceipt } from '@/dev/fixtures/workspace';
+import { buildNewEntry, buildNoiseMessage, buildReceipt, exportBackupBytes } from '@/dev/fixtures/workspace';
 import { MemoryRecoveryFiles, MemoryStorage } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { MissingContentError } from '@/src/workspace/storage/errors';
@@ -9,7 +9,6 @@ import { FaultyStorage } from './FaultyStorage';
 import {
   buildNoiseEntries,
   dumpWorkspace,
-  exportBackupBytes,
   findEntry,
   listEntryNames,
   openPopulatedWorkspace,

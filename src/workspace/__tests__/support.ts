@@ -5,16 +5,9 @@ import { MemoryStorage } from '@/dev/MemoryStorage';
 import { nodeCrypto } from '@/dev/nodeCrypto';
 import { openMemoryWorkspace, type MemoryDependencies } from '@/dev/openMemoryWorkspace';
 import { createMemoryFile } from '@/src/import/fileAccess';
-import { concatenateBytes } from '@/src/sysex/framing/ByteBuffer';
 import { TaskCancelledError, type Task } from '@/src/sysex/task';
 import { previewBackup } from '@/src/workspace/backup/previewBackup';
 import type { Workspace } from '@/src/workspace/Workspace';
-
-/** Ids count up from firstId, so that two runs of an operation give equal states. */
-export function createCountingCrypto(firstId = 0) {
-  let nextId = firstId;
-  return { ...nodeCrypto, createUuid: () => `00000000-0000-4000-8000-${String(nextId++).padStart(12, '0')}` };
-}
 
 export async function openPopulatedWorkspace(overrides: Partial<MemoryDependencies> = {}) {
   const context = await openMemoryWorkspace(overrides);
@@ -82,12 +75,6 @@ export async function dumpWorkspace(workspace: Workspace) {
     bankDraft,
     preferences: { ...preferences, lastBackupAt: null },
   };
-}
-
-export async function exportBackupBytes(workspace: Workspace) {
-  const chunks: Uint8Array[] = [];
-  await workspace.exportBackup('1.0.0', (chunk) => chunks.push(chunk));
-  return concatenateBytes(chunks);
 }
 
 export function previewBackupBytes(content: Uint8Array | string) {
