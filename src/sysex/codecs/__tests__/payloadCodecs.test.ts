@@ -1,8 +1,8 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BIT_STREAM_CODEC } from '../bitStream';
 import { NIBBLE_CODEC } from '../nibbles';
-import { decodeRange, encodePayload, PLAIN_CODEC, writeRange } from '../PayloadCodec';
+import { decodeRange, encodePayload, writeRange } from '../PayloadCodec';
 import { REVERSED_SEVEN_IN_EIGHT_CODEC, SEVEN_IN_EIGHT_CODEC } from '../sevenInEight';
 
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 100 };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { encodeText, parseHex } from '@/dev/fixtures/bytes';
 import {
