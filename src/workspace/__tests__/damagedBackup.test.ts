@@ -82,6 +82,16 @@ test('the messages of an unreadable entry record become one recovered entry', as
   });
 });
 
+test('damage that joins two message lines never gives an entry the bytes of another', async () => {
+  const lineStarts = [...text.matchAll(/^\{"type":"message"/gm)].map(({ index }) => index);
+  for (let offset = 0; offset < 160; offset += 4) {
+    const { restored } = await restoreBackup(
+      text.slice(0, lineStarts[0] + offset) + text.slice(lineStarts[1] + offset),
+    );
+    expect(restored.entries.map(({ name }) => name)).not.toContain('Friday bank');
+  }
+});
+
 test('a truncated file restores the entries whose messages it still has', async () => {
   const { preview, restored } = await restoreBackup(
     text.slice(0, text.indexOf(intact.entries[2].messages[0].bytes)),

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import fc from 'fast-check';
 
 import { ManualClock } from '@/dev/clocks/ManualClock';
@@ -32,18 +34,36 @@ describe('layout', () => {
     expect(await dumpWorkspace(restarted)).toEqual(await dumpWorkspace(workspace));
   });
 
-  test('any text in notes survives, also across the parts of a long value', async () => {
-    const codeUnits = fc.array(fc.nat(0xffff)).map((codes) => String.fromCharCode(...codes));
+  test('any text in an entry survives, also across the parts of a long value', async () => {
+    const codeUnits = fc
+      .array(fc.oneof(fc.nat(0x30), fc.nat(0xffff)))
+      .map((codes) => String.fromCharCode(...codes));
     const examples: [string][] = [
-      ['🎹'.repeat(400_000)],
-      [`x${'🎹'.repeat(400_000)}`],
-      ['音'.repeat(700_000)],
+      [''],
+      ['"quoted"'],
+      ['a/b\tc/'],
+      ['🎹'.repeat(170_000)],
+      [`x${'🎹'.repeat(170_000)}`],
+      ['音'.repeat(350_000)],
     ];
     const property = fc.asyncProperty(codeUnits, async (notes) => {
       const storage = new FaultyStorage();
       const { workspace } = await openMemoryWorkspace({ storage });
-      await workspace.addEntry({ ...buildNoiseEntries(1)[0], notes });
-      expect((await restartWorkspace(storage)).workspace.store.getState().entries[0].notes === notes).toBe(
+      const fields = {
+        name: notes,
+        notes,
+        path: notes,
+        originalFile: { name: notes, bytes: Uint8Array.of(1) },
+      };
+      const entries = await workspace.addEntries(
+        buildNoiseEntries(2).map((entry, index) => ({ ...entry, ...(index === 0 && fields) })),
+      );
+      const restarted = (await restartWorkspace(storage)).workspace;
+      expect(
+        isDeepStrictEqual(structuredClone(restarted.store.getState().entries), structuredClone(entries)),
+      ).toBe(true);
+      await workspace.saveBankDraft({ name: notes, format: 'dx7', parentId: null, slots: [] });
+      expect((await restartWorkspace(storage)).workspace.store.getState().bankDraft?.name === notes).toBe(
         true,
       );
       expect(storage.maxValueByteCount).toBeLessThanOrEqual(1_000_000);

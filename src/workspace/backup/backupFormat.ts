@@ -74,10 +74,10 @@ const recordSchema = z.discriminatedUnion('type', [
     bankDraft: z.nullable(bankDraftSchema),
   }),
   z.extend(receiptSchema, { type: z.literal('receipt') }),
-  // sha256 vouches for the bytes, so damage to another field does not cost the message.
+  // sha256 vouches for the bytes, so a damaged metadata field does not cost the message.
   z.object({
     type: z.literal('message'),
-    id: z.catch(z.string(), ''),
+    id: z.string(),
     sha256: sha256Schema,
     source: z.catch(metadataShape.source, null),
     termination: z.catch(metadataShape.termination, 'file'),

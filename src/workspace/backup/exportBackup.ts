@@ -75,8 +75,9 @@ export async function exportBackup(
         if (messages.every(({ sha256 }) => textsByHash.has(sha256))) incompleteOwners.delete(owner);
         for (const [index, { sha256, metadata }] of messages.entries()) {
           const bytes = textsByHash.get(sha256);
+          // With id between sha256 and bytes, damage that joins two lines cannot give an id other bytes.
           if (bytes !== undefined)
-            await writeRecord({ id: deriveMessageId(owner.id, index), sha256, ...metadata, bytes });
+            await writeRecord({ sha256, id: deriveMessageId(owner.id, index), ...metadata, bytes });
         }
       },
       createSubtask(task, ENTRY_PROGRESS_SHARE, 1),

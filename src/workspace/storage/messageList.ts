@@ -1,7 +1,5 @@
 import type { MessageMetadata } from '@/src/workspace/entities';
 
-import { decodeMetadata, encodeMetadata, type MetadataRow } from './entryShards';
-
 export interface MessageRecord {
   sha256: string;
   metadata: MessageMetadata;
@@ -20,6 +18,28 @@ export interface MessageList {
 interface StoredMessageList {
   messages: [sha256: string, metadata: MetadataRow][];
   originalFile: OriginalFileRecord | null;
+}
+
+type MetadataRow = [
+  termination: MessageMetadata['termination'],
+  source?: string | null,
+  capturedAt?: string | null,
+  pauseAfterMs?: number | null,
+];
+
+function encodeMetadata({ termination, source, capturedAt, pauseAfterMs }: MessageMetadata): MetadataRow {
+  return (source ?? capturedAt ?? pauseAfterMs) === null
+    ? [termination]
+    : [termination, source, capturedAt, pauseAfterMs];
+}
+
+export function decodeMetadata(row: MetadataRow): MessageMetadata {
+  return {
+    source: row[1] ?? null,
+    termination: row[0],
+    capturedAt: row[2] ?? null,
+    pauseAfterMs: row[3] ?? null,
+  };
 }
 
 export function encodeMessageList({ messages, originalFile }: MessageList): string {

@@ -8,9 +8,8 @@ import type { Entry } from '@/src/workspace/entities';
 import { buildEntry } from '@/src/workspace/entryFields';
 
 import type { ContentStore } from './ContentStore';
-import { decodeMetadata } from './entryShards';
 import type { LiveHashes } from './liveHashes';
-import { decodeMessageList, type MessageList } from './messageList';
+import { decodeMessageList, decodeMetadata, type MessageList } from './messageList';
 
 export const RECOVERED_TAG = 'recovered';
 

@@ -10,8 +10,9 @@ import {
   storedReceiptSchema,
 } from '@/src/workspace/schemas';
 
-import { decodeShard, planShards, type Shard } from './entryShards';
+import { planShards, type Shard } from './entryShards';
 import { parseJson } from './parseJson';
+import { decodeShard } from './shardFormat';
 import type { ValueStore } from './ValueStore';
 
 const SHARD_NAME = 'entries';
