@@ -53,6 +53,7 @@ function GoToForm({
 export async function openGoToSheet(byteCount: number, dispatch: Dispatch<EditorAction>): Promise<void> {
   const byteOffset = await openSheet<number>({
     title: 'Go to offset',
+    layout: 'input',
     renderContent: (close) => <GoToForm byteCount={byteCount} onSubmit={close} />,
   });
   if (byteOffset !== undefined) dispatch({ type: 'move-to', byteOffset });

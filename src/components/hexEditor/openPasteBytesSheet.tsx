@@ -70,6 +70,7 @@ export async function openPasteBytesSheet(
 ): Promise<void> {
   const action = await openSheet<EditorAction>({
     title: 'Paste bytes',
+    layout: 'input',
     renderContent: (close) => <PasteBytesForm initialText={initialText} onSubmit={close} />,
   });
   if (action) dispatch(action);

@@ -6,21 +6,16 @@ import { Platform } from 'react-native';
 import { useGoBack } from '@/src/components/navigation/useGoBack';
 import { confirmAction } from '@/src/components/overlays/confirmAction';
 import { showToast } from '@/src/context/toast';
+import { setUnloadGuard } from '@/src/services/unloadGuard';
 import type { EditorState } from '@/src/sysex/editor/editorState';
 
 const IS_BROWSER = Platform.OS === 'web';
 const draftsByEntryId = new Map<string, EditorState>();
 
-function requestUnloadConfirmation(event: BeforeUnloadEvent): void {
-  event.preventDefault();
-}
-
 function setDraft(entryId: string, draft: EditorState | null): void {
   if (draft) draftsByEntryId.set(entryId, draft);
   else draftsByEntryId.delete(entryId);
-  if (!IS_BROWSER) return;
-  if (draftsByEntryId.size > 0) window.addEventListener('beforeunload', requestUnloadConfirmation);
-  else window.removeEventListener('beforeunload', requestUnloadConfirmation);
+  setUnloadGuard('hex-edits', draftsByEntryId.size > 0);
 }
 
 export function getDraft(entryId: string): EditorState | undefined {

@@ -35,7 +35,9 @@ export function ImportResult({ items }: { items: readonly ImportItem[] }): React
   const tagEntries = useTagEntries();
   const deleteEntries = useDeleteEntries();
   const visibleItems: ImportItem[] = groups[groupName];
-  const filters = GROUPS.filter(({ name }) => groups[name].length > 0 && groups[name].length < items.length);
+  const filters = GROUPS.filter(
+    ({ name }) => name !== 'imported' && groups[name].length > 0 && groups[name].length < items.length,
+  );
 
   const header = (
     <>

@@ -77,6 +77,7 @@ export function usePasteSheet(): () => Promise<void> {
   return async () => {
     const file = await openSheet<ImportFile>({
       title: 'Paste hex text',
+      layout: 'input',
       renderContent: (close) => <PasteForm onSubmit={close} />,
     });
     if (file) await startImport([file]);

@@ -38,6 +38,7 @@ class TextParser {
   private readonly isDecimal: boolean;
   private readonly hasZeroPadding: boolean;
   private firstSkippedWord: string | null = null;
+  private firstSkippedByte: string | null = null;
   private lineNumber = 0;
   private isInsideComment = false;
   private isInsideMessage = false;
@@ -76,7 +77,7 @@ class TextParser {
     return {
       bytes: this.output.takeBytes(),
       notation: this.isDecimal ? 'decimal' : 'hexadecimal',
-      firstSkippedWord: this.firstSkippedWord,
+      firstSkippedWord: this.firstSkippedWord ?? this.firstSkippedByte,
     };
   }
 
@@ -156,9 +157,13 @@ class TextParser {
       this.appendBytes(bytes);
       return;
     }
-    if (bytes) this.rejectEndWithoutStart(bytes);
-    else if (MISTYPED_MESSAGE.test(token)) this.readMessageToken(token);
-    this.firstSkippedWord ??= token;
+    if (bytes) {
+      this.rejectEndWithoutStart(bytes);
+      this.firstSkippedByte ??= token;
+    } else {
+      if (MISTYPED_MESSAGE.test(token)) this.readMessageToken(token);
+      this.firstSkippedWord ??= token;
+    }
   }
 
   private isMessageStart(bytes: Uint8Array, nextToken: string | null): boolean {
