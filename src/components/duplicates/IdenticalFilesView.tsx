@@ -15,6 +15,8 @@ import type { DuplicateMerge } from '@/src/workspace/Workspace';
 
 import type { CopyRemoval } from './useCopyRemoval';
 
+const MAX_DIRECTORY_COUNT = 3;
+
 /** An item without an entry is the title band of its group. */
 interface GroupItem {
   merge: DuplicateMerge;
@@ -33,7 +35,11 @@ function listGroupItems(groups: readonly IdenticalGroup[], merges: readonly Dupl
 }
 
 function describeCopy({ path, createdAt, tags, favourite }: Entry): string {
-  return [path ?? `Added ${formatDateTime(createdAt)}`, favourite && 'Favourite', tags.join(', ')]
+  const directories = path
+    ?.split('/')
+    .slice(-1 - MAX_DIRECTORY_COUNT, -1)
+    .join(' / ');
+  return [directories || `Added ${formatDateTime(createdAt)}`, favourite && 'Favourite', tags.join(', ')]
     .filter(Boolean)
     .join(' · ');
 }

@@ -3,7 +3,7 @@ import { useState, type ComponentType, type ReactElement, type ReactNode } from 
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
-import { StatusLabel } from '@/src/components/common/StatusLabel';
+import { Button } from '@/src/components/common/Button';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 
 import type { Drawing } from './drawing';
@@ -39,10 +39,7 @@ export function Figure({ description, createContent }: FigureProps): ReactElemen
     return (
       <>
         <AppText>{description}</AppText>
-        <StatusLabel
-          tone="secondary"
-          label="The drawing could not be loaded. Reopen Sevenbit to try again."
-        />
+        <Button variant="plain" label="The drawing did not load. Try again" onPress={component.retry} />
       </>
     );
   }
