@@ -11,7 +11,7 @@ import {
   createBankDraft,
   getDraftFamily,
 } from '@/src/workspace/banks/bankDraft';
-import { loadDraftVoices, type VoiceReference } from '@/src/workspace/banks/loadVoices';
+import { loadDraftVoices, UnpackableVoiceError, type VoiceReference } from '@/src/workspace/banks/loadVoices';
 import { getVoiceFamily } from '@/src/workspace/banks/searchVoices';
 import type { BankDraft, BankDraftVoice } from '@/src/workspace/entities';
 
@@ -20,6 +20,15 @@ const OPEN_BUILDER_ACTION = { label: 'Open', onPress: (): void => router.navigat
 
 export function useBankDraft(): BankDraft {
   return useWorkspaceState((state) => state.bankDraft ?? EMPTY_DRAFT);
+}
+
+function reportUnpackableVoice(error: unknown): undefined {
+  if (!(error instanceof UnpackableVoiceError)) throw error;
+  showToast({
+    kind: 'error',
+    message: `“${error.voiceName}” has a value that is too large for a bank. No voice was added.`,
+  });
+  return undefined;
 }
 
 /** The returned function resolves to undefined after a failure, which it reports, or a cancellation. */
@@ -31,7 +40,7 @@ export function useLoadDraftVoices(): (
   return (references) =>
     runTask(
       { title: 'Reading voices', failureMessage: 'The voices could not be read. The bank is unchanged.' },
-      (task) => loadDraftVoices(workspace, references, task),
+      (task) => loadDraftVoices(workspace, references, task).catch(reportUnpackableVoice),
     );
 }
 

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '@/src/components/common/ActionBar';
 import { AppText } from '@/src/components/common/AppText';
@@ -7,6 +8,7 @@ import { HighlightedText } from '@/src/components/common/HighlightedText';
 import { CheckRow } from '@/src/components/common/Row';
 import { formatPatchName, formatSlotLabel } from '@/src/components/patch/patchLabels';
 import { NO_PICKER_FILTER, PickerList, type PickerFilter } from '@/src/components/pickers/PickerList';
+import { setSheetHasUnsavedInput } from '@/src/context/sheets';
 import { useVoiceEntries } from '@/src/hooks/useVoiceEntries';
 import { formatCount } from '@/src/sysex/quantities';
 import type { BankFamily } from '@/src/sysex/summary';
@@ -20,18 +22,18 @@ import {
 import type { EntryPatch } from '@/src/workspace/search/searchPatches';
 import { parseQueryWords } from '@/src/workspace/search/searchText';
 
-/** The search stops at this many patches, and the limit doubles each time the list is scrolled to its end. */
-const INITIAL_RESULT_LIMIT = 256;
+/** The search stops after about this many voices; the count doubles each time the list is scrolled to its end. */
+const INITIAL_RESULT_COUNT = 64;
 
 function useVoiceMatches(
   family: BankFamily,
   { query, favouritesOnly }: PickerFilter,
-  limit: number,
+  resultCount: number,
 ): VoiceSearchResult {
   const entries = useVoiceEntries(family);
   return favouritesOnly
     ? { voices: searchFavouriteVoices(entries, family, query), hasMore: false }
-    : searchVoices(entries, family, query, limit);
+    : searchVoices(entries, family, query, resultCount);
 }
 
 function getEmptyMessage(family: BankFamily, { query, favouritesOnly }: PickerFilter): string {
@@ -51,11 +53,16 @@ interface VoicePickerProps {
 
 export function VoicePicker({ family, capacity, onSubmit }: VoicePickerProps): ReactElement {
   const [filter, setFilter] = useState(NO_PICKER_FILTER);
-  const [limit, setLimit] = useState(INITIAL_RESULT_LIMIT);
+  const [resultCount, setResultCount] = useState(INITIAL_RESULT_COUNT);
   const [selection, setSelection] = useState<EntryPatch[]>([]);
-  const { voices, hasMore } = useVoiceMatches(family, filter, limit);
+  const { voices, hasMore } = useVoiceMatches(family, filter, resultCount);
   const words = parseQueryWords(filter.query);
   const isSingleChoice = capacity === 1;
+
+  function changeSelection(nextSelection: EntryPatch[]): void {
+    setSelection(nextSelection);
+    setSheetHasUnsavedInput(nextSelection.length > 1);
+  }
 
   function renderVoice(voice: EntryPatch): ReactElement {
     const otherVoices = selection.filter((selected) => getVoiceKey(selected) !== getVoiceKey(voice));
@@ -65,7 +72,7 @@ export function VoicePicker({ family, capacity, onSubmit }: VoicePickerProps): R
     return (
       <CheckRow
         title={
-          <AppText variant="monoValue">
+          <AppText variant="monoValue" style={styles.name}>
             <HighlightedText text={name} words={words} />
           </AppText>
         }
@@ -73,7 +80,9 @@ export function VoicePicker({ family, capacity, onSubmit }: VoicePickerProps): R
         accessibilityLabel={`${name}, ${location}`}
         checked={isChecked}
         disabled={!isChecked && !isSingleChoice && selection.length >= capacity}
-        onChange={() => setSelection(isChecked ? otherVoices : [...(isSingleChoice ? [] : selection), voice])}
+        onChange={() =>
+          changeSelection(isChecked ? otherVoices : [...(isSingleChoice ? [] : selection), voice])
+        }
       />
     );
   }
@@ -85,7 +94,7 @@ export function VoicePicker({ family, capacity, onSubmit }: VoicePickerProps): R
         filter={filter}
         onChangeFilter={(nextFilter) => {
           setFilter(nextFilter);
-          setLimit(INITIAL_RESULT_LIMIT);
+          setResultCount(INITIAL_RESULT_COUNT);
         }}
         status={
           selection.length < capacity
@@ -96,7 +105,7 @@ export function VoicePicker({ family, capacity, onSubmit }: VoicePickerProps): R
         keyExtractor={getVoiceKey}
         renderRow={renderVoice}
         emptyMessage={getEmptyMessage(family, filter)}
-        onEndReached={hasMore ? () => setLimit(limit * 2) : undefined}
+        onEndReached={hasMore ? () => setResultCount(resultCount * 2) : undefined}
       />
       <ActionBar>
         <Button
@@ -110,3 +119,8 @@ export function VoicePicker({ family, capacity, onSubmit }: VoicePickerProps): R
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The bundled font has one weight, so the name must not inherit that of the row's title.
+  name: { fontWeight: 'normal' },
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { setDeviceChannel } from '../deviceChannel';
 import { getFieldAt } from '../fields';
@@ -41,7 +41,7 @@ test('format and instrument ids are unique', () => {
 describe.each(EXAMPLES)('%s', (formatId, examples) => {
   test('a valid message of each type is claimed by this format alone and has no warning', () => {
     expect(examples.filter(({ bytes }) => !bytes).map(({ type }) => type.header)).toEqual([]);
-    for (const { type, bytes } of examples) {
+    for (const { bytes } of examples) {
       const matches = listRegisteredTypes().filter((candidate) => matchesType(candidate, bytes));
       const claimants = matches.filter((match) => match.priority === matches[0].priority);
       expect([...new Set(claimants.map(({ format }) => format.id))]).toEqual([formatId]);

@@ -16,11 +16,21 @@ export interface VoiceReference {
   patchIndex: number;
 }
 
+export class UnpackableVoiceError extends Error {
+  readonly voiceName: string;
+
+  constructor(voiceName: string) {
+    super(`Voice "${voiceName}" has a value that exceeds its packed bit field`);
+    this.name = 'UnpackableVoiceError';
+    this.voiceName = voiceName;
+  }
+}
+
 async function inspectEntry(source: MessageSource, entry: Entry): Promise<Inspection> {
   return inspectMessages((await source.loadMessages(entry.id)).map((message) => message.bytes));
 }
 
-/** Copies voices out of their entries, in the order of `references`. */
+/** Copies voices out of their entries, in the order of `references`. Rejects with UnpackableVoiceError. */
 export async function loadDraftVoices(
   source: MessageSource,
   references: readonly VoiceReference[],
@@ -32,8 +42,7 @@ export async function loadDraftVoices(
     const inspection = inspections.get(entry.id) ?? (await inspectEntry(source, entry));
     inspections.set(entry.id, inspection);
     const packedVoice = getPackedVoice(inspection, patchIndex);
-    if (!packedVoice)
-      throw new Error(`patchIndex ${patchIndex} of entry ${entry.id} is not an intact FM voice`);
+    if (!packedVoice) throw new UnpackableVoiceError(inspection.patches[patchIndex].name ?? '');
     voices.push(createDraftVoice(packedVoice, entry.name));
     await task.reportProgress(voices.length, references.length);
   }

@@ -35,19 +35,22 @@ function selectDistinctVoices(patches: readonly EntryPatch[], family: BankFamily
 
 export interface VoiceSearchResult {
   voices: EntryPatch[];
-  /** True when a larger limit may find more. */
+  /** True when a larger minCount may find more. */
   hasMore: boolean;
 }
 
-/** Returns the voices of `family` among the first `limit` matching patches. No message is loaded. */
+/** Returns at least `minCount` matching voices of `family`, or all of them. No message is loaded. */
 export function searchVoices(
   entries: readonly Entry[],
   family: BankFamily,
   query: string,
-  limit: number,
+  minCount: number,
 ): VoiceSearchResult {
-  const patches = searchPatches(entries, query, limit);
-  return { voices: selectDistinctVoices(patches, family), hasMore: patches.length === limit };
+  for (let limit = minCount * 2; ; limit *= 4) {
+    const patches = searchPatches(entries, query, limit);
+    const result = { voices: selectDistinctVoices(patches, family), hasMore: patches.length === limit };
+    if (!result.hasMore || result.voices.length >= minCount) return result;
+  }
 }
 
 /** Returns the starred voices, and the starred entries that are one voice, that match `query`. */
