@@ -109,8 +109,12 @@ test('acceptance 12: the shortcut of a send set opens Review, and nothing is sen
   await expect(app.getButton('Confirm and send')).toBeEnabled();
   await expect(app.getText('Replaces stored voices 1–32')).toBeVisible();
   expect(await getAcceptedBytes(app)).toHaveLength(0);
-  await app.getButton('Confirm and send').dblclick();
-  await expect.poll(() => getAcceptedBytes(app, DX7)).toEqual(buildDx7Bank());
+  await completeTransfer(app);
+  expect(await getAcceptedBytes(app, DX7)).toEqual(buildDx7Bank());
+
+  await app.page.reload();
+  await expectReceipt(app, 'Completed');
+  expect(await getAcceptedBytes(app)).toHaveLength(0);
 });
 
 test('a patch is tried in two taps, with the remembered destination and options', async ({ app }) => {

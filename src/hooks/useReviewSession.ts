@@ -1,8 +1,12 @@
+import { useState } from 'react';
+
 import { getPortDirectory } from '@/src/context/ports';
 import { useServices } from '@/src/context/services';
 import { findOpenRequest, getReviewDependencies, getReviewLibrary } from '@/src/context/transfer';
+import { createTask } from '@/src/services/createTask';
 import type { Services } from '@/src/services/Services';
-import { loadLibraryRequest, type RequestResult } from '@/src/transfer/libraryRequests';
+import type { Task } from '@/src/sysex/task';
+import { loadLibraryRequest, type LibraryTarget, type RequestResult } from '@/src/transfer/libraryRequests';
 import { createReviewSession, type ReviewSession } from '@/src/transfer/reviewSession';
 
 import { useAsyncValue, type AsyncValue } from './useAsyncValue';
@@ -20,30 +24,32 @@ const EXPIRED_RESULT: RequestResult = {
   },
 };
 
-async function loadRequest(services: Services, params: ReviewParams): Promise<RequestResult> {
-  const { requestId, entryId, patchIndex, setId, receiptId } = params;
-  const library = getReviewLibrary(services);
-  if (requestId) {
-    const request = findOpenRequest(services, requestId);
-    return request ? { request } : EXPIRED_RESULT;
-  }
-  if (entryId) {
-    return loadLibraryRequest(library, {
-      entryId,
-      patchIndex: patchIndex === undefined ? undefined : Number(patchIndex),
-    });
-  }
-  if (setId) return loadLibraryRequest(library, { setId });
-  return receiptId ? loadLibraryRequest(library, { receiptId }) : EXPIRED_RESULT;
+function parseLibraryTarget({ entryId, patchIndex, setId, receiptId }: ReviewParams): LibraryTarget | null {
+  if (entryId !== undefined)
+    return { entryId, patchIndex: patchIndex === undefined ? undefined : Number(patchIndex) };
+  if (setId !== undefined) return { setId };
+  return receiptId === undefined ? null : { receiptId };
+}
+
+async function loadRequest(services: Services, params: ReviewParams, task: Task): Promise<RequestResult> {
+  const target = parseLibraryTarget(params);
+  if (target && !params.requestId) return loadLibraryRequest(getReviewLibrary(services), target, task);
+  const request = findOpenRequest(services, params.requestId ?? '');
+  return request ? { request } : EXPIRED_RESULT;
 }
 
 /** Creates the session that a Review URL identifies, once the ports are listed or MIDI access has failed. */
-export function useReviewSession(params: ReviewParams): AsyncValue<SessionResult> {
+export function useReviewSession(params: ReviewParams): {
+  result: AsyncValue<SessionResult>;
+  loadProgress: number | null;
+} {
   const services = useServices();
-  return useAsyncValue(JSON.stringify(params), async () => {
-    const result = await loadRequest(services, params);
-    if ('unavailable' in result) return result;
+  const [loadProgress, setLoadProgress] = useState<number | null>(null);
+  const result = useAsyncValue<SessionResult>(JSON.stringify(params), async () => {
+    const loaded = await loadRequest(services, params, createTask(services.clock, setLoadProgress));
+    if ('unavailable' in loaded) return loaded;
     await getPortDirectory(services).requestAccess();
-    return { session: createReviewSession(result.request, getReviewDependencies(services)) };
+    return { session: createReviewSession(loaded.request, getReviewDependencies(services)) };
   });
+  return { result, loadProgress };
 }

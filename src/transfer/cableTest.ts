@@ -122,6 +122,8 @@ export function createCableTestRequest(
     onReply({ itemStepIndex, messages, isInterrupted }) {
       if (!isInterrupted) checks.push(compareEcho(steps[itemStepIndex].bytes, messages.at(0)?.bytes));
     },
-    onFinish: () => onResult({ ...setup, checks, verdict: getVerdict(checks) }),
+    // The user can choose another destination in Review.
+    onFinish: ({ items: [{ destinationId }] }) =>
+      onResult({ ...setup, destinationId, checks, verdict: getVerdict(checks) }),
   };
 }

@@ -126,19 +126,11 @@ function transformMessage(
 
 /** Returns, for each message, whether it is safe to send it without the messages before it. */
 function findDumpStarts({ messages, dumps }: Inspection): boolean[] {
-  let followsSelector = false;
-  return messages.map(({ dumpIndex, effect }, messageIndex) => {
-    const dump = dumps[dumpIndex];
-    if (dump.startIndex !== messageIndex) return false;
-    // A selector decides which bank receives the later dumps, and a write command stores the dump before it.
-    const isSelector = effect.kind === 'none' && dump.patchCount === 0;
-    const isWriteCommand =
-      effect.kind === 'stored' &&
-      dump.patchCount === 0 &&
-      messages[messageIndex - 1]?.effect.kind === 'edit-buffer';
-    const isIndependent = isSelector || !(followsSelector || isWriteCommand);
-    followsSelector ||= isSelector;
-    return isIndependent;
+  let followsBankSelection = false;
+  return messages.map(({ dumpIndex, type }, messageIndex) => {
+    const selectsBank = type?.selectsBank === true;
+    followsBankSelection ||= selectsBank;
+    return dumps[dumpIndex].startIndex === messageIndex && (selectsBank || !followsBankSelection);
   });
 }
 

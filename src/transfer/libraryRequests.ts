@@ -1,5 +1,7 @@
 import type { Gap } from '@/src/sysex/descriptor';
+import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
 
+import { findResumeStepIndex } from './receiptSteps';
 import type { ReviewItem, ReviewRequest, ReviewStep } from './reviewRequest';
 import type { ItemSource, ProgramChange, Receipt, ReceiptItem } from './types';
 
@@ -63,8 +65,8 @@ async function loadItem(
 
 /** Builds a receipt's item again with the same destination and options, or returns null if it has no source. */
 export async function loadReceiptItem(library: ReviewLibrary, item: ReceiptItem): Promise<ReviewItem | null> {
-  const { source, pacing, ...fields } = item;
-  return source && loadItem(library, source, fields);
+  const { source, name, destinationId, options, skippedStepCount } = item;
+  return source && loadItem(library, source, { name, destinationId, options, skippedStepCount });
 }
 
 async function loadEntryRequest(
@@ -86,7 +88,7 @@ async function loadEntryRequest(
   return { request: { title: name, items: [item] } };
 }
 
-async function loadSendSetRequest(library: ReviewLibrary, setId: string): Promise<RequestResult> {
+async function loadSendSetRequest(library: ReviewLibrary, setId: string, task: Task): Promise<RequestResult> {
   const sendSet = library.getSendSet(setId);
   if (!sendSet)
     return createUnavailableResult('Send set not found', 'It may have been deleted. Nothing was sent.');
@@ -101,25 +103,19 @@ async function loadSendSetRequest(library: ReviewLibrary, setId: string): Promis
     const fields = {
       name: library.getEntry(entryId)?.name ?? `Deleted entry (item ${items.length + 1})`,
       destinationId: destinationId ?? sendSet.defaultDestinationId,
-      // A remembered volca choice would replace the item's own channel with channel 1.
-      options:
-        deviceChannel === null ? {} : { deviceChannel, ...(deviceChannel !== 1 && { forVolca: false }) },
+      options: deviceChannel === null ? {} : { deviceChannel },
     };
     items.push(await loadItem(library, { entryId, patchIndex: null, programChange }, fields));
+    await task.reportProgress(items.length, sendSet.items.length);
   }
   return { request: { title: sendSet.name, items, requiresChosenDestinations: true } };
 }
 
-/** Returns the index of the step that starts the first incomplete dump, or null if the rest cannot be sent. */
-export function findResumeStepIndex({ steps, items }: Receipt): number | null {
-  let stepIndex = steps.findIndex((step) => step.osResult !== 'accepted');
-  if (stepIndex < 0 || items.slice(steps[stepIndex].itemIndex).some((item) => item.source === null))
-    return null;
-  while (stepIndex > 0 && !steps[stepIndex].startsDump) stepIndex--;
-  return stepIndex;
-}
-
-async function loadRemainderRequest(library: ReviewLibrary, receiptId: string): Promise<RequestResult> {
+async function loadRemainderRequest(
+  library: ReviewLibrary,
+  receiptId: string,
+  task: Task,
+): Promise<RequestResult> {
   const receipt = await library.loadReceipt(receiptId);
   if (!receipt) return createUnavailableResult('Receipt not found', 'Only the latest 200 receipts are kept.');
   const stepIndex = findResumeStepIndex(receipt);
@@ -136,12 +132,17 @@ async function loadRemainderRequest(library: ReviewLibrary, receiptId: string): 
     const skippedStepCount = receiptItem.skippedStepCount + (items.length === 0 ? sentStepCount : 0);
     const item = await loadReceiptItem(library, { ...receiptItem, skippedStepCount });
     if (item) items.push(item);
+    await task.reportProgress(items.length, receipt.items.length - itemIndex);
   }
   return { request: { title: receipt.title, items } };
 }
 
-export function loadLibraryRequest(library: ReviewLibrary, target: LibraryTarget): Promise<RequestResult> {
+export function loadLibraryRequest(
+  library: ReviewLibrary,
+  target: LibraryTarget,
+  task: Task = BLOCKING_TASK,
+): Promise<RequestResult> {
   if ('entryId' in target) return loadEntryRequest(library, target.entryId, target.patchIndex ?? null);
-  if ('setId' in target) return loadSendSetRequest(library, target.setId);
-  return loadRemainderRequest(library, target.receiptId);
+  if ('setId' in target) return loadSendSetRequest(library, target.setId, task);
+  return loadRemainderRequest(library, target.receiptId, task);
 }

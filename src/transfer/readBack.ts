@@ -2,9 +2,11 @@ import type { Inspection } from '@/src/sysex/inspection';
 import { inspectMessages } from '@/src/sysex/inspectMessages';
 import { findReadBackRequest, type ReadBackRequest } from '@/src/sysex/requests';
 import { areSoundsEqual, getSound } from '@/src/sysex/sounds';
+import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
 
 import { buildItemContent } from './itemContent';
 import { loadReceiptItem, type ReviewLibrary } from './libraryRequests';
+import { groupReceiptSteps } from './receiptSteps';
 import { buildPresetSteps, type ReviewItem, type ReviewRequest, type ReviewStep } from './reviewRequest';
 import type { ReadBackResult, Receipt, ReceiptItem } from './types';
 
@@ -36,13 +38,16 @@ interface SentPatch {
 type PatchStatus = ReadBackResult['problems'][number]['status'] | 'matched';
 
 /** Finds what the instruments should hold after the accepted steps of a transfer, and how to request it. */
-export async function loadReadBackScope(library: ReviewLibrary, receipt: Receipt): Promise<ReadBackScope> {
+export async function loadReadBackScope(
+  library: ReviewLibrary,
+  receipt: Receipt,
+  task: Task = BLOCKING_TASK,
+): Promise<ReadBackScope> {
   const patchesByLocation = new Map<string, SentPatch>();
   let sentPatchCount = 0;
-  for (const [itemIndex, item] of receipt.items.entries()) {
-    const acceptedSteps = receipt.steps.filter(
-      (step) => step.itemIndex === itemIndex && step.osResult === 'accepted',
-    );
+  for (const [itemIndex, item] of groupReceiptSteps(receipt).entries()) {
+    await task.reportProgress(itemIndex, receipt.items.length);
+    const acceptedSteps = item.steps.filter((step) => step.osResult === 'accepted');
     const reviewItem = acceptedSteps.length > 0 ? await loadReceiptItem(library, item) : null;
     if (!reviewItem) continue;
     const { destinationId } = item;

@@ -95,7 +95,7 @@ export interface ReviewRequest extends TransferListener {
   pacing?: PacingSettings;
   /** A port key. Default: the sources that findReplySources returns for each destination. */
   replySourceId?: string | null;
-  /** The transfer fails once this many consecutive steps received no reply at all. Default: no limit. */
+  /** The transfer fails once this many consecutive steps to one destination got no reply. Default: no limit. */
   maxUnansweredStepCount?: number;
   /**
    * The route that replaces Review after a completed transfer. After another outcome, Review shows the receipt

@@ -11,7 +11,7 @@ import { getItemModel } from './itemContent';
 import { freezeTransferPlan, type TransferPlan, type TransferState } from './plan';
 import type { ReviewRequest } from './reviewRequest';
 import type { TransferRunner } from './runner/transferRunner';
-import { findLastDestinationId, findSendChoice, recordSendChoices } from './sendChoices';
+import { findLastDestinationId, findSendChoice, getChoiceKey, recordSendChoices } from './sendChoices';
 import type { PacingProfile, Receipt, SendChoice, SendOptions } from './types';
 
 export interface ReviewSettings {
@@ -69,6 +69,12 @@ export function createReviewSession(request: ReviewRequest, dependencies: Review
   }));
   const destinationIds = request.items.map((item) => item.destinationId ?? null);
   const editedOptions = new Map<number, Partial<SendOptions>>();
+  // Where one item names a channel, several instruments may share the port, and a remembered choice fits only one.
+  const explicitChannelKeys = new Set(
+    request.items
+      .filter((item) => item.options?.deviceChannel)
+      .map((item) => getChoiceKey(item.destinationId ?? null, getItemModel(item))),
+  );
   let currentTask: ReturnType<ReviewDependencies['createTask']> | null = null;
 
   function proposeDestinationId(model: string | null): string | null {
@@ -86,10 +92,11 @@ export function createReviewSession(request: ReviewRequest, dependencies: Review
     const choice = item.hasFixedBytes
       ? undefined
       : findSendChoice(settings.getSendChoices(), model, destinationId);
-    const { deviceChannel = null, forVolca = false } = choice ?? {};
+    const isChannelExplicit = explicitChannelKeys.has(getChoiceKey(item.destinationId ?? null, model));
     const options = {
-      deviceChannel,
-      forVolca,
+      deviceChannel: isChannelExplicit ? null : (choice?.deviceChannel ?? null),
+      // The volca form is always on channel 1, so it must not replace another channel that the item names.
+      forVolca: choice?.forVolca === true && (item.options?.deviceChannel ?? 1) === 1,
       toEditBuffer: false,
       ...item.options,
       ...editedOptions.get(itemIndex),
@@ -136,7 +143,7 @@ export function createReviewSession(request: ReviewRequest, dependencies: Review
         editedOptions.has(index) ||
         (request.items[index].hasFixedBytes && item.options.deviceChannel !== null),
     );
-    settings.saveSendChoices(recordSendChoices(settings.getSendChoices(), items, chosenItems));
+    settings.saveSendChoices(recordSendChoices(settings.getSendChoices(), items, new Set(chosenItems)));
   }
 
   function confirm(planId: string): Promise<Receipt> | null {
@@ -175,17 +182,4 @@ export function createReviewSession(request: ReviewRequest, dependencies: Review
       if (store.getState().state === 'running') runner.cancel();
     },
   };
-}
-
-/** Resolves with the state of a started session once it is frozen, blocked, or has failed to build. */
-export function waitUntilBuilt({ store }: ReviewSession): Promise<ReviewState> {
-  const initialDraft = store.getState().draft;
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe((state) => {
-      const isBlocked = state.draft !== initialDraft && Boolean(state.draft?.blockers.length);
-      if (!state.plan && !isBlocked && !state.buildError) return;
-      unsubscribe();
-      resolve(state);
-    });
-  });
 }

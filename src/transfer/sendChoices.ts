@@ -3,6 +3,10 @@ import type { SendChoice } from './types';
 
 const MAX_SEND_CHOICE_COUNT = 200;
 
+export function getChoiceKey(destinationId: string | null, model: string | null): string {
+  return JSON.stringify([destinationId, model]);
+}
+
 /** Returns the latest choice for model on destinationId, or on any destination when that is omitted. */
 export function findSendChoice(
   choices: readonly SendChoice[],
@@ -27,28 +31,28 @@ export function findLastDestinationId(choices: readonly SendChoice[], model: str
 export function recordSendChoices(
   choices: readonly SendChoice[],
   items: readonly DraftItem[],
-  chosenItems: readonly DraftItem[],
+  chosenItems: ReadonlySet<DraftItem>,
 ): SendChoice[] {
-  let result = [...choices];
+  const groups = new Map<string, DraftItem[]>();
   for (const item of items) {
-    const { destinationId, model } = item;
+    const key = getChoiceKey(item.destinationId, item.model);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key)?.push(item);
+  }
+
+  let result = choices;
+  for (const group of groups.values()) {
+    const [{ destinationId, model, options }] = group;
     if (destinationId === null) continue;
-    const hasConflict = items.some(
-      (other) =>
-        other.destinationId === destinationId &&
-        other.model === model &&
-        (other.options.deviceChannel !== item.options.deviceChannel ||
-          other.options.forVolca !== item.options.forVolca),
+    const isUniform = group.every(
+      (item) =>
+        item.options.deviceChannel === options.deviceChannel && item.options.forVolca === options.forVolca,
     );
     const previous = findSendChoice(result, model, destinationId);
-    const options = chosenItems.includes(item) && !hasConflict ? item.options : previous;
+    const { deviceChannel = null, forVolca = false } =
+      isUniform && group.some((item) => chosenItems.has(item)) ? options : (previous ?? {});
     result = [
-      {
-        destinationId,
-        model,
-        deviceChannel: options?.deviceChannel ?? null,
-        forVolca: options?.forVolca ?? false,
-      },
+      { destinationId, model, deviceChannel, forVolca },
       ...result.filter((choice) => choice !== previous),
     ];
   }

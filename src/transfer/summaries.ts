@@ -1,4 +1,3 @@
-import type { EffectKind } from '@/src/sysex/descriptor';
 import type { MessageEffect } from '@/src/sysex/inspection';
 import { formatByteCount, formatCount, formatInteger } from '@/src/sysex/quantities';
 

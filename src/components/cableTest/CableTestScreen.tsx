@@ -43,10 +43,15 @@ export function CableTestScreen(): ReactElement {
     setSourceId(replySources.length === 1 ? replySources[0].key : null);
   }
 
+  function showResult(testResult: CableTestResult): void {
+    setDestinationId(testResult.destinationId);
+    setLatestResult(testResult);
+  }
+
   function reviewTest(pacing: PacingSettings | undefined): void {
     if (!destinationId || !sourceId) return;
     openReview({
-      ...createCableTestRequest({ destinationId, sourceId, pacing }, setLatestResult),
+      ...createCableTestRequest({ destinationId, sourceId, pacing }, showResult),
       nextScreen: { href: '/cable-test', label: 'Show the result' },
     });
   }

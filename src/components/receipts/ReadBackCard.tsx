@@ -10,6 +10,7 @@ import { useServices } from '@/src/context/services';
 import { getReviewLibrary, useOpenReview } from '@/src/context/transfer';
 import { useWorkspace } from '@/src/context/workspace';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
+import { createTask } from '@/src/services/createTask';
 import { formatCount } from '@/src/sysex/quantities';
 import { createReadBackRequest, loadReadBackScope, type ReadBackScope } from '@/src/transfer/readBack';
 import type { ReadBackResult, Receipt } from '@/src/transfer/types';
@@ -33,14 +34,12 @@ const PROBLEM_TEXTS = {
 } as const;
 
 function getVerdict({ matchedCount, uncheckedCount, problems }: ReadBackResult): StatusLabelProps {
-  const matches = formatCount(matchedCount, 'patch matches', 'patches match');
-  if (problems.length > 0) return { tone: 'error', label: `Not verified: ${matches} what was sent` };
-  return uncheckedCount > 0
-    ? {
-        tone: 'warning',
-        label: `Partly verified: ${matches}, ${formatCount(uncheckedCount, 'was', 'were')} not checked`,
-      }
-    : { tone: 'success', label: `Verified: ${matches} what was sent` };
+  const unchecked = uncheckedCount > 0 ? `, ${formatCount(uncheckedCount, 'was', 'were')} not checked` : '';
+  const counts = `${formatCount(matchedCount, 'patch matches', 'patches match')} what was sent${unchecked}`;
+  if (problems.length > 0) return { tone: 'error', label: `Not verified: ${counts}` };
+  return unchecked
+    ? { tone: 'warning', label: `Partly verified: ${counts}` }
+    : { tone: 'success', label: `Verified: ${counts}` };
 }
 
 function ProblemGroup({
@@ -78,10 +77,12 @@ function ProblemGroup({
 
 /** Offers read-back, and shows its latest result. It renders nothing when no sent patch can be requested. */
 export function ReadBackCard({ receipt }: { receipt: Receipt }): ReactElement | null {
-  const library = getReviewLibrary(useServices());
+  const services = useServices();
   const workspace = useWorkspace();
   const openReview = useOpenReview();
-  const loadedScope = useAsyncValue(receipt.id, () => loadReadBackScope(library, receipt));
+  const loadedScope = useAsyncValue(receipt.id, () =>
+    loadReadBackScope(getReviewLibrary(services), receipt, createTask(services.clock)),
+  );
   const scope =
     loadedScope.status === 'ready' && loadedScope.value.targets.length > 0 ? loadedScope.value : null;
   const result = receipt.readBack;

@@ -12,9 +12,13 @@ import { StatusLabel } from '@/src/components/common/StatusLabel';
 import type { HeaderAction } from '@/src/components/navigation/headerActions';
 import { TransferList } from '@/src/components/review/TransferList';
 import { formatByteCount, formatDuration } from '@/src/sysex/quantities';
-import { findResumeStepIndex } from '@/src/transfer/libraryRequests';
+import {
+  findResumeStepIndex,
+  groupReceiptSteps,
+  type ReceiptItemWithSteps,
+} from '@/src/transfer/receiptSteps';
 import { describeGaps, describeOptions } from '@/src/transfer/summaries';
-import type { Receipt, ReceiptItem, ReceiptStep } from '@/src/transfer/types';
+import type { Receipt, ReceiptStep } from '@/src/transfer/types';
 
 import { ReadBackCard } from './ReadBackCard';
 import {
@@ -24,16 +28,6 @@ import {
   OUTCOME_LABELS,
   RECEIPT_DISCLAIMER,
 } from './receiptLabels';
-
-interface ItemWithSteps extends ReceiptItem {
-  steps: ReceiptStep[];
-}
-
-function groupSteps(receipt: Receipt): ItemWithSteps[] {
-  const items = receipt.items.map((item): ItemWithSteps => ({ ...item, steps: [] }));
-  for (const step of receipt.steps) items.at(step.itemIndex)?.steps.push(step);
-  return items.filter((item) => item.steps.length > 0);
-}
 
 function StepLines({ step }: { step: ReceiptStep }): ReactElement {
   return (
@@ -50,7 +44,7 @@ function StepLines({ step }: { step: ReceiptStep }): ReactElement {
   );
 }
 
-function ItemLines({ item }: { item: ItemWithSteps }): ReactElement {
+function ItemLines({ item }: { item: ReceiptItemWithSteps }): ReactElement {
   const options = describeOptions(item.options);
   return (
     <>
@@ -68,14 +62,17 @@ function ItemLines({ item }: { item: ItemWithSteps }): ReactElement {
   );
 }
 
-interface ReceiptScreenProps {
-  receipt: Receipt;
+export interface ReceiptScreenActions {
   leftAction?: HeaderAction;
   /** Leaves Review, when the receipt is shown there. */
   doneAction?: ButtonAction;
 }
 
-export function ReceiptScreen({ receipt, leftAction, doneAction }: ReceiptScreenProps): ReactElement {
+export function ReceiptScreen({
+  receipt,
+  leftAction,
+  doneAction,
+}: ReceiptScreenActions & { receipt: Receipt }): ReactElement {
   const { label, tone } = OUTCOME_LABELS[receipt.outcome];
   const canResume = findResumeStepIndex(receipt) !== null;
   const durationMs = Math.max(0, Date.parse(receipt.endedAt) - Date.parse(receipt.startedAt));
@@ -101,7 +98,7 @@ export function ReceiptScreen({ receipt, leftAction, doneAction }: ReceiptScreen
       }
     >
       <TransferList
-        items={groupSteps(receipt)}
+        items={groupReceiptSteps(receipt)}
         header={
           <>
             <Banner

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
+import { Badge } from '@/src/components/common/Badge';
 import type { EffectKind } from '@/src/sysex/descriptor';
 import { formatByteCount, formatCount } from '@/src/sysex/quantities';
+import { layoutStyles } from '@/src/theme/layout';
 import type { DraftItem, DraftStep } from '@/src/transfer/draft';
 import { describeGaps, summarizeEffects, type EffectSummary } from '@/src/transfer/summaries';
 
@@ -37,11 +40,16 @@ export function PlanItemLines({
   item: DraftItem;
   firstSha: string | undefined;
 }): ReactElement {
-  const { name, steps, skippedStepCount } = item;
+  const { name, model, steps, skippedStepCount } = item;
   const byteCount = steps.reduce((sum, step) => sum + step.bytes.length, 0);
   return (
     <>
-      <AppText variant="title">{name}</AppText>
+      <View style={layoutStyles.row}>
+        <AppText variant="title" style={layoutStyles.grow}>
+          {name}
+        </AppText>
+        {model !== null && <Badge label={model} />}
+      </View>
       {skippedStepCount > 0 && (
         <AppText variant="detail">Skips {formatCount(skippedStepCount, 'message')} already sent</AppText>
       )}

@@ -56,6 +56,9 @@ export function PlanScreen({
   const isOtherTransferRunning = useIsTransferRunning();
   // The destination's own row asks for that choice.
   const blockers = draft.blockers.filter((blocker) => blocker !== NO_DESTINATION_TEXT);
+  const sysexWarning = <SysexWarning items={draft.items} />;
+  // Below several items, the warning would be out of view while Confirm is not.
+  const isWarningFirst = draft.items.length > 1 && blockers.length === 0;
 
   function replaceDestination(previousId: string | null, destinationId: string): void {
     const itemIndexes = draft.items.flatMap((item, index) =>
@@ -97,9 +100,10 @@ export function PlanScreen({
               <Banner kind="error" title="Sending is blocked" message={formatProblems(blockers)} />
             )}
             {draft.warnings.length > 0 && <Banner kind="warning" message={formatProblems(draft.warnings)} />}
+            {isWarningFirst && sysexWarning}
           </>
         }
-        footer={<SysexWarning items={draft.items} />}
+        footer={!isWarningFirst && sysexWarning}
         renderDestination={(item) => (
           <DestinationBand item={item} onChange={(id) => replaceDestination(item.destinationId, id)} />
         )}

@@ -23,7 +23,7 @@ const MIN_ANNOUNCED_DURATION_MS = 8000;
 
 function describePhase({ phase, receivedByteCount }: TransferProgress): string {
   if (phase === 'starting') return 'Starting…';
-  if (phase === 'stopping') return 'Stopping. The message that has started is being finished.';
+  if (phase === 'stopping') return 'Stopping after this message…';
   if (phase === 'sending') return 'Sending…';
   return receivedByteCount > 0
     ? `Receiving the reply: ${formatByteCount(receivedByteCount)}`

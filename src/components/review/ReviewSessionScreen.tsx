@@ -1,10 +1,9 @@
-import { router, useNavigation, type Href } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ReceiptScreen } from '@/src/components/receipts/ReceiptScreen';
 import { describeReceipt } from '@/src/components/receipts/receiptLabels';
 import { showToast } from '@/src/context/toast';
 import { announceMessage } from '@/src/services/announce';
@@ -15,64 +14,68 @@ import type { Receipt } from '@/src/transfer/types';
 import { PlanScreen } from './PlanScreen';
 import { ProgressScreen } from './ProgressScreen';
 import { BUILD_FAILURE, PreparingScreen, UnavailableScreen } from './ReviewNotices';
-import { useCloseAction } from './useCloseAction';
 
 const OUTCOME_HAPTICS = { completed: 'success', cancelled: 'selection', failed: 'failure' } as const;
 
-function openNextScreen(href: string): void {
-  router.dismissTo(href as Href, { withAnchor: true });
+function reportOutcome(receipt: Receipt, isReviewVisible: boolean): void {
+  playHaptic(OUTCOME_HAPTICS[receipt.outcome]);
+  const message = describeReceipt(receipt);
+  if (isReviewVisible) return announceMessage(message);
+  showToast({
+    message,
+    kind: receipt.outcome === 'completed' ? 'success' : 'error',
+    action: {
+      label: 'Receipt',
+      onPress: () => router.navigate({ pathname: '/review', params: { resultId: receipt.id } }),
+    },
+  });
 }
 
-/** Shows the plan, then the progress, then the receipt. */
-export function ReviewSessionScreen({ session }: { session: ReviewSession }): ReactElement {
+interface ReviewSessionScreenProps {
+  session: ReviewSession;
+  onReceipt(receipt: Receipt): void;
+}
+
+/** Shows the plan, and after Confirm its progress. */
+export function ReviewSessionScreen({ session, onReceipt }: ReviewSessionScreenProps): ReactElement {
   const { state, draft, plan, receipt, buildProgress, buildError } = useStore(session.store);
-  const { nextScreen, title } = session.request;
   const navigation = useNavigation();
-  const closeAction = useCloseAction();
-  const isMountedRef = useRef(false);
+  const wasLeftRunningRef = useRef(false);
+  const handleReceipt = useEffectEvent((finished: Receipt) => {
+    reportOutcome(finished, navigation.isFocused());
+    onReceipt(finished);
+  });
 
   useEffect(() => session.start(), [session]);
   // A transfer never continues unseen: a link that covers or replaces this screen cancels it.
   useEffect(() => navigation.addListener('blur', session.cancel), [navigation, session]);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
+  useEffect(
+    () => () => {
+      wasLeftRunningRef.current = session.store.getState().state === 'running';
       session.cancel();
-    };
-  }, [session]);
+    },
+    [session],
+  );
   // A swipe or the system's Back button does not end a transfer. A browser's history cannot be held back.
   usePreventRemove(state === 'running' && Platform.OS !== 'web', () =>
     showToast({ message: 'A transfer is running. Cancel it to leave.' }),
   );
-
-  function reportOutcome(finished: Receipt): void {
-    playHaptic(OUTCOME_HAPTICS[finished.outcome]);
-    const message = describeReceipt(finished);
-    if (!isMountedRef.current || !navigation.isFocused()) {
-      const openReceipt = (): void => router.push(`/receipt/${finished.id}`, { withAnchor: true });
-      showToast({ message, action: { label: 'Receipt', onPress: openReceipt } });
-      return;
-    }
-    announceMessage(message);
-    if (nextScreen && finished.outcome === 'completed') openNextScreen(nextScreen.href);
-  }
+  // As an effect, this runs after the removal of the screen is allowed again.
+  useEffect(() => {
+    if (receipt) handleReceipt(receipt);
+  }, [receipt]);
 
   function confirmPlan(planId: string): void {
     const pendingReceipt = session.confirm(planId);
     if (!pendingReceipt) return;
     playHaptic('confirm');
-    announceMessage(`Sending ${title}`);
-    void pendingReceipt.then(reportOutcome);
+    announceMessage(`Sending ${session.request.title}`);
+    void pendingReceipt.then((finished) => {
+      if (wasLeftRunningRef.current) reportOutcome(finished, false);
+    });
   }
 
-  if (receipt) {
-    const doneAction = nextScreen
-      ? { label: nextScreen.label, onPress: () => openNextScreen(nextScreen.href) }
-      : { label: 'Done', onPress: closeAction.onPress };
-    return <ReceiptScreen receipt={receipt} leftAction={closeAction} doneAction={doneAction} />;
-  }
-  if (state === 'running' && plan) return <ProgressScreen plan={plan} onCancel={session.cancel} />;
+  if (state !== 'frozen' && plan) return <ProgressScreen plan={plan} onCancel={session.cancel} />;
   if (buildError) return <UnavailableScreen {...BUILD_FAILURE} />;
   if (!draft) return <PreparingScreen fraction={buildProgress} />;
   return (

@@ -2,7 +2,7 @@ import { parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 
-import { findResumeStepIndex } from '../libraryRequests';
+import { findResumeStepIndex } from '../receiptSteps';
 import { buildMessage, createTransferHarness, DX7, REFACE_DX } from './transferHarness';
 
 /** Cancels during the step with this index, which is then the last one sent. */
@@ -61,6 +61,18 @@ test('the rest repeats the message that selects which half of a DX7II receives t
 
   expect(await listRemainingMessages(harness, await cancelAtStep(harness, 2, entry, DX7))).toEqual(
     secondHalf,
+  );
+});
+
+test('the rest starts at the last bank selection of a Matrix-1000', async () => {
+  const harness = await createTransferHarness();
+  const buildPatch = (slotIndex) =>
+    Uint8Array.of(0xf0, 0x10, 0x06, 0x01, slotIndex, ...new Uint8Array(269), 0xf7);
+  const buildBank = (bankIndex) => [parseHex(`F0 10 06 0A 0${bankIndex} F7`), buildPatch(0), buildPatch(1)];
+  const entry = await harness.addEntry([...buildBank(0), ...buildBank(1)]);
+
+  expect(await listRemainingMessages(harness, await cancelAtStep(harness, 4, entry, DX7))).toEqual(
+    buildBank(1),
   );
 });
 

@@ -198,9 +198,11 @@ describe('options', () => {
 
     await harness.send(set);
     await harness.send(set, undefined, { deviceChannel: 3 });
+    await harness.send(entry);
+    await harness.send(entry, DX7, { deviceChannel: 2 });
     await harness.send(set);
 
-    expect(harness.getWireMessages(DX7).map((bytes) => bytes[2])).toEqual([1, 0, 2, 0, 1, 0]);
+    expect(harness.getWireMessages(DX7).map((bytes) => bytes[2])).toEqual([1, 0, 2, 0, 0, 1, 1, 0]);
   });
 
   test('"For volca fm" sets device byte 00, enables all six operators and is remembered', async () => {

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { FakeMidiTransport } from '@/dev/FakeMidiTransport';

@@ -39,6 +39,8 @@ interface Destination {
   port: ConnectedPort;
   replySources: readonly ConnectedPort[];
   lastStepIndex: number;
+  /** Count of consecutive steps to which nothing replied. */
+  unansweredStepCount: number;
 }
 
 /** Keeps a transfer without gaps at unlimited speed from blocking the event loop, and with it Cancel. */
@@ -58,7 +60,6 @@ export class TransferRun {
   private sender: MessageSender | null = null;
   private collector: ReplyCollector | null = null;
   private completedMs = 0;
-  private unansweredStepCount = 0;
 
   /** idleAtMsByConnection carries the end of each port's last gap from one transfer to the next. */
   constructor(
@@ -73,7 +74,7 @@ export class TransferRun {
     this.idleAtMsByConnection = idleAtMsByConnection;
     plan.steps.forEach((step, lastStepIndex) => {
       const { port, replySources } = plan.items[step.itemIndex];
-      this.destinations.set(port.connectionId, { port, replySources, lastStepIndex });
+      this.destinations.set(port.connectionId, { port, replySources, lastStepIndex, unansweredStepCount: 0 });
     });
   }
 
@@ -240,9 +241,9 @@ export class TransferRun {
     this.listener.onReply?.({ itemIndex, itemStepIndex, messages, isComplete, isInterrupted });
     if (isInterrupted) return undefined;
 
-    this.unansweredStepCount = messages.length > 0 ? 0 : this.unansweredStepCount + 1;
+    destination.unansweredStepCount = messages.length > 0 ? 0 : destination.unansweredStepCount + 1;
     const hasLaterSteps = this.results.length + 1 < this.plan.steps.length;
-    if (hasLaterSteps && this.unansweredStepCount >= this.plan.maxUnansweredStepCount) {
+    if (hasLaterSteps && destination.unansweredStepCount >= this.plan.maxUnansweredStepCount) {
       this.stop(reasons.describeMissingReplies(destination.port.label));
     }
     return isComplete ? 'received' : 'timeout';
