@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { joinMessages, parseHex } from '@/dev/fixtures/bytes';
 import { formatHexBytes, formatHexOffset } from '@/src/sysex/hex';

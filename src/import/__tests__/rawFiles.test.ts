@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   corruptChecksum,
@@ -174,6 +174,11 @@ describe('files that yield no entry', () => {
       'no_sysex',
     ],
     ['a headerless 4-op bank', buildFourOpBank().slice(6, -2), 'no_sysex'],
+    [
+      'a program whose tables resemble a DX7 header',
+      joinMessages([createNoise(9000, 1), [0xf0, 0x43, 4], new Uint8Array(99), createNoise(9000, 2)]),
+      'no_sysex',
+    ],
     ['AppleDouble metadata', [0, 5, 0x16, 7, ...UNKNOWN_MESSAGE], 'system_file'],
     ['a RAR archive', [...encodeText('Rar!\x1a\x07'), ...VOICE], 'unsupported_type'],
     ['a backup', encodeText('{"format":"workspace","version":1'), 'unsupported_type'],

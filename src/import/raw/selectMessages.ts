@@ -61,7 +61,7 @@ export function selectMessages(fileBytes: Uint8Array, candidates: LocatedMessage
         manufacturerBytes.has(message.bytes[1])) ||
       (dataLength >= MIN_DISTINCTIVE_LENGTH &&
         manufacturerBytes.size === 0 &&
-        message.bytes.length * 2 >= fileBytes.length);
+        dataLength * 2 >= fileBytes.length);
     return hasContext && isMostlyData(message);
   };
   const messages = candidates.filter((message) => {
@@ -77,7 +77,9 @@ export function selectMessages(fileBytes: Uint8Array, candidates: LocatedMessage
   if (isSysexFile) return messages;
 
   // A disk image or a sequencer's project: only a known instrument's dumps and their companions are certain.
-  const recognizedManufacturerBytes = new Set(messages.filter(isRecognizedDump).map(({ bytes }) => bytes[1]));
+  const isCompleteDump = (message: LocatedMessage): boolean =>
+    isRecognizedDump(message) && getExpectedLengths(message.bytes, 0).includes(message.bytes.length);
+  const recognizedManufacturerBytes = new Set(messages.filter(isCompleteDump).map(({ bytes }) => bytes[1]));
   return messages.filter(
     (message) =>
       recognizedManufacturerBytes.has(message.bytes[1]) && (isIntact(message) || isRecognizedDump(message)),
