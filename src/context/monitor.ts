@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import type { Capture } from '@/src/midi/monitor/captures';
 import { createMonitor, type Monitor } from '@/src/midi/monitor/createMonitor';
+import { setUnloadGuard } from '@/src/services/unloadGuard';
 
 import { getMidiInput, getPortDirectory } from './ports';
 import { memoizePerServices, useServices } from './services';
@@ -19,6 +20,12 @@ export const getMonitor = memoizePerServices((services) => {
   store.subscribe(({ preferences: { ignoredSourceIds } }, previousState) => {
     if (ignoredSourceIds !== previousState.preferences.ignoredSourceIds)
       monitor.setIgnoredSources(ignoredSourceIds);
+  });
+  monitor.history.store.subscribe(({ captures }) => {
+    setUnloadGuard(
+      'captures',
+      captures.some(({ isSaved }) => !isSaved),
+    );
   });
   return monitor;
 });

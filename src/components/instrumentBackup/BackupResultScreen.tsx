@@ -29,6 +29,7 @@ const REASON_LABELS: Record<MissingReason, string> = {
   'no-reply': 'No reply',
   incomplete: 'Only part of the reply arrived',
   damaged: 'Arrived damaged',
+  ambiguous: 'The reply may have belonged to the slot before',
 };
 
 function openEntry(id: string): void {

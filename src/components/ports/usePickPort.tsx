@@ -75,7 +75,3 @@ export function usePickPort(direction: MidiPort['direction']): PickPort {
 export function usePickDestination(): PickPort {
   return usePickPort('destination');
 }
-
-export function usePickSource(): PickPort {
-  return usePickPort('source');
-}

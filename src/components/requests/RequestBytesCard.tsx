@@ -7,26 +7,28 @@ import { Card, CardBody } from '@/src/components/common/Card';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { formatHexBytes } from '@/src/sysex/hex';
 import { layoutStyles } from '@/src/theme/layout';
+import { buildItemContent } from '@/src/transfer/itemContent';
 import type { ReviewStep } from '@/src/transfer/reviewRequest';
 
-const PROGRAM_CHANGE_STATUS = 0xc0;
+const NO_TRANSFORMATIONS = { deviceChannel: null, toEditBuffer: false, forVolca: false };
 
 export function RequestBytesCard({ steps }: { steps: readonly ReviewStep[] }): ReactElement {
+  const content = buildItemContent({ name: 'Request', steps, hasFixedBytes: true }, NO_TRANSFORMATIONS);
   return (
     <Card title="Bytes">
-      {steps.map((step, index) => (
+      {content.steps.map((step, index) => (
         <CardBody key={index}>
           <AppText variant="mono" selectable>
-            {formatHexBytes(
-              step.kind === 'sysex' ? step.bytes : [PROGRAM_CHANGE_STATUS + step.channel - 1, step.program],
-            )}
+            {formatHexBytes(step.bytes)}
           </AppText>
-          {step.gap && (
-            <View style={layoutStyles.wrapRow}>
-              <AppText variant="detail">{`Then a gap of ${step.gap.ms} ms`}</AppText>
-              <Badge label={step.gap.source} tone={step.gap.source === 'documented' ? 'success' : 'text'} />
-            </View>
-          )}
+
+          <View style={layoutStyles.wrapRow}>
+            <AppText variant="detail">{`Then a gap of ${step.formatGap.ms} ms`}</AppText>
+            <Badge
+              label={step.formatGap.source}
+              tone={step.formatGap.source === 'documented' ? 'success' : 'text'}
+            />
+          </View>
           {step.kind === 'program-change' && (
             <StatusLabel
               tone="warning"

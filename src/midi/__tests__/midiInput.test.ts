@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SimulatedDx7 } from '@/dev/instruments/SimulatedDx7';
 

@@ -1,4 +1,4 @@
-import { getPortKeyName, findReplySources, resolveDestination, resolveSource } from '../portKeys';
+import { getPortKeyName, findReplySources, resolveDestination, resolvePort } from '../portKeys';
 import { createMidiHarness } from './midiHarness';
 
 async function setUp(...deviceOptions) {
@@ -45,7 +45,7 @@ describe('a unique port', () => {
   it('does not resolve in the other direction', async () => {
     const { directory, getDestinations } = await setUp({ name: 'Rack' });
     const { sources, destinations } = directory.store.getState();
-    expect(resolveSource(getDestinations()[0].key, [...sources, ...destinations]).status).toBe(
+    expect(resolvePort(getDestinations()[0].key, 'source', [...sources, ...destinations]).status).toBe(
       'disconnected',
     );
   });

@@ -1,5 +1,5 @@
 import { createMonitor } from '@/src/midi/monitor/createMonitor';
-import { findInstrument } from '@/src/sysex/instruments';
+import { findInstrument, listInstruments } from '@/src/sysex/instruments';
 
 import { buildPresetRequest } from '../presetRequest';
 import { findInstrumentByModel, getRememberedChannel } from '../requestTargets';
@@ -60,6 +60,21 @@ it('captures a reply that streams for 33 s after one request, with progress and 
   expect((await finish()).steps).toMatchObject([{ replyResult: 'received' }]);
   await clock.runUntilIdle();
   expect([device.wireMessages.length, listCapturedLengths()]).toEqual([1, [reply.length]]);
+});
+
+it('builds a confirmable review that awaits a reply for the last channel and slot of every preset', async () => {
+  const { monitor, destinationId, review } = await setUp('yamaha-tx7', DX7);
+  const failedPresetIds = [];
+  for (const instrument of listInstruments()) {
+    for (const preset of instrument.requests) {
+      const target = { instrument, destinationId, channel: preset.channel?.count ?? 1 };
+      const { plan } = await review(
+        buildPresetRequest(monitor, target, preset, (preset.slots?.count ?? 1) - 1),
+      );
+      if (!plan?.steps.some(({ reply }) => reply)) failedPresetIds.push(`${instrument.id}/${preset.id}`);
+    }
+  }
+  expect(failedPresetIds).toEqual([]);
 });
 
 it('preselects an instrument only when the model identifies one', () => {

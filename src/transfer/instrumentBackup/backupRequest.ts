@@ -34,6 +34,7 @@ export function buildBackupRequest(
   const parts = [...backup.parts];
   const steps: ReviewStep[] = [];
   const replyHandlersByStep = new Map<number, (reply: StepReply) => void>();
+  let hasPreviousReplyTimedOut = false;
 
   parts.forEach((part, partIndex) => {
     if (part.status === 'received') return;
@@ -42,7 +43,12 @@ export function buildBackupRequest(
     const replies: StepReply[] = [];
     const handleReply = (reply: StepReply): void => {
       replies.push(reply);
-      parts[partIndex] = { ...part, ...checkReplies(replies, expectedReplyCount) };
+      const result = checkReplies(replies, expectedReplyCount);
+      // An edit-buffer dump names no slot, so after a timeout it may be the late reply to the previous request.
+      const isAmbiguous =
+        result.status === 'received' && hasPreviousReplyTimedOut && part.preset.buildStoredForm;
+      parts[partIndex] = isAmbiguous ? { ...part, status: 'ambiguous' } : { ...part, ...result };
+      hasPreviousReplyTimedOut = !reply.isComplete;
     };
     for (const step of partSteps) replyHandlersByStep.set(steps.push(step) - 1, handleReply);
   });

@@ -5,7 +5,7 @@ import { convertToStoredForm } from '@/src/sysex/requests';
 
 import type { RequestTarget } from '../requestTargets';
 
-export type MissingReason = 'pending' | 'no-reply' | 'incomplete' | 'damaged';
+export type MissingReason = 'pending' | 'no-reply' | 'incomplete' | 'damaged' | 'ambiguous';
 
 /** What one request reads: a slot, or a whole bank. */
 export interface BackupPart {

@@ -129,6 +129,25 @@ it('saves nothing when a reface DX on another channel returns one voice for ever
   expect(getEntries()).toEqual([]);
 });
 
+it('does not store a late edit-buffer reply in the next slot', async () => {
+  const {
+    runBackup,
+    hardware: { device },
+  } = await setUp('refaceDx');
+  const transmitMessage = device.transmit.bind(device);
+  const messages = [];
+  // The fifth voice is sent in place of the sixth.
+  device.transmit = (message) => {
+    const index = messages.push(message) - 1;
+    const slotIndex = Math.floor(index / 7);
+    if (slotIndex !== 4) transmitMessage(slotIndex === 5 ? messages[index - 7] : message);
+  };
+  expect(listMissingRanges((await runBackup()).backup)).toEqual([
+    { label: 'Voice 5', reason: 'no-reply' },
+    { label: 'Voice 6', reason: 'ambiguous' },
+  ]);
+});
+
 it('warns in Review that Program Change discards an unsaved edit', async () => {
   const { review, target } = await setUp('refaceDx');
   const { draft } = await review(
