@@ -9,7 +9,8 @@ import {
 import { readDeviceValue } from './deviceChannel';
 import { ALL_FORMATS } from './formats/allFormats';
 import { appendPatch, appendRecords, expandSeries, type PatchSeries } from './patchSeries';
-import { getEffectKind } from './registry';
+import { getEffectKind, recognizeMessage } from './registry';
+import type { Task } from './task';
 
 const UNKNOWN_MESSAGE_LABEL = 'Unknown message';
 
@@ -147,4 +148,25 @@ export function groupDump(messages: Messages, startIndex: number): Dump {
 
 export function groupDumps(messages: Messages): Dump[] {
   return outlineDumps(messages).map(expandOutline);
+}
+
+/** Recognises and groups messages in time slices, and calls `visit` on each dump in order. */
+export async function visitDumps(
+  messageBytes: readonly Uint8Array[],
+  visit: (dump: Dump, messages: Messages) => void,
+  task: Task,
+): Promise<Messages> {
+  const messages: RecognizedMessage[] = [];
+  for (const bytes of messageBytes) {
+    const pause = task.reportProgress(messages.push(recognizeMessage(bytes)), 2 * messageBytes.length);
+    if (pause) await pause;
+  }
+  for (let index = 0; index < messages.length;) {
+    const dump = groupDump(messages, index);
+    visit(dump, messages);
+    index += dump.messageCount;
+    const pause = task.reportProgress(messages.length + index, 2 * messages.length);
+    if (pause) await pause;
+  }
+  return messages;
 }

@@ -10,7 +10,8 @@ export interface Sound {
   bytes: Uint8Array;
 }
 
-function readSound(messages: readonly RecognizedMessage[], location: PatchLocation): Sound | null {
+/** Returns null when the patch's data is incomplete or corrupt. */
+export function readSound(messages: readonly RecognizedMessage[], location: PatchLocation): Sound | null {
   if (!isPatchIntact(messages, location)) return null;
   const { kind } = location;
   const soundType = getSoundType(messages[getPatchMessageIndex(location)], kind);

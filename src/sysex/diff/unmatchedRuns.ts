@@ -3,6 +3,8 @@ import type { Task } from '@/src/sysex/task';
 import { findShortestEditScript, type ChangedRange } from './editScript';
 
 type Anchor = readonly [beforeIndex: number, afterIndex: number];
+/** Lets the task end its time slice between two passes over the keys. */
+type ReportProgress = () => Promise<void> | void;
 
 /** Each level of recursion is linear in the input, so this depth bounds the total time. */
 const MAX_RECURSION_DEPTH = 4;
@@ -44,13 +46,21 @@ function findLongestIncreasingChain(anchors: Anchor[]): Anchor[] {
 }
 
 /** Pairs the keys that occur exactly once on each side, and keeps the most pairs that are in order. */
-function findAnchors(before: Int32Array, after: Int32Array): Anchor[] {
+async function findAnchors(
+  before: Int32Array,
+  after: Int32Array,
+  reportProgress: ReportProgress,
+): Promise<Anchor[]> {
   const afterIndexByKey = indexUniqueKeys(after);
+  await reportProgress();
+  const beforeIndexByKey = indexUniqueKeys(before);
+  await reportProgress();
   const anchors: Anchor[] = [];
-  indexUniqueKeys(before).forEach((beforeIndex, key) => {
+  beforeIndexByKey.forEach((beforeIndex, key) => {
     const afterIndex = afterIndexByKey.get(key) ?? NOT_UNIQUE;
     if (beforeIndex !== NOT_UNIQUE && afterIndex !== NOT_UNIQUE) anchors.push([beforeIndex, afterIndex]);
   });
+  await reportProgress();
   return findLongestIncreasingChain(anchors);
 }
 
@@ -79,10 +89,15 @@ function trimEqualEnds(before: Int32Array, after: Int32Array, region: ChangedRan
 }
 
 /** Returns the regions between anchors, or null when there is no anchor. */
-function splitAtAnchors(before: Int32Array, after: Int32Array): ChangedRange[] | null {
-  let anchors = findAnchors(before, after);
+async function splitAtAnchors(
+  before: Int32Array,
+  after: Int32Array,
+  reportProgress: ReportProgress,
+): Promise<ChangedRange[] | null> {
+  let anchors = await findAnchors(before, after, reportProgress);
+  await reportProgress();
   if (anchors.length < Math.min(before.length, after.length) / WINDOW_LENGTH) {
-    const windowAnchors = findAnchors(hashWindows(before), hashWindows(after)).filter(
+    const windowAnchors = (await findAnchors(hashWindows(before), hashWindows(after), reportProgress)).filter(
       ([beforeIndex, afterIndex]) => before[beforeIndex] === after[afterIndex],
     );
     if (windowAnchors.length > anchors.length) anchors = windowAnchors;
@@ -135,12 +150,13 @@ export async function findUnmatchedRuns(
       afterOffset: range.afterOffset + region.afterOffset,
     });
     const editRanges = findShortestEditScript(beforeKeys, afterKeys, { allowSubstitution: false });
-    await task.reportProgress(region.beforeOffset, before.length);
+    const reportProgress: ReportProgress = () => task.reportProgress(region.beforeOffset, before.length);
+    await reportProgress();
     if (editRanges) {
       for (const range of editRanges) runs.push(toAbsoluteRange(range));
       continue;
     }
-    const subregions = splitAtAnchors(beforeKeys, afterKeys);
+    const subregions = await splitAtAnchors(beforeKeys, afterKeys, reportProgress);
     if (!subregions) runs.push(region);
     for (const subregion of subregions?.reverse() ?? []) {
       stack.push({ region: toAbsoluteRange(subregion), depth: item.depth + 1 });

@@ -1,10 +1,9 @@
 import type { Dump, PatchLocation, RecognizedMessage } from '@/src/sysex/descriptor';
-import { getMessageLabel, groupDump } from '@/src/sysex/dumps';
+import { getMessageLabel, visitDumps } from '@/src/sysex/dumps';
 import { getFieldAt } from '@/src/sysex/fields';
 import type { Inspection } from '@/src/sysex/inspection';
 import { inspectMessages } from '@/src/sysex/inspectMessages';
 import { formatPatchSlot, getSegmentByteRange, readPatchName } from '@/src/sysex/patchData';
-import { recognizeMessage } from '@/src/sysex/registry';
 import type { Task } from '@/src/sysex/task';
 import type { Message } from '@/src/workspace/entities';
 
@@ -29,31 +28,25 @@ interface DumpRecord {
 
 /** One side of a comparison. It maps message bytes to patches and fields without inspecting unchanged dumps. */
 export class ComparedSide {
-  private readonly recognizedMessages: RecognizedMessage[] = [];
-  private readonly dumpByMessageIndex: DumpRecord[] = [];
   private readonly patchByIndex = new Map<number, ComparedPatch>();
   private lastInspection: { dump: Dump; inspection: Inspection } | null = null;
 
-  private constructor(private readonly messages: readonly StoredMessage[]) {}
+  private constructor(
+    private readonly messages: readonly StoredMessage[],
+    private readonly recognizedMessages: readonly RecognizedMessage[],
+    private readonly dumpByMessageIndex: readonly DumpRecord[],
+  ) {}
 
   static async create(messages: readonly StoredMessage[], task: Task): Promise<ComparedSide> {
-    const side = new ComparedSide(messages);
-    const { recognizedMessages, dumpByMessageIndex } = side;
-    for (const { bytes } of messages) {
-      recognizedMessages.push(recognizeMessage(bytes));
-      const pause = task.reportProgress(recognizedMessages.length, 2 * messages.length);
-      if (pause) await pause;
-    }
+    const dumpByMessageIndex: DumpRecord[] = [];
     let firstPatchIndex = 0;
-    while (dumpByMessageIndex.length < messages.length) {
-      const dump = groupDump(recognizedMessages, dumpByMessageIndex.length);
+    function addDump(dump: Dump): void {
       const record = { dump, firstPatchIndex };
       for (let count = 0; count < dump.messageCount; count++) dumpByMessageIndex.push(record);
       firstPatchIndex += dump.patches.length;
-      const pause = task.reportProgress(messages.length + dumpByMessageIndex.length, 2 * messages.length);
-      if (pause) await pause;
     }
-    return side;
+    const messageBytes = messages.map(({ bytes }) => bytes);
+    return new ComparedSide(messages, await visitDumps(messageBytes, addDump, task), dumpByMessageIndex);
   }
 
   describeMessage(index: number): ComparedMessage {

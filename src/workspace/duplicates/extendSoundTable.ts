@@ -1,6 +1,7 @@
-import { areSoundsEqual, computeFingerprint, listSounds, type Sound } from '@/src/sysex/sounds';
+import { visitDumps } from '@/src/sysex/dumps';
+import { areSoundsEqual, computeFingerprint, readSound, type Sound } from '@/src/sysex/sounds';
 import { createSubtask, type Task } from '@/src/sysex/task';
-import type { Entry, Message } from '@/src/workspace/entities';
+import type { Entry } from '@/src/workspace/entities';
 import type { Workspace } from '@/src/workspace/Workspace';
 
 import { getContentKey, NO_SOUND, type SoundIndex, type SoundTable } from './soundIndex';
@@ -15,8 +16,30 @@ interface SoundBatch {
   localIdsByContent: Map<string, number[]>;
 }
 
-const listMessageSounds = (messages: Message[]): (Sound | null)[] =>
-  listSounds(messages.map(({ bytes }) => bytes));
+/** Calls visit on each patch of the entries. It also yields inside an entry, which can hold thousands of banks. */
+async function visitSounds(
+  source: MessageSource,
+  entryIds: readonly string[],
+  visit: (sound: Sound | null, entry: Entry, patchIndex: number) => void,
+  task: Task,
+): Promise<void> {
+  let visitedCount = 0;
+  await source.visitEntryMessages(
+    entryIds,
+    async (entry, messages) => {
+      let patchIndex = 0;
+      await visitDumps(
+        messages.map(({ bytes }) => bytes),
+        (dump, recognizedMessages) => {
+          for (const location of dump.patches)
+            visit(readSound(recognizedMessages, location), entry, patchIndex++);
+        },
+        createSubtask(task, visitedCount / entryIds.length, ++visitedCount / entryIds.length),
+      );
+    },
+    { reportProgress: () => task.reportProgress(visitedCount, entryIds.length) },
+  );
+}
 
 function findLocalId(batch: SoundBatch, sound: Sound, fingerprint: number): number | undefined {
   return batch.localIdsByFingerprint
@@ -48,39 +71,33 @@ async function readSoundBatch(
     localIdsByFingerprint: new Map(),
     localIdsByContent: new Map(),
   };
-  await source.visitEntryMessages(
+  let localIds: number[] = [];
+  await visitSounds(
+    source,
     entries.map(({ id }) => id),
-    (entry, messages) => {
-      const localIds = listMessageSounds(messages).map((sound) =>
-        sound ? internSound(batch, sound) : NO_SOUND,
-      );
-      batch.localIdsByContent.set(getContentKey(entry), localIds);
+    (sound, entry, patchIndex) => {
+      if (patchIndex === 0) batch.localIdsByContent.set(getContentKey(entry), (localIds = []));
+      localIds.push(sound ? internSound(batch, sound) : NO_SOUND);
     },
     task,
   );
   return batch;
 }
 
-/** Selects one patch for each indexed sound whose fingerprint occurs in batch. Returns patch indexes by entry id. */
-async function findCandidatePatches(
-  index: SoundIndex,
-  batch: SoundBatch,
-  task: Task,
-): Promise<Map<string, number[]>> {
-  const patchIndexesByEntryId = new Map<string, number[]>();
+/** Selects one entry for each indexed sound whose fingerprint occurs in batch. */
+async function findCandidateEntryIds(index: SoundIndex, batch: SoundBatch, task: Task): Promise<string[]> {
+  const entryIds = new Set<string>();
   const isVisited = new Uint8Array(index.fingerprints.length);
   for (const [contentKey, [entry]] of index.entriesByContent) {
-    const patchIndexes: number[] = [];
-    index.soundIdsByContent.get(contentKey)?.forEach((soundId, patchIndex) => {
+    index.soundIdsByContent.get(contentKey)?.forEach((soundId) => {
       if (soundId === NO_SOUND || isVisited[soundId]) return;
       isVisited[soundId] = 1;
-      if (batch.localIdsByFingerprint.has(index.fingerprints[soundId])) patchIndexes.push(patchIndex);
+      if (batch.localIdsByFingerprint.has(index.fingerprints[soundId])) entryIds.add(entry.id);
     });
-    if (patchIndexes.length > 0) patchIndexesByEntryId.set(entry.id, patchIndexes);
     const pause = task.reportProgress(0, 1);
     if (pause) await pause;
   }
-  return patchIndexesByEntryId;
+  return [...entryIds];
 }
 
 /**
@@ -96,20 +113,16 @@ export async function extendSoundTable(
   const readFraction = index.fingerprints.length === 0 ? 1 : 0.7;
   const batch = await readSoundBatch(source, newEntries, createSubtask(task, 0, readFraction));
   const confirmationTask = createSubtask(task, readFraction, 1);
-  const candidates = await findCandidatePatches(index, batch, confirmationTask);
+  const candidateIds = await findCandidateEntryIds(index, batch, confirmationTask);
   const soundIdByLocalId = new Int32Array(batch.sounds.length).fill(NO_SOUND);
-  await source.visitEntryMessages(
-    [...candidates.keys()],
-    (entry, messages) => {
-      const sounds = listMessageSounds(messages);
-      const soundIds = index.soundIdsByContent.get(getContentKey(entry)) ?? [];
-      for (const patchIndex of candidates.get(entry.id) ?? []) {
-        const sound = sounds[patchIndex];
-        const localId = sound
-          ? findLocalId(batch, sound, index.fingerprints[soundIds[patchIndex]])
-          : undefined;
-        if (localId !== undefined) soundIdByLocalId[localId] = soundIds[patchIndex];
-      }
+  await visitSounds(
+    source,
+    candidateIds,
+    (sound, entry, patchIndex) => {
+      const soundId = index.soundIdsByContent.get(getContentKey(entry))?.[patchIndex];
+      if (!sound || soundId === undefined) return;
+      const localId = findLocalId(batch, sound, index.fingerprints[soundId]);
+      if (localId !== undefined) soundIdByLocalId[localId] = soundId;
     },
     confirmationTask,
   );

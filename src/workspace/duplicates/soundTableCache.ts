@@ -4,6 +4,7 @@ import type { Workspace } from '@/src/workspace/Workspace';
 import { EMPTY_SOUND_TABLE, type SoundTable } from './soundIndex';
 
 const CACHE_NAME = 'sounds';
+/** Increase it when CachedTable or computeFingerprint changes. */
 const CACHE_FORMAT_VERSION = 1;
 const CACHE_HEADER = `${CACHE_FORMAT_VERSION}/${RECOGNIZER_VERSION}\n`;
 

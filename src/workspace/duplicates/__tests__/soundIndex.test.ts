@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
+import * as dumps from '@/src/sysex/dumps';
 import * as sounds from '@/src/sysex/sounds';
 import { BLOCKING_TASK, TaskCancelledError } from '@/src/sysex/task';
 
@@ -100,23 +101,23 @@ describe('same sound', () => {
 describe('SoundIndexer', () => {
   it('reads identical files once, and after a restart reads none', async () => {
     const library = await openLibrary();
-    const listSounds = jest.spyOn(sounds, 'listSounds');
+    const visitDumps = jest.spyOn(dumps, 'visitDumps');
     const entry = await library.addEntry('A', buildDx7Bank());
     await library.addEntry('B', buildDx7Bank());
     await library.updateIndex();
     const restarted = await openLibrary({ storage: library.storage });
     expect(listLocations(await restarted.updateIndex(), entry, 1)).toEqual(['A 2 VOICE 02', 'B 2 VOICE 02']);
-    expect(listSounds).toHaveBeenCalledTimes(1);
+    expect(visitDumps).toHaveBeenCalledTimes(1);
   });
 
   it('reads only a new entry and the entry that confirms its match', async () => {
     const { addEntry, updateIndex } = await openLibrary();
     for (let seed = 0; seed < 5; seed++) await addEntry(`Bank${seed}`, buildDx7Bank({ seed }));
     await updateIndex();
-    const listSounds = jest.spyOn(sounds, 'listSounds');
+    const visitDumps = jest.spyOn(dumps, 'visitDumps');
     const entry = await addEntry('New', buildDx7Voice({ seed: 64, name: 'ALONE' }));
     expect(listLocations(await updateIndex(), entry, 0)).toEqual(['Bank2 1 VOICE 01', 'New 1 ALONE']);
-    expect(listSounds).toHaveBeenCalledTimes(2);
+    expect(visitDumps).toHaveBeenCalledTimes(2);
   });
 
   it('ignores a cache of another recogniser version, and recovers from a cancelled update', async () => {
