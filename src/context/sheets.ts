@@ -4,17 +4,17 @@ import { create } from 'zustand';
 export interface SheetOptions<T> {
   title: string;
   /**
-   * `form` (the default) pads and scrolls its content. `list` is tall, and its content fills and scrolls it.
-   * `dialog` is a centred confirmation in a browser.
+   * `form` (the default) pads and scrolls its content. `input` is a form with a text field.
+   * `list` is tall, and its content fills and scrolls it. `dialog` is a centred confirmation in a browser.
    */
-  layout?: 'form' | 'list' | 'dialog';
+  layout?: 'form' | 'input' | 'list' | 'dialog';
   /** Returns the content. It must not call hooks itself: return a component that does. */
   renderContent(close: (result?: T) => void): ReactNode;
 }
 
 export interface OpenSheet extends SheetOptions<unknown> {
   id: string;
-  /** While true, only the sheet's own buttons close it, and its Close button asks first. */
+  /** While true, closing the sheet without a result asks first. */
   hasUnsavedInput: boolean;
   resolve(result: unknown): void;
 }
@@ -39,7 +39,7 @@ export function removeSheet(id: string, result?: unknown): void {
   sheets.find((sheet) => sheet.id === id)?.resolve(result);
 }
 
-/** Records whether the topmost sheet holds typed text that closing it would discard. */
+/** Records whether closing the topmost sheet would discard input. Its layout must be `input` or `list`. */
 export function setSheetHasUnsavedInput(hasUnsavedInput: boolean): void {
   const { sheets } = useSheetStore.getState();
   const topSheet = sheets.at(-1);

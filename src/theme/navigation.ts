@@ -1,6 +1,7 @@
 import { DarkTheme, type NativeStackNavigationOptions, type Theme } from 'expo-router';
 import { Platform } from 'react-native';
 import { colors } from './colors';
+import { radii } from './layout';
 import { textStyles } from './typography';
 
 export const NAVIGATION_THEME: Theme = {
@@ -23,15 +24,25 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   headerTintColor: colors.accent,
   headerTitleStyle: { ...textStyles.header, color: colors.text },
   headerBackButtonDisplayMode: 'minimal',
+  // From iOS 26, a swipe anywhere goes back by default, which competes with sliders and drag handles.
+  fullScreenGestureEnabled: false,
   contentStyle: { backgroundColor: colors.screen },
 };
 
+/** Android's bottom sheet cannot refuse a swipe, so the layouts that can hold unsaved input fill the screen. */
+export function isFullScreenSheet(layout: string | undefined): boolean {
+  return Platform.OS === 'android' && (layout === 'input' || layout === 'list');
+}
+
 export function getSheetOptions(params: { layout?: string } = {}): NativeStackNavigationOptions {
+  const options = { headerShown: false, contentStyle: { backgroundColor: colors.bar } };
+  if (isFullScreenSheet(params.layout))
+    return { ...options, presentation: 'modal', animation: 'slide_from_bottom' };
   return {
+    ...options,
     presentation: 'formSheet',
-    headerShown: false,
     sheetGrabberVisible: true,
     sheetAllowedDetents: params.layout === 'list' ? [1] : [0.6],
-    contentStyle: { backgroundColor: colors.bar },
+    sheetCornerRadius: Platform.OS === 'android' ? radii.sheet : undefined,
   };
 }

@@ -63,6 +63,7 @@ function PromptForm({
 export function promptText(options: PromptOptions): Promise<string | undefined> {
   return openSheet<string>({
     title: options.title,
+    layout: 'input',
     renderContent: (close) => <PromptForm options={options} onSubmit={close} />,
   });
 }
