@@ -19,6 +19,7 @@ export function App({ services, overlay }: { services: Services; overlay?: React
   if (!isReady) return null;
   return (
     <GestureHandlerRootView style={layoutStyles.fill}>
+      <StatusBar style="light" />
       <ServicesContext value={services}>
         <ExpoRoot context={require.context('../app')} />
         {overlay}

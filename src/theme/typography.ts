@@ -1,8 +1,14 @@
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 export const MONO_FONT = 'JetBrainsMono';
 export const FONT_ASSETS = { [MONO_FONT]: JetBrainsMono_500Medium };
+
+const MONO_STYLE: TextStyle = {
+  fontFamily: MONO_FONT,
+  // Ligatures merge characters of patch names such as "->". On phones React Native logs this value as an error.
+  fontVariant: Platform.OS === 'web' ? ['no-contextual'] : undefined,
+};
 
 export const textStyles = StyleSheet.create({
   heading: { fontSize: 20, fontWeight: '700' },
@@ -13,11 +19,10 @@ export const textStyles = StyleSheet.create({
   detail: { fontSize: 13, lineHeight: 18 },
   band: { fontSize: 13, fontWeight: '700', letterSpacing: 1, textTransform: 'uppercase' },
   caption: { fontSize: 10, fontWeight: '600', letterSpacing: 0.6, textTransform: 'uppercase' },
-  // Ligatures would merge characters of patch names such as "->" and "==".
-  monoDisplay: { fontFamily: MONO_FONT, fontVariant: ['no-contextual'], fontSize: 40 },
-  monoValue: { fontFamily: MONO_FONT, fontVariant: ['no-contextual'], fontSize: 16 },
-  mono: { fontFamily: MONO_FONT, fontVariant: ['no-contextual'], fontSize: 14 },
-  monoDetail: { fontFamily: MONO_FONT, fontVariant: ['no-contextual'], fontSize: 12, lineHeight: 17 },
+  monoDisplay: { ...MONO_STYLE, fontSize: 40 },
+  monoValue: { ...MONO_STYLE, fontSize: 16 },
+  mono: { ...MONO_STYLE, fontSize: 14 },
+  monoDetail: { ...MONO_STYLE, fontSize: 12, lineHeight: 17 },
 });
 
 export type TextVariant = keyof typeof textStyles;

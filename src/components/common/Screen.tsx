@@ -1,6 +1,7 @@
+import { useNavigation } from 'expo-router';
 import { useHeaderHeight } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { ScreenHeaderProps } from '@/src/components/navigation/headerActions';
 import { ScreenHeader } from '@/src/components/navigation/ScreenHeader';
@@ -28,8 +29,14 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const headerHeight = useHeaderHeight();
+  const isInTab = useNavigation().getParent()?.getState().type === 'tab';
+  // Android's tab bar lies below the screen and covers the system's bottom inset. On iOS it overlaps the screen.
+  const bottom = isInTab && Platform.OS === 'android' ? 'off' : 'additive';
   return (
-    <SafeAreaView edges={['left', 'right', 'bottom']} style={layoutStyles.fill}>
+    <SafeAreaView
+      edges={{ top: 'off', left: 'additive', right: 'additive', bottom }}
+      style={layoutStyles.fill}
+    >
       <ScreenHeader title={title} leftAction={leftAction} rightActions={rightActions} />
       <KeyboardAvoidingView
         role="main"

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Card } from '@/src/components/common/Card';
 import { formatDateTime } from '@/src/components/common/dates';
 import { FactRow } from '@/src/components/common/FactRow';
@@ -18,6 +19,12 @@ const ORIGIN_LABELS: Record<EntryOrigin, string> = {
   repair: 'Repaired',
   sample: 'Copied from samples',
   recovery: 'Recovered',
+};
+
+/** iOS scrolls the screen to keep the caret above the keyboard only when the field does not scroll itself. */
+const GROWING_FIELD_PROPS = Platform.OS === 'ios' && {
+  scrollEnabled: false,
+  style: { maxHeight: undefined },
 };
 
 export function EntryNotes({ entry }: { entry: Entry }): ReactElement {
@@ -39,7 +46,7 @@ export function EntryNotes({ entry }: { entry: Entry }): ReactElement {
           error={nameField.value.trim() === '' ? 'An entry needs a name.' : null}
           {...nameField}
         />
-        <TextField label="Notes" multiline {...notesField} />
+        <TextField label="Notes" multiline {...GROWING_FIELD_PROPS} {...notesField} />
       </Card>
       <TagEditor entry={entry} />
       <Card title="History">

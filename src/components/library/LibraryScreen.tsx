@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/src/components/common/EmptyState';
@@ -6,6 +6,7 @@ import { Screen } from '@/src/components/common/Screen';
 import { EntryPane } from '@/src/components/entry/EntryPane';
 import type { ScreenHeaderProps } from '@/src/components/navigation/headerActions';
 import { useEntry, useWorkspaceState } from '@/src/context/workspace';
+import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
 import { useIsWideScreen } from '@/src/hooks/useIsWideScreen';
 import { useToggledSet } from '@/src/hooks/useToggledSet';
 import { formatInteger } from '@/src/sysex/quantities';
@@ -33,6 +34,8 @@ export function LibraryScreen({ paneEntryId }: { paneEntryId: string | undefined
     setIsSelecting(false);
     selection.replaceValues([]);
   }
+
+  useAndroidBackButton(useIsFocused() && isSelecting, stopSelecting);
 
   function openEntry(id: string): void {
     if (isWide) router.setParams({ entry: id });

@@ -4,12 +4,14 @@ import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
 import { ProgressBar } from '@/src/components/common/ProgressBar';
 import { useForegroundTaskStore } from '@/src/context/foregroundTask';
+import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
 import { colors } from '@/src/theme/colors';
 import { sizes, spacing } from '@/src/theme/layout';
 
 /** Covers the app while long work runs. It is not a native modal, so that work can end in a share sheet. */
 export function TaskDialog(): ReactElement | null {
   const task = useForegroundTaskStore((state) => state.task);
+  useAndroidBackButton(task !== null, () => task?.cancel());
   if (!task) return null;
   return (
     <View role="dialog" aria-modal aria-label={task.title} style={styles.backdrop}>
