@@ -2,6 +2,7 @@ import type { Services } from '@/src/services/Services';
 import type { Workspace } from '@/src/workspace/Workspace';
 import type { DevRig } from './createDevRig';
 import type { FakeBluetoothMidi } from './FakeBluetoothMidi';
+import type { RouteVisit } from './fixtures/routeVisits';
 
 /** Options that a browser test sets before the app starts. */
 export interface DevOptions {
@@ -15,6 +16,7 @@ export interface DevHandle {
   bluetooth: FakeBluetoothMidi;
   services: Services;
   workspace: Workspace;
+  prepareRouteVisits(workspace: Workspace): Promise<RouteVisit[]>;
 }
 
 declare global {

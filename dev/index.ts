@@ -9,6 +9,7 @@ import { createAcceleratedClock } from './clocks/createAcceleratedClock';
 import { createDevRig } from './createDevRig';
 import { DevPanel } from './DevPanel';
 import { FakeBluetoothMidi } from './FakeBluetoothMidi';
+import { prepareRouteVisits } from './fixtures/routeVisits';
 
 const deviceServices = createDeviceServices('sevenbit-dev');
 const clock = createAcceleratedClock(deviceServices.clock, globalThis.sevenbitDevOptions?.clockSpeed ?? 1);
@@ -16,5 +17,5 @@ const rig = createDevRig(clock);
 const bluetooth = new FakeBluetoothMidi(rig.transport, clock);
 const services: Services = { ...deviceServices, clock, midi: rig.transport, bluetooth };
 
-globalThis.sevenbitDev = { rig, bluetooth, services, workspace: getWorkspace(services) };
+globalThis.sevenbitDev = { rig, bluetooth, services, workspace: getWorkspace(services), prepareRouteVisits };
 registerApp(services, createElement(DevPanel, { rig }));

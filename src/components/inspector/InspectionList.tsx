@@ -46,7 +46,7 @@ function computeColumnCount(
     12,
   );
   const cellWidth = longestLabel * MONO_CHARACTER_WIDTH * fontScale + 2 * spacing.screen;
-  const fittingCount = (listWidth - 2 * spacing.screen) / cellWidth;
+  const fittingCount = Math.min(patches.length, (listWidth - 2 * spacing.screen) / cellWidth);
   return fittingCount >= 4 ? 4 : fittingCount >= 2 ? 2 : 1;
 }
 

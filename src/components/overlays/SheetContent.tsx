@@ -11,8 +11,8 @@ import { confirmAction } from './confirmAction';
 export async function confirmDismissal(sheet: OpenSheet): Promise<boolean> {
   if (!sheet.hasUnsavedInput) return true;
   return confirmAction({
-    title: 'Discard what you typed?',
-    message: 'It has not been saved.',
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
     destructive: true,
