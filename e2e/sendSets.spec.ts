@@ -52,12 +52,16 @@ test('items are reordered by dragging and by buttons, and a removal can be undon
   await createSendSet(app, 'Friday', ['Pianos', 'Basses', 'Solo'], 'Simulated DX7');
 
   const handles = page.getByTestId('drag-handle');
+  const waitForCellStyle = (style: string) =>
+    getSetItems(app)
+      .last()
+      .locator(`xpath=ancestor::*[position() <= 4][contains(@style, "${style}")]`)
+      .waitFor();
+  // The list ignores presses until it has measured its cells, and dims the other cells once a drag is active.
+  await waitForCellStyle('position: absolute');
   await handles.first().hover();
   await page.mouse.down();
-  // The other rows dim once the drag is active.
-  await expect(
-    getSetItems(app).last().locator('xpath=ancestor::*[contains(@style, "opacity: 0.5")]'),
-  ).toHaveCount(1);
+  await waitForCellStyle('opacity: 0.5');
   const lastHandle = (await handles.last().boundingBox())!;
   await page.mouse.move(lastHandle.x + lastHandle.width / 2, lastHandle.y + lastHandle.height, { steps: 10 });
   await expect.poll(async () => (await handles.last().boundingBox())!.y).toBeLessThan(lastHandle.y - 20);
