@@ -26,7 +26,7 @@ async function expectFixtureContent(workspace: Workspace) {
     ...backup.settings[0],
   });
   expect(dump.receipts.at(-1)).toMatchObject(backup.receipts[0]);
-  expect(dump.entries[2].originalFile).toEqual({ name: 'voice.bin', bytes: backup.originalFiles[0].bytes });
+  expect(dump.entries[2].originalFile).toEqual({ name: 'voice.bin', bytes: backup.originalFiles[0].content });
   expect(findEntry(workspace, 'Friday bank').summary).toMatchObject({
     model: 'DX7',
     patchCount: 32,

@@ -85,7 +85,7 @@ const recordSchema = z.discriminatedUnion('type', [
     pauseAfterMs: z.catch(metadataShape.pauseAfterMs, null),
     bytes: z.string(),
   }),
-  z.object({ type: z.literal('originalFile'), sha256: sha256Schema, bytes: z.string() }),
+  z.object({ type: z.literal('originalFile'), sha256: sha256Schema, content: z.string() }),
 ]);
 export type BackupRecord = z.infer<typeof recordSchema>;
 export type RecordFields<Type extends BackupRecord['type']> = Omit<

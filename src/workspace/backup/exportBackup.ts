@@ -86,8 +86,8 @@ export async function exportBackup(
 
   await writer.writeSection('originalFiles', async (writeRecord) => {
     for (const sha256 of new Set(originalFiles.flatMap((file) => file?.sha256 ?? []))) {
-      const bytes = (await core.content.packStores.originalFiles.readRecords([sha256])).get(sha256);
-      if (bytes !== undefined) await writeRecord({ sha256, bytes });
+      const content = (await core.content.packStores.originalFiles.readRecords([sha256])).get(sha256);
+      if (content !== undefined) await writeRecord({ sha256, content });
       await task.reportProgress(1, 1);
     }
   });

@@ -97,7 +97,7 @@ export async function readBackupData(
         messages.push({ ...line, bytes: toByteArray(line.bytes), lineNumber: number });
       if (line?.type === 'receipt') receipts.push(await addReceiptDetails(content, line));
       if (line?.type === 'originalFile')
-        originalFileHashes.add(await content.addOriginalFile(toByteArray(line.bytes)));
+        originalFileHashes.add(await content.addOriginalFile(toByteArray(line.content)));
     }
     const records = await content.addMessages(messages, BLOCKING_TASK);
     const completeOwners: PendingOwner[] = [];

@@ -78,7 +78,7 @@ async function parseVerifiedLine({ bytes }: Line, crypto: CryptoService): Promis
   if (line.type !== 'message' && line.type !== 'originalFile') return line;
   let content: Uint8Array;
   try {
-    content = toByteArray(line.bytes);
+    content = toByteArray(line.type === 'message' ? line.bytes : line.content);
   } catch {
     return { type: 'unreadable' };
   }
