@@ -114,3 +114,37 @@ test('a wide window shows the list and the entry side by side', async ({ app, pa
   await expect(page.getByRole('region', { name: 'Keys' }).getByText('E.PIANO 1')).toBeVisible();
   await expectEntryNames(app, ['Pedal', 'Étude', 'Keys']);
 });
+
+test('a covered list mounts no extra rows, and keeps its scroll position and Tab order', async ({
+  app,
+  page,
+}) => {
+  const addEntries = (entryCount: number) =>
+    page.evaluate(async (length) => {
+      const messages = [{ bytes: Uint8Array.of(0xf0, 0x7d, 0xf7) }];
+      await sevenbitDev.workspace.addEntries(
+        Array.from({ length }, (_, index) => ({ name: `Take ${index}`, origin: 'import', messages })),
+      );
+    }, entryCount);
+  await app.open();
+  await addEntries(1);
+  await app.openTab('Settings');
+  await addEntries(1000);
+  await app.openTab('Library');
+  await app.getEntryRow('Take 999').hover();
+  expect(await page.getByTestId('entry-row').count()).toBeLessThan(60);
+
+  await page.mouse.wheel(0, 100 * (await app.getEntryRow('Take 999').boundingBox())!.height);
+  await app.getEntryRow('Take 897').getByRole('button').click();
+  await app.pressButton('Add to favourites');
+  await app.pressButton('Back');
+  await expect(page.getByRole('checkbox', { name: 'Favourite Take 897', checked: true })).toBeInViewport();
+  expect(await page.getByTestId('entry-row').count()).toBeLessThan(60);
+
+  for (let number = 897; number > 870; number--) {
+    await page.getByRole('checkbox', { name: `Favourite Take ${number}` }).focus();
+    await app.getEntryRow(`Take ${number - 1}`).waitFor();
+    await page.keyboard.press('Tab');
+    await expect(app.getEntryRow(`Take ${number - 1}`).getByRole('button')).toBeFocused();
+  }
+});

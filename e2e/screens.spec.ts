@@ -110,6 +110,7 @@ test('a capture and an instrument backup fit and are accessible', async ({ app }
   await checkScreen(app, '/capture/[id]');
 
   await app.pressButton('Back');
+  await app.pressButton('Request');
   await reviewInstrumentBackup(app, 'reface DX');
   await checkScreen(app, 'Review of a backup');
   await confirmTransfer(app);

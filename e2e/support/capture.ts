@@ -37,7 +37,7 @@ export async function setCableFault(
 
 /** Goes from the Monitor to the Review of a whole-instrument backup. */
 export async function reviewInstrumentBackup(app: AppDriver, instrumentName: string) {
-  await app.pressButton('Back up an instrument');
+  await app.pressButton(/^Back up an instrument/);
   await app.pressButton('Choose an instrument');
   await app.getDialog().getByRole('searchbox').fill(instrumentName);
   await app.pressDialogButton(instrumentName);

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useHeaderHeight } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
@@ -7,6 +7,7 @@ import type { ScreenHeaderProps } from '@/src/components/navigation/headerAction
 import { ScreenHeader } from '@/src/components/navigation/ScreenHeader';
 import { ToastHost } from '@/src/components/overlays/ToastHost';
 import { StorageBanner } from '@/src/components/storage/StorageBanner';
+import { IsScreenHiddenContext } from '@/src/context/screenDisplay';
 import { layoutStyles } from '@/src/theme/layout';
 import { ActionBar } from './ActionBar';
 import { ScreenScroll } from './ScreenScroll';
@@ -29,6 +30,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const headerHeight = useHeaderHeight();
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
   const isInTab = useNavigation().getParent()?.getState().type === 'tab';
   // Android's tab bar lies below the screen and covers the system's bottom inset. On iOS it overlaps the screen.
   const bottom = isInTab && Platform.OS === 'android' ? 'off' : 'additive';
@@ -45,7 +47,11 @@ export function Screen({
         style={[layoutStyles.fill, layoutStyles.centeredColumn]}
       >
         <StorageBanner />
-        <View style={layoutStyles.fill}>{scroll ? <ScreenScroll>{children}</ScreenScroll> : children}</View>
+        <View style={layoutStyles.fill}>
+          <IsScreenHiddenContext value={isHidden}>
+            {scroll ? <ScreenScroll>{children}</ScreenScroll> : children}
+          </IsScreenHiddenContext>
+        </View>
         <ToastHost />
         {footer ? <ActionBar>{footer}</ActionBar> : null}
       </KeyboardAvoidingView>

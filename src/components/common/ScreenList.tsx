@@ -1,7 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { Activity, type ReactElement, type ReactNode, type Ref, use } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IsScreenHiddenContext } from '@/src/context/screenDisplay';
 import { layoutStyles, spacing } from '@/src/theme/layout';
+import { LIST_FOCUS_ORDER_PROPS } from './listFocusOrder';
 
 type ScreenListProps<T> = Omit<FlashListProps<T>, 'ListHeaderComponent' | 'ListFooterComponent'> & {
   /** Cards that scroll above the items. */
@@ -14,16 +16,20 @@ type ScreenListProps<T> = Omit<FlashListProps<T>, 'ListHeaderComponent' | 'ListF
 /** A virtualised list with the screen's padding. Its Screen needs `scroll={false}`. */
 export function ScreenList<T>({ header, footer, ...listProps }: ScreenListProps<T>): ReactElement {
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      nestedScrollEnabled
-      tabIndex={0}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={layoutStyles.stack}>{footer}</View> : null}
-      {...listProps}
-    />
+    // A hidden list would measure its rows as zero high and mount all of them. Activity suspends its effects.
+    <Activity mode={use(IsScreenHiddenContext) ? 'hidden' : 'visible'}>
+      <FlashList
+        {...LIST_FOCUS_ORDER_PROPS}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        nestedScrollEnabled
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListFooterComponent={footer ? <View style={layoutStyles.stack}>{footer}</View> : null}
+        {...listProps}
+      />
+    </Activity>
   );
 }
 
