@@ -16,7 +16,10 @@ export function formatShortList(items: readonly string[]): string {
 }
 
 export function formatPatchList(patches: readonly ComparedPatch[]): string {
-  return formatShortList(patches.map(({ slot, name }) => formatPatchTitle(slot, name)));
+  // No-break spaces keep each slot on the line of its name.
+  return formatShortList(
+    patches.map(({ slot, name }) => formatPatchTitle(slot, name).replaceAll(' ', '\u00a0')),
+  );
 }
 
 /** Returns "02 GLASS EP", or "02 GLASS EP → GLASSY" for a patch whose name differs. */

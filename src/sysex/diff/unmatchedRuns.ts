@@ -1,6 +1,6 @@
 import type { Task } from '@/src/sysex/task';
 
-import { findShortestEditScript, type ChangedRange } from './editScript';
+import { appendRange, findShortestEditScript, type ChangedRange } from './editScript';
 
 type Anchor = readonly [beforeIndex: number, afterIndex: number];
 /** Lets the task end its time slice between two passes over the keys. */
@@ -88,6 +88,21 @@ function trimEqualEnds(before: Int32Array, after: Int32Array, region: ChangedRan
   };
 }
 
+/** Returns the runs of the longer sequence that the shorter lacks, or null unless it is a subsequence. */
+function findSubsequenceGaps(before: Int32Array, after: Int32Array): ChangedRange[] | null {
+  const [beforeLength, afterLength] = before.length > after.length ? [1, 0] : [0, 1];
+  const gaps: ChangedRange[] = [];
+  let beforeOffset = 0;
+  let afterOffset = 0;
+  for (let count = Math.max(before.length, after.length); count > 0; count--) {
+    const isMatch = before[beforeOffset] === after[afterOffset];
+    if (!isMatch) appendRange(gaps, { beforeOffset, beforeLength, afterOffset, afterLength });
+    beforeOffset += isMatch ? 1 : beforeLength;
+    afterOffset += isMatch ? 1 : afterLength;
+  }
+  return beforeOffset === before.length && afterOffset === after.length ? gaps : null;
+}
+
 /** Returns the regions between anchors, or null when there is no anchor. */
 async function splitAtAnchors(
   before: Int32Array,
@@ -120,7 +135,7 @@ async function splitAtAnchors(
 
 /**
  * Matches equal keys in order, and returns the runs that remain between the matches. The result is minimal
- * when the sequences are close; otherwise they are first split at keys that are unique on both sides.
+ * when the sequences are close or one contains the other; otherwise they are first split at unique keys.
  */
 export async function findUnmatchedRuns(
   before: Int32Array,
@@ -149,7 +164,9 @@ export async function findUnmatchedRuns(
       beforeOffset: range.beforeOffset + region.beforeOffset,
       afterOffset: range.afterOffset + region.afterOffset,
     });
-    const editRanges = findShortestEditScript(beforeKeys, afterKeys, { allowSubstitution: false });
+    const editRanges =
+      findShortestEditScript(beforeKeys, afterKeys, { allowSubstitution: false }) ??
+      findSubsequenceGaps(beforeKeys, afterKeys);
     const reportProgress: ReportProgress = () => task.reportProgress(region.beforeOffset, before.length);
     await reportProgress();
     if (editRanges) {

@@ -83,14 +83,20 @@ describe('alignMessages', () => {
     expect(countByType(await align(before, after))).toEqual({ added: 1000, removed: 1000, changed: 1000 });
   });
 
-  it('finds two long insertions among 100,000 messages of which none is unique', async () => {
+  it('finds a long insertion and a long removal among 100,000 messages of which none is unique', async () => {
     const alphabet = createMessages(9);
     const before = Array.from({ length: 100_000 }, (_, index) => alphabet[scrambleInteger(index) % 8]);
     const insertion = Array(2000).fill(alphabet[8]);
-    const after = before
-      .slice(0, 500)
-      .concat(insertion, before.slice(500, 90_000), insertion, before.slice(90_000));
-    expect(countByType(await align(before, after))).toEqual({ added: 4000, removed: 0, changed: 0 });
+    const after = before.slice(0, 500).concat(insertion, before.slice(500, 90_000), before.slice(91_000));
+    expect(countByType(await align(before, after))).toEqual({ added: 2000, removed: 1000, changed: 0 });
+  });
+
+  it('reports only removals or only insertions, however many, among repeated messages', async () => {
+    const alphabet = createMessages(100);
+    const whole = Array.from({ length: 5000 }, (_, index) => alphabet[scrambleInteger(index) % 100]);
+    const subset = whole.filter((_, index) => index % 3 === 0);
+    expect(countByType(await align(whole, subset))).toEqual({ added: 0, removed: 3333, changed: 0 });
+    expect(countByType(await align(subset, whole))).toEqual({ added: 3333, removed: 0, changed: 0 });
   });
 
   it('stops when the task is cancelled', async () => {
