@@ -1,5 +1,5 @@
-import { resolveSystemUrl } from '@/src/services/shortcuts/shortcutLinks';
+import { receiveSystemUrl } from '@/src/services/shortcuts/launchLinks';
 
-export function redirectSystemPath({ path }: { path: string }): string {
-  return resolveSystemUrl(path);
+export function redirectSystemPath(link: { path: string; initial: boolean }): string | Promise<string> {
+  return receiveSystemUrl(link.path, link.initial);
 }
