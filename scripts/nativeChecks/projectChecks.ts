@@ -21,7 +21,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 type Manifest = AndroidConfig.Manifest.AndroidManifest['manifest'];
 
 interface AppleModules {
-  modules: { pods: { podName: string }[]; modules: { class: string }[] }[];
+  modules: { pods: { podName: string }[]; modules: { class: string }[]; appDelegateSubscribers: string[] }[];
 }
 
 interface AndroidProject {
@@ -63,6 +63,10 @@ export function checkAutolinking(): void {
     swiftSource.includes(`public final class ${swiftClass}: Module`),
     `${swiftClass} is not a public Module`,
   );
+  assert(
+    modules.some(({ appDelegateSubscribers }) => appDelegateSubscribers.includes('ShortcutLinksSubscriber')),
+    'Autolinking does not find ShortcutLinksSubscriber',
+  );
 
   const classifier = listAndroidProjects().find(({ name }) => name === 'system-midi')?.modules[0]?.classifier;
   assert(classifier, 'Autolinking finds no module class in the system-midi Gradle project');
@@ -84,6 +88,8 @@ function checkIosProject(iosDirectory: string): void {
     // expo-dev-client adds the second key, and a build phase that removes it from release builds.
     ['NSBluetoothAlwaysUsageDescription', 'NSLocalNetworkUsageDescription'],
   );
+  assert(infoPlist.UIApplicationSceneManifest, 'The iOS 27 SDK requires UIApplicationSceneManifest');
+  assert.match(readText(join(iosDirectory, 'Sevenbit/AppDelegate.swift')), /ExpoReactNativeFactoryProvider/);
   assert.equal(infoPlist.UIBackgroundModes, undefined, 'UIBackgroundModes must be absent');
   assert.equal(
     infoPlist.LSSupportsOpeningDocumentsInPlace,

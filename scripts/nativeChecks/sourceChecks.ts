@@ -27,7 +27,7 @@ function findSyntaxError(node: SgNode): SgNode | undefined {
 }
 
 export function checkSwiftSyntax(): void {
-  for (const path of [...listFiles(SWIFT_DIRECTORY, '.swift'), ...listFiles('plugins', '.swift')]) {
+  for (const path of [...listFiles('modules', '.swift'), ...listFiles('plugins', '.swift')]) {
     const errorNode = findSyntaxError(parse('swift', readText(path)).root());
     if (errorNode) throw new Error(`Syntax error at ${path}:${errorNode.range().start.line + 1}`);
   }
