@@ -26,6 +26,8 @@ export interface MidiInput {
   openSources(sources?: readonly ConnectedPort[]): Promise<Unsubscribe>;
   /** Reports complete and partial SysEx messages. */
   onMessage(listener: (message: IncomingMessage) => void): Unsubscribe;
+  /** Like onMessage, but earlier: a message for which interceptor returns true reaches no onMessage listener. */
+  interceptMessages(interceptor: (message: IncomingMessage) => boolean): Unsubscribe;
   /** Reports a source whose message exceeded MAX_CAPTURED_MESSAGE_BYTES and was discarded. */
   onOversizedMessage(listener: (source: ConnectedPort) => void): Unsubscribe;
   onActivity(listener: (activity: SourceActivity) => void): Unsubscribe;
@@ -45,16 +47,22 @@ export function createMidiInput(transport: MidiTransport, directory: PortDirecto
   const sourcesById = new Map<string, OpenSource>();
   const pendingClosesById = new Map<string, Promise<void>>();
   const messageEmitter = new Emitter<IncomingMessage>();
+  const interceptionEmitter = new Emitter<{ message: IncomingMessage; isConsumed: boolean }>();
   const oversizedMessageEmitter = new Emitter<ConnectedPort>();
   const activityEmitter = new Emitter<SourceActivity>();
+
+  function emitMessage(message: IncomingMessage): void {
+    const event = { message, isConsumed: false };
+    interceptionEmitter.emit(event);
+    if (!event.isConsumed) messageEmitter.emit(message);
+  }
 
   function addSource(port: ConnectedPort): OpenSource {
     const source: OpenSource = {
       port,
       referenceCount: 0,
       reader: new SourceReader(clock, {
-        onMessage: (message) =>
-          messageEmitter.emit({ ...message, source: source.port, receivedAt: clock.getDate() }),
+        onMessage: (message) => emitMessage({ ...message, source: source.port, receivedAt: clock.getDate() }),
         onOversizedMessage: () => oversizedMessageEmitter.emit(source.port),
         onActivity: (kind) => activityEmitter.emit({ source: source.port, kind }),
       }),
@@ -128,6 +136,10 @@ export function createMidiInput(transport: MidiTransport, directory: PortDirecto
     getPendingByteCount,
     getPendingBytes: (portId) => sourcesById.get(portId)?.reader.getPendingBytes() ?? new Uint8Array(0),
     onMessage: (listener) => messageEmitter.subscribe(listener),
+    interceptMessages: (interceptor) =>
+      interceptionEmitter.subscribe((event) => {
+        event.isConsumed ||= interceptor(event.message);
+      }),
     onOversizedMessage: (listener) => oversizedMessageEmitter.subscribe(listener),
     onActivity: (listener) => activityEmitter.subscribe(listener),
   };

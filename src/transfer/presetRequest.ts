@@ -13,11 +13,14 @@ export function buildPresetRequest(
 ): ReviewRequest {
   const { instrument, channel } = target;
   const title = `${instrument.name}: ${preset.label}`;
+  const steps = buildPresetSteps(preset, { channel, slotIndex }).map((step) =>
+    step.kind === 'sysex' && step.reply ? { ...step, reply: { ...step.reply, isShared: true } } : step,
+  );
   let restoreSourceSelection = (): void => {};
   let hasReply = false;
   return {
     title,
-    items: [buildRequestItem(target, preset, title, buildPresetSteps(preset, { channel, slotIndex }))],
+    items: [buildRequestItem(target, preset, title, steps)],
     onStart() {
       monitor.setNotices({ unansweredRequest: null });
       restoreSourceSelection = monitor.includeIgnoredSources();

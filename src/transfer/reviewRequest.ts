@@ -8,12 +8,16 @@ import type { PacingSettings } from './pacing';
 import type { ItemSource, ProgramChange, Receipt, SendOptions } from './types';
 
 export const DEFAULT_REPLY_TIMEOUT_MS = 2000;
+/** An instrument that ignores this many consecutive requests is switched off or not set up. */
+export const MAX_UNANSWERED_REQUEST_COUNT = 3;
 
 export interface ReplyExpectation extends ExpectedReply {
   /** The silence after which the runner proceeds to the next step. Default: DEFAULT_REPLY_TIMEOUT_MS. */
   timeoutMs?: number;
   /** Default: the format's. A transport that reports only whole messages is silent while one arrives. */
   maxMessageBytes?: number;
+  /** True when the reply also reaches the other listeners of MidiInput, such as the Monitor. */
+  isShared?: boolean;
 }
 
 export interface SysexReviewStep {

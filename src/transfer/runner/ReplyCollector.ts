@@ -36,7 +36,9 @@ export class ReplyCollector {
     this.sources = sources;
     this.dependencies = dependencies;
     this.unsubscribes = [
-      dependencies.input.onMessage((message) => this.handleMessage(message)),
+      dependencies.input.interceptMessages(
+        (message) => this.collectMessage(message) && !expectation.isShared,
+      ),
       dependencies.input.onOversizedMessage((source) => this.handleMessageEnd(source)),
     ];
   }
@@ -77,7 +79,8 @@ export class ReplyCollector {
     this.unsubscribes.forEach((unsubscribe) => unsubscribe());
   }
 
-  private handleMessage(message: IncomingMessage): void {
+  /** Returns whether message is part of the reply. */
+  private collectMessage(message: IncomingMessage): boolean {
     const isReply =
       !this.isComplete() &&
       this.sources.some((source) => source.id === message.source.id) &&
@@ -87,6 +90,7 @@ export class ReplyCollector {
       this.sources = [message.source];
     }
     this.handleMessageEnd(message.source);
+    return isReply;
   }
 
   private handleMessageEnd(source: ConnectedPort): void {
