@@ -76,16 +76,18 @@ test('read-back and the cable test both fail on a faulty cable', async ({ app })
   await expect(app.getText(/offset 30\b/).first()).toBeVisible();
 });
 
-test('a backup lists its missing slots and requests them again into one entry', async ({ app, page }) => {
+test('a backup lists its missing slots and requests them again after a restart', async ({ app, page }) => {
   await app.open('/monitor');
-  // A voice has five messages that are long enough for the fault, so the 100th belongs to voice 20.
-  await setCableFault(app, 'Simulated reface DX', 'inputCable', { ...DROPPED_BYTE, messageInterval: 100 });
+  // A voice is read twice and has five messages that are long enough for the fault: the 200th is in voice 20.
+  await setCableFault(app, 'Simulated reface DX', 'inputCable', { ...DROPPED_BYTE, messageInterval: 200 });
   await reviewInstrumentBackup(app, 'reface DX');
   await expect(app.getText(/unsaved edit/)).toBeVisible();
   await confirmTransfer(app);
   await expect(app.getText('Backup incomplete')).toBeVisible(TRANSFER_TIMEOUT);
   await expect(app.getText('Voice 20')).toBeVisible();
 
+  await app.open('/instrument-backup?instrumentId=yamaha-reface-dx');
+  await app.pressButton('Finish it');
   await app.pressButton('Request what is missing…');
   await confirmTransfer(app);
   await expect(app.getText('Backup complete')).toBeVisible();
@@ -99,8 +101,7 @@ test('the overwrite warning leads to a backup and back to the transfer', async (
   await app.pressButton('Send…');
   await chooseDestination(app, 'Simulated TX81Z');
   await app.pressButton('Back up first');
-  await app.pressButton('Choose an instrument');
-  await app.pressDialogButton('TX81Z');
+  await app.getButton('TX81Z').first().click();
   await app.pressButton('Back up…');
   await confirmTransfer(app);
   await app.pressButton('Back to the transfer');
@@ -144,7 +145,7 @@ test('the Monitor shows progress, groups a dump, inspects a partial message and 
   expect(savedMessages).toEqual(Array(7).fill('Simulated reface DX f7'));
 });
 
-test('captures survive other tabs and the background, and clearing them asks first', async ({
+test('captures survive other tabs and the background, and reloading or clearing asks first', async ({
   app,
   page,
 }) => {
@@ -156,12 +157,18 @@ test('captures survive other tabs and the background, and clearing them asks fir
   await page.evaluate(() => sevenbitDev.rig.instruments.tx81z.device.inject([0xf0, 0x7d, 0xf7]));
   await transmitPanelDump(app, 'dx7');
   await app.openTab('Monitor');
-  await expect(getCaptureRows(app)).toHaveText([/Simulated DX7 · 4,104 B · F7/]);
+  await expect(getCaptureRows(app)).toHaveText([/Simulated DX7 · 4,104\sB\s·\sF7/]);
 
   await app.setBackground(true);
   expect(await page.evaluate(() => sevenbitDev.rig.transport.openPortIds.size)).toBe(0);
   await app.setBackground(false);
   await expect(app.getText('Listening stopped in the background')).toBeVisible();
+
+  const pendingDialog = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  const dialog = await pendingDialog;
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.dismiss();
 
   await app.pressButton('Clear');
   await app.pressDialogButton('Cancel');
@@ -187,7 +194,6 @@ test('a request shows its bytes, explains a missing reply, and puts the reply in
   await expect(app.getText('F0 43 21 04 F7')).toBeVisible();
   await expect(app.getText('suggested')).toBeVisible();
   await app.pressButton('Send…');
-  await app.getDialog().getByRole('radio', { name: 'Simulated TX81Z' }).click();
   await confirmTransfer(app);
   await expect(app.getText('No reply from Simulated TX81Z')).toBeVisible();
 
@@ -195,7 +201,7 @@ test('a request shows its bytes, explains a missing reply, and puts the reply in
   await openPreset();
   await app.pressButton('Send…');
   await confirmTransfer(app);
-  await expect(getCaptureRows(app)).toHaveText([/Simulated TX81Z · 4,104 B · F7/]);
+  await expect(getCaptureRows(app)).toHaveText([/Simulated TX81Z · 4,104\sB\s·\sF7/]);
   await expect(app.getText('No reply from')).toHaveCount(0);
 
   await app.open('/request/yamaha-dx7');

@@ -35,16 +35,10 @@ export async function setCableFault(
   );
 }
 
-/** Goes from the Monitor to the Review of a whole-instrument backup. */
+/** Goes from the Monitor to the Review of a backup of a simulated instrument. */
 export async function reviewInstrumentBackup(app: AppDriver, instrumentName: string) {
   await app.pressButton(/^Back up an instrument/);
-  await app.pressButton('Choose an instrument');
-  await app.getDialog().getByRole('searchbox').fill(instrumentName);
-  await app.pressDialogButton(instrumentName);
+  await app.getButton(instrumentName).first().click();
   await app.pressButton('Back up…');
-  await app
-    .getDialog()
-    .getByRole('radio', { name: `Simulated ${instrumentName}` })
-    .click();
   await expect(app.getButton('Confirm and send')).toBeEnabled();
 }

@@ -1,52 +1,71 @@
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
+import { useAsyncValue } from '@/src/hooks/useAsyncValue';
+import { setUnloadGuard } from '@/src/services/unloadGuard';
+import type { Instrument } from '@/src/sysex/instruments';
 import { buildBackupRequest } from '@/src/transfer/instrumentBackup/backupRequest';
-import type { InstrumentBackup } from '@/src/transfer/instrumentBackup/instrumentBackup';
-import { saveInstrumentBackup } from '@/src/workspace/capturedEntries';
-import type { Entry } from '@/src/workspace/entities';
+import {
+  loadInstrumentBackup,
+  saveInstrumentBackup,
+  type SavedInstrumentBackup,
+} from '@/src/workspace/instrumentBackups';
 
 import { memoizePerServices, useServices } from './services';
 import { useOpenReview } from './transfer';
-import { getWorkspace } from './workspace';
+import { getWorkspace, useEntry, useWorkspace } from './workspace';
 
-export interface BackupSession {
-  backup: InstrumentBackup;
-  /** Null when nothing is saved. After a failed save it is the entry of the previous attempt. */
-  entry: Entry | null;
+export interface BackupSession extends SavedInstrumentBackup {
+  /** entryId is then that of the previous attempt. */
   hasSaveFailed?: boolean;
   /** The Review whose overwrite warning led to this backup. */
   returnTo?: string;
 }
 
-export interface BackupActions {
+interface InstrumentBackupActions {
   /** Opens Review with the requests for what the backup lacks, and saves the result. */
   reviewBackup(session: BackupSession): void;
   saveBackup(session: BackupSession): Promise<void>;
 }
 
+/** The latest backup of each instrument since launch. */
 const getSessionStore = memoizePerServices(() =>
-  createStore<{ session: BackupSession | null }>(() => ({ session: null })),
+  createStore<ReadonlyMap<Instrument, BackupSession>>(() => new Map()),
 );
 
-/** Returns the latest instrument backup that has run since launch. */
-export function useLatestBackupSession(): BackupSession | null {
-  return useStore(getSessionStore(useServices()), (state) => state.session);
+/** Returns the latest backup of instrument: undefined while it loads, null without one or once its entry is deleted. */
+export function useLatestBackupSession(instrument: Instrument): BackupSession | null | undefined {
+  const workspace = useWorkspace();
+  const recentSession = useStore(getSessionStore(useServices()), (sessions) => sessions.get(instrument));
+  const stored = useAsyncValue(instrument, () => loadInstrumentBackup(workspace, instrument));
+  const session: BackupSession | null | undefined =
+    recentSession ?? (stored.status === 'ready' ? stored.value : undefined);
+  const entry = useEntry(session?.entryId);
+  return session?.entryId && !entry && !session.hasSaveFailed ? null : session;
 }
 
-export function useBackupActions(): BackupActions {
+export function useInstrumentBackupActions(): InstrumentBackupActions {
   const services = useServices();
   const openReview = useOpenReview();
 
   async function saveBackup(session: BackupSession): Promise<void> {
-    const changes = await saveInstrumentBackup(getWorkspace(services), session.backup, session.entry).then(
-      (entry) => ({ entry, hasSaveFailed: false }),
+    const { instrument } = session.backup;
+    const changes = await saveInstrumentBackup(
+      getWorkspace(services),
+      session,
+      services.clock.getDate(),
+    ).then(
+      (entryId) => ({ entryId, hasSaveFailed: false }),
       (error: unknown) => {
-        console.warn(error);
+        console.warn(`Saving the backup of ${instrument.id} failed`, error);
         return { hasSaveFailed: true };
       },
     );
-    getSessionStore(services).setState({ session: { ...session, ...changes } });
+    setUnloadGuard(`backup of ${instrument.id}`, changes.hasSaveFailed);
+    getSessionStore(services).setState(
+      (sessions) => new Map(sessions).set(instrument, { ...session, ...changes }),
+      true,
+    );
   }
 
   return {
@@ -54,7 +73,10 @@ export function useBackupActions(): BackupActions {
     reviewBackup: (session) =>
       openReview({
         ...buildBackupRequest(session.backup, (backup) => saveBackup({ ...session, backup })),
-        nextScreen: { href: '/instrument-backup-result', label: 'See what arrived' },
+        nextScreen: {
+          href: `/instrument-backup-result?instrumentId=${session.backup.instrument.id}`,
+          label: 'See what arrived',
+        },
       }),
   };
 }

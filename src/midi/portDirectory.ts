@@ -3,8 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MidiError, type MidiPort, type MidiTransport } from './MidiTransport';
 import { identifyPorts, type ConnectedPort } from './portKeys';
 
-/** `idle`: access has not been requested. `failed`: any error other than `denied` and `unsupported`. */
-export type MidiAccessStatus = 'idle' | 'requesting' | 'ready' | 'denied' | 'unsupported' | 'failed';
+/** `failed`: any other error. */
+type AccessFailure = 'denied' | 'unsupported' | 'failed';
+/** `idle`: access has not been requested. */
+export type MidiAccessStatus = 'idle' | 'requesting' | 'ready' | AccessFailure;
 
 export interface PortDirectoryState {
   status: MidiAccessStatus;
@@ -20,7 +22,11 @@ export interface PortDirectory {
   refresh(): Promise<void>;
 }
 
-function getFailureStatus(error: unknown): MidiAccessStatus {
+export function isAccessFailure(status: MidiAccessStatus): status is AccessFailure {
+  return status === 'denied' || status === 'unsupported' || status === 'failed';
+}
+
+function getFailureStatus(error: unknown): AccessFailure {
   const code = error instanceof MidiError ? error.code : null;
   return code === 'denied' || code === 'unsupported' ? code : 'failed';
 }

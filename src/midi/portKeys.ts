@@ -90,6 +90,11 @@ export function getPortKeyName(key: string): string {
   return parsePortKey(key)?.name ?? key;
 }
 
+/** Returns null unless there is exactly one port. */
+export function getOnlyPortKey(ports: readonly ConnectedPort[]): string | null {
+  return ports.length === 1 ? ports[0].key : null;
+}
+
 export function resolvePort(
   key: string,
   direction: MidiPort['direction'],

@@ -30,6 +30,28 @@ export function findInstrumentByModel(model: string | null | undefined): Instrum
   return candidates.length === 1 ? candidates[0] : (candidates.find(({ name }) => name === model) ?? null);
 }
 
+function splitWords(text: string): string[] {
+  return text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+}
+
+/** Returns the instrument that a port is named after, as USB instruments are. The longest name wins. */
+export function findInstrumentByPortName(portName: string): Instrument | null {
+  const words = splitWords(portName);
+  // Spacing varies: "DeepMind12", "Prophet 6", "TX-81Z".
+  const wordRuns = new Set(
+    words.flatMap((_, start) =>
+      words.slice(start).map((_, index) => words.slice(start, start + index + 1).join('')),
+    ),
+  );
+  let match: Instrument | null = null;
+  let matchLength = 0;
+  for (const instrument of listInstrumentModels()) {
+    const name = splitWords(instrument.name.split(/,| and /)[0]).join('');
+    if (name.length > matchLength && wordRuns.has(name)) [match, matchLength] = [instrument, name.length];
+  }
+  return match;
+}
+
 /** Returns the latest destination and channel that Review remembers for the model that preset addresses. */
 export function findPresetChoice(
   choices: readonly SendChoice[],

@@ -1,6 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BackupResultScreen } from '@/src/components/instrumentBackup/BackupResultScreen';
 
 export default function BackupResultRoute(): ReactElement {
-  return <BackupResultScreen />;
+  const { instrumentId } = useLocalSearchParams<{ instrumentId?: string }>();
+  return <BackupResultScreen instrumentId={instrumentId} />;
 }

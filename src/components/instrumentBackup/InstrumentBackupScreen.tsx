@@ -1,26 +1,26 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
 import { Card, CardBody } from '@/src/components/common/Card';
-import { EmptyState } from '@/src/components/common/EmptyState';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
+import { openSheet } from '@/src/components/overlays/openSheet';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { OpenMonitorButton } from '@/src/components/requests/OpenMonitorButton';
 import { PanelDumpSteps } from '@/src/components/requests/PanelDumpSteps';
 import { RequestTargetCard } from '@/src/components/requests/RequestTargetCard';
 import { StepsCard } from '@/src/components/requests/StepsCard';
 import { useRequestTarget } from '@/src/components/requests/useRequestTarget';
-import { useBackupActions, useLatestBackupSession } from '@/src/context/instrumentBackup';
+import { useInstrumentBackupActions, useLatestBackupSession } from '@/src/context/instrumentBackup';
 import { findInstrument, type Instrument } from '@/src/sysex/instruments';
 import { formatCount } from '@/src/sysex/quantities';
 import { countMissingParts, createInstrumentBackup } from '@/src/transfer/instrumentBackup/instrumentBackup';
 import { findInstrumentByModel } from '@/src/transfer/requestTargets';
 
-import { pickInstrument } from './pickInstrument';
+import { InstrumentPicker } from './InstrumentPicker';
 
 const TITLE = 'Back up an instrument';
 
@@ -31,17 +31,23 @@ function describeBackupContent({ backup, backupOmits }: Instrument): string {
   return `Saved as one library entry: ${contents.join(', ')}.${backupOmits ? ` It does not include ${backupOmits}.` : ''}`;
 }
 
-function UnfinishedBackupBanner(): ReactElement | null {
-  const session = useLatestBackupSession();
-  if (!session || !(session.hasSaveFailed || (session.entry && countMissingParts(session.backup) > 0)))
+function UnfinishedBackupBanner({ instrument }: { instrument: Instrument }): ReactElement | null {
+  const session = useLatestBackupSession(instrument);
+  if (!session || !(session.hasSaveFailed || (session.entryId && countMissingParts(session.backup) > 0)))
     return null;
+  const openResult = (): void =>
+    router.push({ pathname: '/instrument-backup-result', params: { instrumentId: instrument.id } });
   return (
     <Banner
       kind="warning"
-      message={`Your last ${session.backup.instrument.name} backup is incomplete.`}
-      actions={[{ label: 'Finish it', onPress: () => router.push('/instrument-backup-result') }]}
+      message={`Your last ${instrument.name} backup is incomplete.`}
+      actions={[{ label: 'Finish it', onPress: openResult }]}
     />
   );
+}
+
+function showInstrument({ id }: Instrument): void {
+  router.setParams({ instrumentId: id });
 }
 
 interface BackupFormProps {
@@ -53,17 +59,17 @@ interface BackupFormProps {
 
 function BackupForm({ instrument, instrumentRow, destinationId, returnTo }: BackupFormProps): ReactElement {
   const fields = useRequestTarget(instrument, instrument.backup[0], destinationId);
-  const { reviewBackup } = useBackupActions();
+  const { reviewBackup } = useInstrumentBackupActions();
 
   async function openReview(): Promise<void> {
     const target = await fields.completeTarget();
-    if (target) reviewBackup({ backup: createInstrumentBackup(target), entry: null, returnTo });
+    if (target) reviewBackup({ backup: createInstrumentBackup(target), entryId: null, returnTo });
   }
 
   return (
     <Screen title={TITLE} footer={<Button grow variant="primary" label="Back up…" onPress={openReview} />}>
       <MidiAccessBanner />
-      <UnfinishedBackupBanner />
+      <UnfinishedBackupBanner instrument={instrument} />
       <Card title="Instrument">
         {instrumentRow}
         <CardBody>
@@ -91,24 +97,21 @@ export function InstrumentBackupScreen({
   destinationId,
   returnTo,
 }: InstrumentBackupParams): ReactElement {
-  const [instrument, setInstrument] = useState(
-    () => findInstrument(instrumentId) ?? findInstrumentByModel(model),
-  );
+  const instrument = findInstrument(instrumentId) ?? findInstrumentByModel(model);
 
   async function changeInstrument(): Promise<void> {
-    setInstrument((await pickInstrument(model)) ?? instrument);
+    const choice = await openSheet<Instrument>({
+      title: 'Choose an instrument',
+      layout: 'list',
+      renderContent: (close) => <InstrumentPicker suggestedModel={model} onPick={close} />,
+    });
+    if (choice) showInstrument(choice);
   }
 
   if (!instrument) {
     return (
-      <Screen title={TITLE}>
-        <UnfinishedBackupBanner />
-        <EmptyState
-          icon="backup"
-          title="Keep every sound"
-          message="Sevenbit asks the instrument for each stored sound, checks it, and saves them all as one library entry."
-          actions={[{ label: 'Choose an instrument', onPress: changeInstrument }]}
-        />
+      <Screen title={TITLE} scroll={false}>
+        <InstrumentPicker suggestedModel={model} onPick={showInstrument} />
       </Screen>
     );
   }

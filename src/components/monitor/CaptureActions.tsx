@@ -8,14 +8,14 @@ import { useRunTask } from '@/src/context/foregroundTask';
 import { useMonitor } from '@/src/context/monitor';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
+import { createCapturedMessage } from '@/src/midi/capturedMessage';
 import { getSelectionTitle, type Capture } from '@/src/midi/monitor/captures';
-import { convertToNewMessage } from '@/src/workspace/capturedEntries';
 import { MAX_NAME_LENGTH, type NewMessage } from '@/src/workspace/entities';
 
 const TASK_LABELS = { title: 'Saving the capture', failureMessage: 'The capture could not be saved.' };
 
 function listNewMessages(captures: readonly Capture[]): NewMessage[] {
-  return captures.flatMap(({ messages }) => messages.map(convertToNewMessage));
+  return captures.flatMap(({ messages }) => messages.map(createCapturedMessage));
 }
 
 interface CaptureActionsProps {

@@ -4,10 +4,10 @@ import { Banner } from '@/src/components/common/Banner';
 import { Card } from '@/src/components/common/Card';
 import { Screen } from '@/src/components/common/Screen';
 import { MessageFacts } from '@/src/components/inspector/MessageFacts';
+import { createCapturedMessage } from '@/src/midi/capturedMessage';
 import { describeMessageProblem, type Capture } from '@/src/midi/monitor/captures';
 import { inspectMessages } from '@/src/sysex/inspectMessages';
 import { formatInteger } from '@/src/sysex/quantities';
-import { convertToNewMessage } from '@/src/workspace/capturedEntries';
 
 export function CaptureMessageScreen({
   capture,
@@ -24,7 +24,7 @@ export function CaptureMessageScreen({
     <Screen title={`Message ${formatInteger(messageIndex + 1)} of ${formatInteger(messages.length)}`}>
       {problem ? <Banner kind="warning" message={problem} /> : null}
       <Card title={inspectedMessage.label}>
-        <MessageFacts message={inspectedMessage} metadata={convertToNewMessage(message)} />
+        <MessageFacts message={inspectedMessage} metadata={createCapturedMessage(message)} />
       </Card>
     </Screen>
   );

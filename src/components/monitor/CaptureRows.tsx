@@ -21,16 +21,12 @@ import {
 import { formatByteCount, formatCount } from '@/src/sysex/quantities';
 import { layoutStyles, sizes, spacing } from '@/src/theme/layout';
 
-/** Formats time, source, length and termination: "21:04:12 · reface DX · 241 B · F7". */
+/** Formats time, source, length and termination: "21:04:12 · reface DX · 241 B · F7". The last two do not wrap. */
 export function formatArrival(messages: readonly IncomingMessage[]): string {
   const [{ receivedAt, source }] = messages;
   const termination = messages.find((message) => message.termination !== 'f7')?.termination ?? 'f7';
-  return [
-    formatTimeOfDay(receivedAt),
-    source.label,
-    formatByteCount(countMessageBytes(messages)),
-    TERMINATION_LABELS[termination],
-  ].join(' · ');
+  const suffix = `${formatByteCount(countMessageBytes(messages))} · ${TERMINATION_LABELS[termination]}`;
+  return [formatTimeOfDay(receivedAt), source.label, suffix.replace(/ /g, '\u00a0')].join(' · ');
 }
 
 interface CaptureRowProps {
@@ -64,6 +60,7 @@ export function CaptureRow({
       <View style={layoutStyles.grow}>
         <Row
           title={title}
+          chevron={false}
           onPress={() => router.push({ pathname: '/capture/[id]', params: { id } })}
           trailing={
             messages.length > 1 && (

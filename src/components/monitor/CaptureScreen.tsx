@@ -8,9 +8,9 @@ import { Screen } from '@/src/components/common/Screen';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { InspectionView } from '@/src/components/inspector/InspectionView';
 import { useMonitor } from '@/src/context/monitor';
+import { createCapturedMessage } from '@/src/midi/capturedMessage';
 import { getCaptureTitle, type Capture } from '@/src/midi/monitor/captures';
 import { summarizeMessages } from '@/src/sysex/summarizeMessages';
-import { convertToNewMessage } from '@/src/workspace/capturedEntries';
 
 import { CaptureActions } from './CaptureActions';
 import { CaptureMessageScreen } from './CaptureMessageScreen';
@@ -21,7 +21,7 @@ function WholeCaptureScreen({ capture }: { capture: Capture }): ReactElement {
   return (
     <Screen title={getCaptureTitle(capture)} scroll={false} footer={<CaptureActions captures={[capture]} />}>
       <InspectionView
-        messages={messages.map(convertToNewMessage)}
+        messages={messages.map(createCapturedMessage)}
         summary={summarizeMessages(messages.map(({ bytes }) => bytes))}
         header={
           <>

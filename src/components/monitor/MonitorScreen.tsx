@@ -3,11 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/common/Button';
+import { EmptyState } from '@/src/components/common/EmptyState';
 import { Screen } from '@/src/components/common/Screen';
 import { ScreenScroll } from '@/src/components/common/ScreenScroll';
 import { confirmAction } from '@/src/components/overlays/confirmAction';
+import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { useCaptures, useMonitor } from '@/src/context/monitor';
+import { usePorts } from '@/src/context/ports';
 import { useIsWideScreen } from '@/src/hooks/useIsWideScreen';
+import { isAccessFailure } from '@/src/midi/portDirectory';
 import { formatCount } from '@/src/sysex/quantities';
 import { layoutStyles, spacing } from '@/src/theme/layout';
 
@@ -27,12 +31,28 @@ function confirmClearing(unsavedCount: number): Promise<boolean> {
   });
 }
 
+function NoMidiScreen(): ReactElement {
+  return (
+    <Screen title="Monitor">
+      <MidiAccessBanner />
+      <EmptyState
+        icon="monitor"
+        title="Nothing to listen to"
+        message="With MIDI, dumps from your instruments appear here. The samples show what they look like."
+        actions={[{ label: 'Open samples', onPress: () => router.push('/samples', { withAnchor: true }) }]}
+      />
+    </Screen>
+  );
+}
+
 function ActiveMonitorScreen(): ReactElement {
   const { history } = useMonitor();
   const captures = useCaptures();
   const selection = useCaptureSelection(captures);
   const isWide = useIsWideScreen();
+  const accessStatus = usePorts().status;
   const isEmpty = captures.length === 0;
+  if (isEmpty && isAccessFailure(accessStatus)) return <NoMidiScreen />;
 
   async function clearCaptures(): Promise<void> {
     const unsavedCount = captures.filter(({ isSaved }) => !isSaved).length;

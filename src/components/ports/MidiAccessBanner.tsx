@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { Banner } from '@/src/components/common/Banner';
 import type { ButtonAction } from '@/src/components/common/Button';
 import { usePortDirectory, usePorts } from '@/src/context/ports';
+import { isAccessFailure } from '@/src/midi/portDirectory';
 
 const IS_BROWSER = Platform.OS === 'web';
 
@@ -30,7 +31,7 @@ const ACCESS_PROBLEMS = {
 export function MidiAccessBanner(): ReactElement | null {
   const directory = usePortDirectory();
   const { status } = usePorts();
-  if (status !== 'denied' && status !== 'unsupported' && status !== 'failed') return null;
+  if (!isAccessFailure(status)) return null;
 
   const actions: ButtonAction[] = [];
   if (status === 'denied' && !IS_BROWSER) {

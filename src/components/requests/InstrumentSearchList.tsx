@@ -1,24 +1,33 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { AppText } from '@/src/components/common/AppText';
+import { Card } from '@/src/components/common/Card';
 import { SearchField } from '@/src/components/common/SearchField';
 import { InstrumentList } from '@/src/components/explore/InstrumentList';
+import { usePorts } from '@/src/context/ports';
 import { searchInstruments } from '@/src/data/instrumentSearch';
 import type { Instrument } from '@/src/sysex/instruments';
+import { findInstrumentByPortName } from '@/src/transfer/requestTargets';
 
 interface InstrumentSearchListProps {
   instruments: readonly Instrument[];
   /** Shown below the search field while it is empty. */
   shortcuts?: ReactNode;
-  renderInstrument(instrument: Instrument): ReactNode;
+  /** Whether the instruments that ports are named after follow shortcuts. Default: true. */
+  showsConnected?: boolean;
+  /** Returns an element with a key. */
+  renderInstrument(instrument: Instrument): ReactElement;
 }
 
 export function InstrumentSearchList({
   instruments,
   shortcuts,
+  showsConnected = true,
   renderInstrument,
 }: InstrumentSearchListProps): ReactElement {
   const [query, setQuery] = useState('');
+  const portInstruments = usePorts().destinations.map(({ name }) => findInstrumentByPortName(name));
+  const connectedInstruments = instruments.filter((instrument) => portInstruments.includes(instrument));
   return (
     <InstrumentList
       instruments={searchInstruments(instruments, query)}
@@ -32,6 +41,9 @@ export function InstrumentSearchList({
         <>
           <SearchField label="Search instruments" value={query} onChangeText={setQuery} />
           {query === '' && shortcuts}
+          {query === '' && showsConnected && connectedInstruments.length > 0 && (
+            <Card title="Connected">{connectedInstruments.map(renderInstrument)}</Card>
+          )}
         </>
       }
     />

@@ -21,6 +21,7 @@ export function RequestListScreen(): ReactElement {
         )}
         renderInstrument={({ id, name, requests }) => (
           <Row
+            key={id}
             title={name}
             detail={requests.length > 0 ? undefined : 'From its panel only'}
             onPress={() => openRequests(id)}

@@ -3,9 +3,15 @@ import { useState } from 'react';
 import { usePickDestination } from '@/src/components/ports/usePickPort';
 import { usePorts } from '@/src/context/ports';
 import { useWorkspaceState } from '@/src/context/workspace';
+import { getOnlyPortKey } from '@/src/midi/portKeys';
 import type { ChannelField, RequestPreset } from '@/src/sysex/instrumentDescriptor';
 import type { Instrument } from '@/src/sysex/instruments';
-import { findPresetChoice, getRememberedChannel, type RequestTarget } from '@/src/transfer/requestTargets';
+import {
+  findInstrumentByPortName,
+  findPresetChoice,
+  getRememberedChannel,
+  type RequestTarget,
+} from '@/src/transfer/requestTargets';
 
 export interface RequestTargetFields {
   destinationId: string | null;
@@ -17,7 +23,7 @@ export interface RequestTargetFields {
   completeTarget(): Promise<RequestTarget | null>;
 }
 
-/** Holds the destination and channel of a request. Both start from what was last used for the instrument. */
+/** Holds the destination and channel of a request. They start from the port named after instrument, or the last choice. */
 export function useRequestTarget(
   instrument: Instrument,
   preset: RequestPreset,
@@ -30,10 +36,12 @@ export function useRequestTarget(
   const [chosenChannel, setChannel] = useState<number | null>(null);
 
   const channelField = preset.channel;
+  const namedPorts = destinations.filter(({ name }) => findInstrumentByPortName(name) === instrument);
   const destinationId =
     chosenDestinationId ??
+    getOnlyPortKey(namedPorts) ??
     findPresetChoice(choices, preset)?.destinationId ??
-    (destinations.length === 1 ? destinations[0].key : null);
+    getOnlyPortKey(destinations);
 
   function getChannel(portKey: string | null): number {
     return chosenChannel !== null && channelField && chosenChannel <= channelField.count

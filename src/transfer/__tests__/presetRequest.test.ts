@@ -2,7 +2,7 @@ import { createMonitor } from '@/src/midi/monitor/createMonitor';
 import { findInstrument, listInstruments } from '@/src/sysex/instruments';
 
 import { buildPresetRequest } from '../presetRequest';
-import { findInstrumentByModel, getRememberedChannel } from '../requestTargets';
+import { findInstrumentByModel, findInstrumentByPortName, getRememberedChannel } from '../requestTargets';
 import { createTransferHarness, DX7, TX81Z } from './transferHarness';
 
 async function setUp(instrumentId, portLabel) {
@@ -81,4 +81,15 @@ it('preselects an instrument only when the model identifies one', () => {
   expect(findInstrumentByModel('DX7').id).toBe('yamaha-dx7');
   expect(findInstrumentByModel('4-op FM')).toBeNull();
   expect(findInstrumentByModel(undefined)).toBeNull();
+});
+
+it.each([
+  ['2- reface DX MIDI 1', 'yamaha-reface-dx'],
+  ['Deepmind12', 'behringer-deepmind'],
+  ['minilogue xd SOUND', 'korg-minilogue-xd'],
+  ['Circuit Tracks MIDI', 'novation-circuit-tracks'],
+  ['UM-1', undefined],
+  ['USB MIDI', undefined],
+])('finds the instrument of the port "%s"', (portName, expectedId) => {
+  expect(findInstrumentByPortName(portName)?.id).toBe(expectedId);
 });

@@ -1,19 +1,29 @@
-import type { IncomingMessage } from '@/src/midi/midiInput';
+import type { CapturedMessage } from '@/src/midi/capturedMessage';
 import type { RequestPreset } from '@/src/sysex/instrumentDescriptor';
 import { pluralizeNoun } from '@/src/sysex/quantities';
-import { convertToStoredForm } from '@/src/sysex/requests';
 
 import type { RequestTarget } from '../requestTargets';
 
-export type MissingReason = 'pending' | 'no-reply' | 'incomplete' | 'damaged' | 'ambiguous';
+/** `ambiguous`: the reply may be that of another slot. `unselected`: Program Change had no effect. */
+export const PART_STATUSES = [
+  'received',
+  'pending',
+  'no-reply',
+  'incomplete',
+  'damaged',
+  'ambiguous',
+  'unselected',
+] as const;
+export type PartStatus = (typeof PART_STATUSES)[number];
+export type MissingReason = Exclude<PartStatus, 'received'>;
 
 /** What one request reads: a slot, or a whole bank. */
 export interface BackupPart {
   preset: RequestPreset;
   slotIndex: number;
-  status: 'received' | MissingReason;
-  /** The reply as it arrived. Empty unless status is `received`. */
-  reply: readonly IncomingMessage[];
+  status: PartStatus;
+  /** The messages that restore the part. Empty unless status is `received`. */
+  messages: readonly CapturedMessage[];
 }
 
 export interface InstrumentBackup extends RequestTarget {
@@ -32,7 +42,7 @@ export function createInstrumentBackup(target: RequestTarget): InstrumentBackup 
       preset,
       slotIndex,
       status: 'pending',
-      reply: [],
+      messages: [],
     })),
   );
   return { ...target, parts };
@@ -40,19 +50,6 @@ export function createInstrumentBackup(target: RequestTarget): InstrumentBackup 
 
 export function countMissingParts({ parts }: InstrumentBackup): number {
   return parts.filter(({ status }) => status !== 'received').length;
-}
-
-/** Returns the messages that restore every received slot, in slot order. */
-export function listBackupMessages({ parts }: InstrumentBackup): IncomingMessage[] {
-  return parts.flatMap(({ preset, slotIndex, status, reply }) => {
-    if (status !== 'received') return [];
-    const storedForm = convertToStoredForm(
-      preset,
-      reply.map(({ bytes }) => bytes),
-      slotIndex,
-    );
-    return storedForm.map((bytes, index) => ({ ...(reply[index] ?? reply[0]), bytes }));
-  });
 }
 
 function formatRange({ label, slots }: RequestPreset, firstSlotIndex: number, lastSlotIndex: number): string {
@@ -74,21 +71,4 @@ export function listMissingRanges({ parts }: InstrumentBackup): MissingRange[] {
     startIndex = index + 1;
   });
   return ranges;
-}
-
-function areRepliesEqual(first: readonly IncomingMessage[], second: readonly IncomingMessage[]): boolean {
-  return first.every(({ bytes }, index) =>
-    bytes.every((byte, offset) => byte === second[index]?.bytes[offset]),
-  );
-}
-
-/**
- * Returns whether every slot that was selected by Program Change yielded the same dump. A reface DX or Circuit on
- * another channel ignores the Program Change and still answers, and restoring that would erase all sounds but one.
- */
-export function hasIgnoredProgramChanges({ parts }: InstrumentBackup): boolean {
-  const replies = parts
-    .filter(({ preset, status }) => preset.buildStoredForm && status === 'received')
-    .map(({ reply }) => reply);
-  return replies.length > 1 && replies.every((reply) => areRepliesEqual(reply, replies[0]));
 }

@@ -1,15 +1,11 @@
 import { DROPPED_BYTE_FAULT } from '@/dev/createDevRig';
+import { createMonitor } from '@/src/midi/monitor/createMonitor';
 import { findInstrument, listInstruments } from '@/src/sysex/instruments';
-import { saveInstrumentBackup } from '@/src/workspace/capturedEntries';
+import { loadInstrumentBackup, saveInstrumentBackup } from '@/src/workspace/instrumentBackups';
 
 import { createTransferHarness } from '../../__tests__/transferHarness';
 import { buildBackupRequest } from '../backupRequest';
-import {
-  countMissingParts,
-  createInstrumentBackup,
-  hasIgnoredProgramChanges,
-  listMissingRanges,
-} from '../instrumentBackup';
+import { countMissingParts, createInstrumentBackup, listMissingRanges } from '../instrumentBackup';
 
 const INSTRUMENT_IDS = {
   prophet08: 'sequential-prophet-08',
@@ -32,7 +28,9 @@ async function setUp(instrumentName, harnessOptions) {
     const { session, finish } = await harness.start(
       buildBackupRequest(backup, async (finishedBackup) => {
         result.backup = finishedBackup;
-        result.entry = await saveInstrumentBackup(harness.workspace, finishedBackup, earlier?.entry ?? null);
+        result.entryId = earlier?.entryId ?? null;
+        result.entryId = await saveInstrumentBackup(harness.workspace, result, harness.clock.getDate());
+        result.entry = harness.workspace.store.getState().entriesById.get(result.entryId) ?? null;
       }),
     );
     if (cancelAfterMs !== null) harness.clock.setTimer(() => session.cancel(), cancelAfterMs);
@@ -100,13 +98,14 @@ it('lists damaged slots, requests only those again and ends with one complete en
 });
 
 it('keeps what arrived before Cancel, and keeps that entry once the user has edited it', async () => {
-  const { runBackup, workspace, getEntries } = await setUp('refaceDx');
+  const { runBackup, workspace, getEntries, clock } = await setUp('refaceDx');
   const first = await runBackup({ cancelAfterMs: 5000 });
   const { patchCount, warningCount } = first.entry.summary;
   expect([first.receipt.outcome, warningCount]).toEqual(['cancelled', 0]);
   expect(patchCount).toBeGreaterThan(1);
   expect(countMissingParts(first.backup)).toBe(32 - patchCount);
 
+  await clock.advance(1000);
   await workspace.addTags([first.entry.id], ['tour']);
   await runBackup({ earlier: first });
   expect(getEntries().map(({ summary }) => summary.patchCount)).toEqual([patchCount, 32]);
@@ -125,8 +124,92 @@ it('stops after three requests when the instrument is silent, and saves nothing'
 it('saves nothing when a reface DX on another channel returns one voice for every slot', async () => {
   const { runBackup, getEntries } = await setUp('refaceDx');
   const { backup } = await runBackup({ channel: 2 });
-  expect(hasIgnoredProgramChanges(backup)).toBe(true);
+  expect(listMissingRanges(backup)).toEqual([{ label: 'Voices 1 to 32', reason: 'unselected' }]);
+  const cancelled = await runBackup({ channel: 2, cancelAfterMs: 1200 });
+  expect(listMissingRanges(cancelled.backup)[0]).toEqual({ label: 'Voice 1', reason: 'ambiguous' });
   expect(getEntries()).toEqual([]);
+});
+
+/** Makes the instrument ignore the Program Change at lostIndex. */
+function dropProgramChange(hardware, lostIndex) {
+  const handleProgramChange = hardware.handleProgramChange.bind(hardware);
+  let index = 0;
+  hardware.handleProgramChange = (program) => index++ !== lostIndex && handleProgramChange(program);
+}
+
+it.each([0, 1, 20, 21, 31, 62])(
+  'restores every voice after Program Change %i was lost',
+  async (lostIndex) => {
+    const { hardware, runBackup, send, clock } = await setUp('refaceDx');
+    hardware.voices.fill(hardware.voices[24], 24, 30);
+    hardware.editBuffer = hardware.voices[7];
+    const expectedVoices = [...hardware.voices];
+    dropProgramChange(hardware, lostIndex);
+    const first = await runBackup();
+    const { entryId } = countMissingParts(first.backup) > 0 ? await runBackup({ earlier: first }) : first;
+
+    hardware.voices.fill(null);
+    await send({ entryId }, hardware.device.name);
+    await clock.runUntilIdle();
+    expect(hardware.voices).toEqual(expectedVoices);
+  },
+);
+
+it('keeps a slot missing, and its entry unchanged, when the instrument has moved to another channel', async () => {
+  const { hardware, runBackup, getEntries } = await setUp('refaceDx');
+  dropProgramChange(hardware, 20);
+  const first = await runBackup();
+  hardware.channel = 5;
+  const { backup } = await runBackup({ earlier: first });
+  expect(listMissingRanges(backup)).toEqual([{ label: 'Voice 11', reason: 'unselected' }]);
+  expect(getEntries()).toEqual([first.entry]);
+});
+
+it('rejects a reply that lost a zero byte in a format that allows any length', async () => {
+  const { transport, clock, send, getKey } = await createTransferHarness();
+  const device = transport.addDevice({ name: 'MT-32' });
+  device.onWireMessage((request) => {
+    const address = [...request.subarray(5, 8)];
+    const data = Array(address[1] === 4 ? 245 : 246).fill(0);
+    const checksum = -(address[0] + address[1] + address[2]) & 0x7f;
+    device.transmit(Uint8Array.of(0xf0, 0x41, request[2], 0x16, 0x12, ...address, ...data, checksum, 0xf7));
+  });
+  await clock.advance(0);
+  const onFinish = jest.fn();
+  const target = { instrument: findInstrument('roland-mt32'), destinationId: getKey('MT-32'), channel: 17 };
+  await send(buildBackupRequest(createInstrumentBackup(target), onFinish));
+  expect(listMissingRanges(onFinish.mock.calls[0][0])).toEqual([
+    { label: expect.stringMatching(/^Tone \D*0?3$/), reason: 'damaged' },
+  ]);
+});
+
+it('completes a cancelled backup after a restart, and offers none whose entry was deleted', async () => {
+  const { runBackup, storage, target } = await setUp('prophet08');
+  const first = await runBackup({ cancelAfterMs: 20_000 });
+
+  const restarted = await setUp('prophet08', { storage });
+  const { workspace } = restarted;
+  const second = await restarted.runBackup({
+    earlier: await loadInstrumentBackup(workspace, target.instrument),
+  });
+  expect(second.receipt.stepCount).toBe(256 - first.entry.summary.patchCount);
+  expect(restarted.getEntries()).toEqual([second.entry]);
+  const fullBackup = await restarted.runBackup();
+  expect(second.entry.contentHash).toBe(fullBackup.entry.contentHash);
+
+  await workspace.deleteEntries([fullBackup.entryId]);
+  expect(await loadInstrumentBackup(workspace, target.instrument)).toBeNull();
+});
+
+it('keeps its replies out of the Monitor, which still captures other messages of that source', async () => {
+  const harness = await setUp('tx81z');
+  const monitor = createMonitor(harness);
+  monitor.setIgnoredSources([]);
+  const { device } = harness.hardware;
+  device.onWireMessage(() => device.inject([0xf0, 0x7d, 0xf7]));
+  await harness.runBackup();
+  const { captures } = monitor.history.store.getState();
+  expect(captures.flatMap(({ messages }) => messages.map(({ bytes }) => bytes.length))).toEqual([3, 3]);
 });
 
 it('does not store a late edit-buffer reply in the next slot', async () => {
@@ -136,11 +219,11 @@ it('does not store a late edit-buffer reply in the next slot', async () => {
   } = await setUp('refaceDx');
   const transmitMessage = device.transmit.bind(device);
   const messages = [];
-  // The fifth voice is sent in place of the sixth.
+  // Both dumps of the fifth voice are sent in place of those of the sixth.
   device.transmit = (message) => {
     const index = messages.push(message) - 1;
-    const slotIndex = Math.floor(index / 7);
-    if (slotIndex !== 4) transmitMessage(slotIndex === 5 ? messages[index - 7] : message);
+    const slotIndex = Math.floor(index / 14);
+    if (slotIndex !== 4) transmitMessage(slotIndex === 5 ? messages[index - 14] : message);
   };
   expect(listMissingRanges((await runBackup()).backup)).toEqual([
     { label: 'Voice 5', reason: 'no-reply' },
