@@ -56,6 +56,8 @@ test('samples stay out of the library until one is copied', async ({ app, page }
 test('one voice of a sample bank is sent through Review to the edit buffer', async ({ app }) => {
   await app.open('/sample/dx7-bank');
   await app.pressButton('05 GLASS EP');
+  await expect(app.getText(/^Algorithm \d+$/)).toBeVisible();
+  await app.pressButton('Try on instrument…');
   await chooseDestination(app, 'Simulated DX7');
   expect(await getAcceptedBytes(app)).toHaveLength(0);
   await completeTransfer(app);

@@ -9,7 +9,7 @@ import { MessageAnatomy } from './illustrations/MessageAnatomy';
 import { TopicCard, type Topic } from './TopicCard';
 
 const TOPICS: readonly Topic[] = [
-  { title: 'Samples', detail: 'Nine dumps to inspect, play and repair', icon: 'note', href: '/samples' },
+  { title: 'Samples', detail: 'Nine dumps to inspect, send and repair', icon: 'note', href: '/samples' },
   {
     title: 'Capture walkthrough',
     detail: 'Five steps from cables to a backup',

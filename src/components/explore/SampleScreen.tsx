@@ -7,31 +7,43 @@ import { Card } from '@/src/components/common/Card';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { InspectionView } from '@/src/components/inspector/InspectionView';
-import { findSample, type Sample } from '@/src/data/samples/samples';
+import { useOpenReview } from '@/src/context/transfer';
+import { buildSampleRequest, findSample, type Sample } from '@/src/data/samples/samples';
+import { inspectMessages } from '@/src/sysex/inspectMessages';
 import { summarizeMessages } from '@/src/sysex/summarizeMessages';
 
-import { useSampleActions } from './useSampleActions';
+import { SamplePatchScreen } from './SamplePatchScreen';
+import { useCopyAction } from './useCopyAction';
 
-function SampleView({ sample }: { sample: Sample }): ReactElement {
+function SampleView({ sample, patchIndex }: { sample: Sample; patchIndex: number }): ReactElement {
+  const copyAction = useCopyAction(sample);
+  const openReview = useOpenReview();
   const messages = sample.createMessages();
-  const summary = summarizeMessages(messages.map(({ bytes }) => bytes));
-  const { libraryAction, sendSample, tryPatch } = useSampleActions(sample, messages);
-  const isSendable = summary.partialCount === 0;
+  const messageBytes = messages.map(({ bytes }) => bytes);
+  const inspection = inspectMessages(messageBytes);
+  if (inspection.patches[patchIndex])
+    return <SamplePatchScreen sample={sample} inspection={inspection} patchIndex={patchIndex} />;
+
+  const summary = summarizeMessages(messageBytes);
+  const sendSample = (): void => openReview(buildSampleRequest(sample.name, messageBytes));
+  const isIntact = sample.group === 'intact';
   return (
     <Screen
       title={sample.name}
       scroll={false}
       footer={
         <>
-          <Button grow variant={isSendable ? 'secondary' : 'primary'} {...libraryAction} />
-          <Button grow variant={isSendable ? 'primary' : 'secondary'} label="Send…" onPress={sendSample} />
+          <Button grow variant={isIntact ? 'secondary' : 'primary'} {...copyAction} />
+          <Button grow variant={isIntact ? 'primary' : 'secondary'} label="Send…" onPress={sendSample} />
         </>
       }
     >
       <InspectionView
         messages={messages}
         summary={summary}
-        onPressPatch={tryPatch}
+        onPressPatch={(index) =>
+          router.push({ pathname: '/sample/[id]', params: { id: sample.id, patchIndex: index } })
+        }
         header={
           <Card title="What to notice" accessory="Sample" padded>
             {sample.observations.map((observation) => (
@@ -44,10 +56,17 @@ function SampleView({ sample }: { sample: Sample }): ReactElement {
   );
 }
 
-export function SampleScreen({ sampleId }: { sampleId: string }): ReactElement {
+/** Shows a sample, or only its patch at patchIndex when there is one. */
+export function SampleScreen({
+  sampleId,
+  patchIndex,
+}: {
+  sampleId: string;
+  patchIndex: number;
+}): ReactElement {
   const sample = findSample(sampleId);
   return sample ? (
-    <SampleView key={sample.id} sample={sample} />
+    <SampleView key={sample.id} sample={sample} patchIndex={patchIndex} />
   ) : (
     <MissingScreen
       subject="sample"

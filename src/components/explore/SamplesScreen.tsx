@@ -10,7 +10,7 @@ import { SAMPLES, type Sample } from '@/src/data/samples/samples';
 import { summarizeMessages } from '@/src/sysex/summarizeMessages';
 
 const GROUPS: readonly { group: Sample['group']; title: string }[] = [
-  { group: 'intact', title: 'Ready to play' },
+  { group: 'intact', title: 'Ready to send' },
   { group: 'problem', title: 'When something is off' },
 ];
 

@@ -1,4 +1,5 @@
 import type { PipelineInput } from '@/src/transfer/pipelineCheck';
+import type { ReviewRequest } from '@/src/transfer/reviewRequest';
 import type { NewMessage } from '@/src/workspace/entities';
 
 import { DX7_BANK_DESIGNS, GLASS_PIANO, POCKET_BASS, TEMPLE_BELL } from './dx7Sounds';
@@ -44,7 +45,7 @@ export const SAMPLES: readonly Sample[] = [
     label: 'A whole bank in one message',
     observations: [
       'One message holds 32 voices, and one checksum covers them all.',
-      'Sending the bank replaces every voice stored in a DX7. Tap one voice to try it without replacing any.',
+      'Sending the bank replaces every voice stored in a DX7. Open one voice to see how it is built, or to try it without replacing any.',
     ],
     createMessages: () => wrapMessages(buildDx7Bank()),
   },
@@ -140,6 +141,13 @@ export const SAMPLES: readonly Sample[] = [
 
 export function findSample(sampleId: string): Sample | undefined {
   return SAMPLES.find((sample) => sample.id === sampleId);
+}
+
+export function buildSampleRequest(name: string, messages: readonly Uint8Array[]): ReviewRequest {
+  return {
+    title: `Sample: ${name}`,
+    items: [{ name, steps: messages.map((bytes) => ({ kind: 'sysex', bytes })) }],
+  };
 }
 
 /** Returns a bank and two multi-message dumps, with the names that they were built from. */

@@ -4,6 +4,6 @@ import type { ReactElement } from 'react';
 import { SampleScreen } from '@/src/components/explore/SampleScreen';
 
 export default function SampleRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <SampleScreen sampleId={id} />;
+  const { id, patchIndex } = useLocalSearchParams<{ id: string; patchIndex?: string }>();
+  return <SampleScreen sampleId={id} patchIndex={Number(patchIndex)} />;
 }
