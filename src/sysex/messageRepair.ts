@@ -42,40 +42,42 @@ const appendEnd: Fix = ({ bytes, type }) => {
   return hasValidChecksum(recognizeMessage(result)) ? result : null;
 };
 
-function countImplausibleBytes(kind: PatchKind, record: Uint8Array): number {
-  const { offset: nameOffset = 0, length: nameLength = 0 } = kind.name ?? {};
-  return record.filter((byte, offset) => {
-    if (offset >= nameOffset && offset < nameOffset + nameLength) return byte < 0x20;
-    return byte > (kind.getField?.(offset)?.range?.[1] ?? MAX_DATA_BYTE);
-  }).length;
+function isRecordInRange(kind: PatchKind, nameOffset: number, record: readonly number[]): boolean {
+  return record.every((byte, offset) =>
+    offset >= nameOffset ? byte >= 0x20 : byte <= (kind.getField?.(offset)?.range?.[1] ?? MAX_DATA_BYTE),
+  );
 }
 
 /**
- * A message that is one byte short has lost either its checksum or a data byte, and a lost data byte moves the
- * last record down by one. Returns true only when that record fits its parameter ranges better where it belongs.
+ * A message that is one byte short has lost its checksum or a data byte, and `missingValue` restores the sum at
+ * any offset. Returns true only when the last record is in range as it stands and out of range with that value
+ * inserted at any parameter. Only a record that ends in its name can show this, because a shift then moves a
+ * parameter into the name.
  */
-function isLastRecordAligned({ bytes, type }: RecognizedMessage): boolean {
+function areParametersAligned({ bytes, type }: RecognizedMessage, missingValue: number): boolean {
   const records = type?.records ? resolveValue(type.records, bytes) : [];
-  if (records.length === 0 || !type?.payload || type.payload.codec) return false;
-  const { kind, length, count = 1, dataOffset = 0 } = records[records.length - 1];
-  if (!kind.getField) return false;
-  const recordOffset = type.payload.offset + dataOffset + (count - 1) * length;
-  const [alignedCount, shiftedCount] = [recordOffset, recordOffset - 1].map((start) =>
-    countImplausibleBytes(kind, bytes.subarray(start, start + length)),
-  );
-  return alignedCount < shiftedCount;
+  if (records.length !== 1 || !type?.payload) return false;
+  const [{ kind, length, count = 1 }] = records;
+  const nameOffset = length - (kind.name?.length ?? 0);
+  const recordOffset = type.payload.offset + (count - 1) * length;
+  if (kind.name?.offset !== nameOffset || recordOffset + length !== bytes.length - 1) return false;
+  const record = Array.from(bytes.subarray(recordOffset, -1));
+  if (!isRecordInRange(kind, nameOffset, record)) return false;
+  const shiftedRecords = Array.from({ length: nameOffset }, (_, offset) => [
+    ...record.slice(0, offset),
+    missingValue,
+    ...record.slice(offset, -1),
+  ]);
+  if (count > 1) shiftedRecords.push(Array.from(bytes.subarray(recordOffset - 1, -2)));
+  return !shiftedRecords.some((shiftedRecord) => isRecordInRange(kind, nameOffset, shiftedRecord));
 }
 
 const insertChecksum: Fix = (message) => {
   const { bytes, type } = message;
-  const layout = getChecksumLayout(message);
   if (!hasWrongLength(message) || !getTypeLengths(type, bytes).includes(bytes.length + 1)) return null;
-  if (typeof layout?.ranges !== 'number' || layout.algorithm.byteLength === 2) return null;
-  // A checksum that is valid at this length means that a data byte of zero was lost.
-  if (hasValidChecksum(message) || !isLastRecordAligned(message)) return null;
   const result = recognizeMessage(appendBytes(bytes.subarray(0, -1), [0x00, SYSEX_END]));
   writeChecksums(result);
-  return result.bytes;
+  return areParametersAligned(message, result.bytes[bytes.length - 1]) ? result.bytes : null;
 };
 
 const correctByteCount: Fix = (message) => {

@@ -37,7 +37,7 @@ const FIX_TEXTS: Record<FixKind, { title: string; action: string; caution?: stri
   'missing-checksum': {
     title: 'Insert the missing checksum',
     action: 'Inserts the missing checksum byte',
-    caution: 'If a data byte was lost instead, the sound after it stays wrong. Check the last patch name.',
+    caution: 'Check the last patch name: a character that is missing from it looks like the same fault.',
   },
   'byte-count': { title: 'Correct the byte count', action: 'Corrects the byte count' },
   checksum: {

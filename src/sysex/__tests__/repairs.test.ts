@@ -1,6 +1,6 @@
 import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
-import { buildFourOpBank } from '@/dev/fixtures/fourOp';
+import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 
 import { listRepairs } from '../repairs';
@@ -48,6 +48,23 @@ test.each([
   const [repair] = listRepairs([damaged]);
   expect(repair.messages).toEqual([BANK]);
   expect(repair.changes.map(({ byteOffset, before }) => [byteOffset, before])).toEqual(expectedChanges);
+});
+
+test.each([
+  ['DX7 bank', BANK],
+  ...[0, 1, 2, 3, 4, 5].map((seed) => [
+    `DX7 voice with seed ${seed}`,
+    buildDx7Voice({ name: ' PIANO', seed }),
+  ]),
+  ['4-op bank', buildFourOpBank()],
+  ['4-op voice', buildFourOpVoice()[1]],
+])('no checksum is inserted into a %s that lost any parameter byte', (_, bytes) => {
+  const nameOffset = bytes.length - 12;
+  const repairedOffsets = [];
+  for (let offset = Math.max(6, nameOffset - 300); offset < nameOffset; offset++) {
+    if (listRepairs([removeByte(bytes, offset)]).length > 0) repairedOffsets.push(offset);
+  }
+  expect(repairedOffsets).toEqual([]);
 });
 
 test('an XG byte count is corrected when the checksum confirms it', () => {
