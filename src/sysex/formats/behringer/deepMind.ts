@@ -71,7 +71,7 @@ const CURRENT_PROGRAM: MessageType = {
 const GLOBAL_SETTINGS: MessageType = {
   header: `${HEADER} 06`,
   label: 'Global settings',
-  effect: 'settings',
+  effect: 'stored',
   lengths: (bytes) => (bytes[7] === 6 ? [65] : []),
 };
 
@@ -148,7 +148,7 @@ export const DEEPMIND_FORMAT: SysexFormat = {
       id: 'behringer-deepmind',
       name: 'DeepMind 12, 12D and 6',
       setupSteps: [
-        'Press GLOBAL and look up the device ID under Connectivity. It can differ from the MIDI channel.',
+        'Look up the device ID in the instrument’s global settings. It can differ from the MIDI channel.',
         'If you are unsure, send the identity request: the reply carries the device ID.',
       ],
       requests: REQUESTS,

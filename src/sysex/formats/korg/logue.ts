@@ -96,7 +96,7 @@ function createLogueFormat(model: LogueModel): SysexFormat {
   const globalSettings: MessageType = {
     header: `${header} 51`,
     label: 'Global settings',
-    effect: 'settings',
+    effect: 'stored',
   };
   const programRequest = createSimpleRequest(CONTEXT, {
     id: 'program',

@@ -61,7 +61,7 @@ const ALL_DATA: MessageType = {
 const GLOBAL_SETTINGS: MessageType = {
   header: `${HEADER} 51`,
   label: 'Global settings',
-  effect: 'settings',
+  effect: 'stored',
   lengths: [235],
 };
 

@@ -61,11 +61,17 @@ export function getCommandOffset(modelId: string): number {
   return 3 + modelId.split(' ').length;
 }
 
+/** On later models, an RQ1 to an address that starts with 0F is a command, such as "write the patch". */
+export const DATA_REQUEST: Omit<MessageType, 'header'> = {
+  label: 'Data request',
+  effect: (bytes) => (bytes[findCommandOffset(bytes) + 1] === 0x0f ? 'unknown' : 'request'),
+};
+
 /** Creates a model's request (RQ1) type, and its data set type for the addresses that no other type claims. */
 export function createFrameTypes(modelId: string, dataSet: Partial<MessageType> = {}): MessageType[] {
   return [
     createRolandType({ header: getDataSetHeader(modelId), label: 'Data set', effect: 'unknown', ...dataSet }),
-    createRolandType({ header: getRequestHeader(modelId), label: 'Data request', effect: 'request' }),
+    createRolandType({ ...DATA_REQUEST, header: getRequestHeader(modelId) }),
   ];
 }
 

@@ -4,6 +4,7 @@ import { createSuggestedGap } from '@/src/sysex/formats/commonFields';
 import {
   createFrameTypes,
   createRolandType,
+  DATA_REQUEST,
   DATA_SET_GAP,
   findCommandOffset,
   getCommandOffset,
@@ -64,7 +65,7 @@ export const OTHER_ROLAND_FORMAT: SysexFormat = {
       })),
     ),
     createCommandType([0x12], { label: 'Data set', effect: 'unknown' }),
-    createCommandType([0x11], { label: 'Data request', effect: 'request' }),
+    createCommandType([0x11], DATA_REQUEST),
     createCommandType([0x40, 0x41, 0x42], { label: 'Handshake transfer', effect: 'unknown' }),
     createCommandType([0x43, 0x45, 0x4e, 0x4f], {
       label: 'Handshake status',
@@ -93,6 +94,11 @@ export const GS_FORMAT: SysexFormat = {
       effect: 'settings',
       lengths: [11],
       gap: { ms: 50, source: 'documented' },
+    }),
+    createRolandType({
+      header: `${getDataSetHeader('42')} 2x`,
+      label: 'User instrument, drum set, effect or patch',
+      effect: 'stored',
     }),
     ...createFrameTypes('42', { label: 'GS parameters', effect: 'settings' }),
     ...createFrameTypes('45', { label: 'Sound Canvas display', effect: 'none' }),
