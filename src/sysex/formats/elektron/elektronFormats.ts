@@ -69,9 +69,7 @@ export const ELEKTRON_FORMATS: readonly SysexFormat[] = MODELS.map(({ id, name, 
       {
         id,
         name,
-        setupSteps: [
-          'In the MIDI port settings, choose the cable that you connected for both input and output.',
-        ],
+        setupSteps: ['Let the instrument receive and send MIDI on the cable that you connected.'],
         requests: [request],
       },
     ],

@@ -145,7 +145,7 @@ function createKawaiFormat(
         id,
         name,
         setupSteps: [
-          'In the System settings, look up the receive channel and switch the reception of exclusive messages on.',
+          'Look up the instrument’s receive channel, and switch RCV EXCL on.',
           'Before you restore stored sounds, switch the internal memory protection off.',
         ],
         requests,

@@ -101,7 +101,10 @@ export const MATRIX_FORMAT: SysexFormat = {
       id: 'oberheim-matrix-6',
       name: 'Matrix-6 and 6R',
       capabilities: { canConvertToEditBuffer: false },
-      setupSteps: ['In the Master settings, switch System Exclusive on.'],
+      setupSteps: [
+        'Let the instrument receive system exclusive messages.',
+        'Before you restore stored sounds, switch Memory Protect off.',
+      ],
       requests: [PATCH_REQUEST],
       backup: [PATCH_REQUEST],
     },

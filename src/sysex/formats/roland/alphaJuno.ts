@@ -97,7 +97,7 @@ export const ALPHA_JUNO_FORMAT: SysexFormat = {
       name: 'Alpha Juno 1, 2 and MKS-50',
       panelSteps: [
         'In the MIDI settings, switch Exclusive on.',
-        'Start a one-way bulk dump of the tones with the Data Transfer button.',
+        'Start a one-way bulk dump of the tones from the panel.',
       ],
     },
   ],

@@ -60,7 +60,7 @@ export const D50_FORMAT: SysexFormat = {
       name: 'D-50, D-550 and D-05',
       setupSteps: [
         'In the MIDI settings, switch Exclusive on and look up the MIDI channel.',
-        'For all 64 patches, start a one-way bulk dump from the Data Transfer menu while the Monitor listens.',
+        'For all 64 patches, start a one-way bulk dump from the panel while the Monitor listens.',
       ],
       requests: [
         {

@@ -34,7 +34,7 @@ const JUNO_106_FORMAT: SysexFormat = {
       id: 'roland-juno106',
       name: 'Juno-106',
       panelSteps: [
-        'Set the MIDI function switch on the rear panel to III.',
+        'Set the MIDI function switch to the position that includes system exclusive.',
         'Select a patch. The Juno sends each patch that you select.',
       ],
     },

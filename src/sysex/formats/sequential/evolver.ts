@@ -131,7 +131,7 @@ export const EVOLVER_FORMAT: SysexFormat = {
       id: 'sequential-evolver',
       name: 'Evolver',
       capabilities: { hasPatchNames: false, canRename: false },
-      setupSteps: ['In the main settings, let the Evolver receive and transmit all MIDI messages.'],
+      setupSteps: ['Let the Evolver receive and transmit all MIDI messages.'],
       requests: [CURRENT_REQUEST, PROGRAM_REQUEST],
       backup: [PROGRAM_REQUEST],
       backupOmits: 'user waveshapes',
