@@ -2,6 +2,7 @@ import type { MessageType, SysexFormat } from '@/src/sysex/descriptor';
 import type { InstrumentDefinition } from '@/src/sysex/instrumentDescriptor';
 import { BANK_VOICE_COUNT, PACKED_VOICE_LENGTH } from './dx7Voice';
 import {
+  ACED2_TAG,
   ACED_LENGTH,
   ACED_TAG,
   AFTERTOUCH_LENGTH,
@@ -13,8 +14,6 @@ import {
 } from './fourOpVoice';
 import { BANK_GAP, defineBulkRequest, defineBulkType, PARAMETER_GAP, YAMAHA_FORMAT_DEFAULTS } from './frame';
 import { PERFORMANCE_BANK_REQUEST, TX81Z_PERFORMANCE_REQUESTS } from './tx81zPerformance';
-
-const ACED2_TAG = '8023AE';
 
 const VCED = defineBulkType(FOUR_OP_VOICE_FORMAT_BYTE, 101, { label: 'Single voice', effect: 'edit-buffer' });
 const ACED = defineBulkType(ACED_TAG, 41, { label: 'Additional voice data', effect: 'edit-buffer' });

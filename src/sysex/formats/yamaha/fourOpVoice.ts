@@ -7,12 +7,17 @@ import { createParameterTable, listNumberedRows, repeatRows } from './parameterT
 export const FOUR_OP_VOICE_FORMAT_BYTE = 0x03;
 export const FOUR_OP_BANK_FORMAT_BYTE = 0x04;
 export const ACED_TAG = '8976AE';
+export const ACED2_TAG = '8023AE';
 export const VCED_LENGTH = 93;
 export const ACED_LENGTH = 23;
 /** The leading bytes of ACED2: aftertouch pitch, amplitude, pitch bias and EG bias. */
 export const AFTERTOUCH_LENGTH = 4;
 
+const ACED2_LENGTH = 10;
 const PACKED_AFTERTOUCH_OFFSET = 84;
+/** No model uses the bytes of a bank slot from this offset on. */
+const PACKED_UNUSED_OFFSET = 101;
+const MAX_AFTERTOUCH = [99, 99, 100, 99];
 const NEUTRAL_AFTERTOUCH = [0, 0, 50, 0];
 const OPERATORS = ['OP4', 'OP2', 'OP3', 'OP1'];
 const VCED_NAME: NameField = { offset: 77, length: 10, charset: DX_CHARSET };
@@ -87,7 +92,19 @@ function packVoice(values: Uint8Array): Uint8Array {
   return packed;
 }
 
-/** Aftertouch counts only when ACED2 sets it: in a bank, those bytes may hold unrelated data. */
+/**
+ * Returns the aftertouch bytes of ACED2, or null when they are neutral. A bank of an earlier model may hold
+ * unrelated data there, which shows as a value out of range or as a non-zero unused byte.
+ */
+function unpackAftertouch(packed: Uint8Array): number[] | null {
+  const values = packed.subarray(PACKED_AFTERTOUCH_OFFSET, PACKED_AFTERTOUCH_OFFSET + AFTERTOUCH_LENGTH);
+  if (!values.some(Boolean) || packed.subarray(PACKED_UNUSED_OFFSET).some(Boolean)) return null;
+  if (values.some((value, index) => value > MAX_AFTERTOUCH[index])) return null;
+  const [pitch, amplitude, rotatedBias, egBias] = values;
+  return [pitch, amplitude, rotatedBias > 50 ? rotatedBias - 51 : rotatedBias + 50, egBias];
+}
+
+/** Neutral aftertouch values are left out, so that a voice equals the same voice without ACED2. */
 function getUnpackedSoundBytes(values: Uint8Array): Uint8Array {
   const isNeutral = values
     .subarray(PARAMETERS.length)
@@ -111,11 +128,19 @@ export const FOUR_OP_PACKED_VOICE: PatchKind = {
   noun: 'voice',
   soundType: 'four-op-voice',
   name: FOUR_OP_PACKED_NAME,
-  getSoundBytes: (data) => getUnpackedSoundBytes(PARAMETERS.unpack(data)),
-  // A bank does not identify its model. A TX81Z needs ACED before VCED, and earlier models ignore it.
+  getSoundBytes(data) {
+    const values = PARAMETERS.unpack(data);
+    const aftertouch = unpackAftertouch(data);
+    return getUnpackedSoundBytes(aftertouch ? Uint8Array.of(...values, ...aftertouch) : values);
+  },
+  // A bank does not identify its model. A model ignores the additional data that it does not know.
   buildEditBuffer({ data }) {
     const values = PARAMETERS.unpack(data);
+    const aftertouch = unpackAftertouch(data);
+    const aced2 =
+      aftertouch && Uint8Array.from({ length: ACED2_LENGTH }, (_, index) => aftertouch[index] ?? 0);
     return [
+      ...(aced2 ? [buildBulkMessage(ACED2_TAG, aced2)] : []),
       buildBulkMessage(ACED_TAG, values.subarray(VCED_LENGTH)),
       buildBulkMessage(FOUR_OP_VOICE_FORMAT_BYTE, values.subarray(0, VCED_LENGTH)),
     ];

@@ -85,6 +85,20 @@ test.each([
   expect([...bytes.subarray(84, 88)]).toEqual([1, 2, expectedValue, 4]);
 });
 
+test.each([
+  ['DX11 aftertouch', [1, 2, 51, 4], 0, [buildAced2([1, 2, 0, 4])]],
+  ['an aftertouch value out of range', [1, 2, 51, 127], 0, []],
+  ['unrelated data in its unused bytes', [1, 2, 51, 4], 15, []],
+])('a bank voice with %s keeps its sound when it is extracted', (_, aftertouch, lastByte, expectedPrefix) => {
+  const data = [...buildFourOpBank().subarray(6, -2)];
+  data.splice(84, 4, ...aftertouch);
+  data[127] = lastByte;
+  const bank = buildYamahaDump(0x04, data);
+  const extracted = extractPatch(inspectMessages([bank]), 0);
+  expect(extracted).toEqual([...expectedPrefix, ...buildFourOpVoice()]);
+  expect(listSounds(extracted)).toEqual([listSounds([bank])[0]]);
+});
+
 test('a performance bank lists 24 performances, which extract to PCED', () => {
   const inspection = inspectMessages([buildTx81zPerformanceBank()]);
   expect(inspection.patches.length).toBe(24);
