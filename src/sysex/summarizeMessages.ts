@@ -14,7 +14,7 @@ import {
 import type { ChecksumResult, SysexSummary, VoiceRun } from './summary';
 
 /** Increment it whenever a summary or a sound fingerprint of the same bytes can change: stored ones are rebuilt. */
-export const RECOGNIZER_VERSION = 1;
+export const RECOGNIZER_VERSION = 2;
 
 /** An entry reports the highest-ranking result among its messages. */
 const CHECKSUM_RANKS: Record<ChecksumResult, number> = { none: 0, valid: 1, unknown: 2, invalid: 3 };
@@ -64,13 +64,15 @@ function buildSummary(messages: readonly RecognizedMessage[]): SysexSummary {
   let badChecksumCount = 0;
   let warningCount = 0;
   let checksum: ChecksumResult = 'none';
+  let hasUnknownLayout = false;
   for (const message of messages) {
     const result = getChecksumResult(message, verifyChecksums(message));
     byteCount += message.bytes.length;
     if (!message.isWellFramed) partialCount++;
     if (result === 'invalid') badChecksumCount++;
     if (hasWrongLength(message) || findByteCountMismatch(message)) warningCount++;
-    if (CHECKSUM_RANKS[result] > CHECKSUM_RANKS[checksum]) checksum = result;
+    if (result === 'unknown' && getModel(message) === null) hasUnknownLayout = true;
+    else if (CHECKSUM_RANKS[result] > CHECKSUM_RANKS[checksum]) checksum = result;
   }
   const patchSeries: PatchSeries[] = [];
   let patchCount = 0;
@@ -83,8 +85,11 @@ function buildSummary(messages: readonly RecognizedMessage[]): SysexSummary {
   }
   const firstPatch = patchCount > 0 ? patchSeries[0].first : null;
   const mainMessage = firstPatch ? messages[getPatchMessageIndex(firstPatch)] : findDominantMessage(messages);
+  const model = mainMessage ? getModel(mainMessage) : null;
+  // Unknown messages beside a recognised model do not hide the result of its own messages.
+  if (hasUnknownLayout && model === null && checksum !== 'invalid') checksum = 'unknown';
   return {
-    model: mainMessage ? getModel(mainMessage) : null,
+    model,
     recognition: mainMessage ? getRecognition(mainMessage) : 'unverified',
     messageCount: messages.length,
     byteCount,

@@ -42,6 +42,9 @@ export function InspectionOverview({
   const mainWarning = warnings.find(({ code }) => code === 'framing') ?? warnings.at(0);
   const moreWarnings =
     warnings.length > 1 ? ` The Inspector lists ${formatCount(warnings.length - 1, 'more problem')}.` : '';
+  const unverifiedCount = inspection.messages.filter(
+    ({ recognition }) => recognition === 'unverified',
+  ).length;
   return (
     <>
       <ValueStrip
@@ -62,6 +65,9 @@ export function InspectionOverview({
           tone={summary.recognition === 'published' ? 'success' : 'warning'}
         />
         {inspection.messages.some((message) => message.isVolcaCompatible) && <Badge label="volca fm · fm2" />}
+        {summary.recognition !== 'unverified' && unverifiedCount > 0 && (
+          <Badge label={formatCount(unverifiedCount, 'unverified message')} />
+        )}
       </View>
       {mainWarning && (
         <Banner
