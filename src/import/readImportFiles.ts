@@ -9,7 +9,8 @@ import { MAX_FILE_BYTES, MAX_ZIP_DEPTH, MAX_ZIP_EXPANDED_BYTES, MAX_ZIP_MEMBERS 
 import { isZip } from './signatures';
 import type { Steps } from './steps';
 import type { ImportErrorCode, ImportFile, ImportResult } from './types';
-import { readZipDirectory } from './zip/zipDirectory';
+import { MemberCache } from './zip/MemberCache';
+import { readZipDirectory, type ZipMember } from './zip/zipDirectory';
 import { ZipExtractor, type ZipTotals } from './zip/ZipExtractor';
 
 /** Receives the completed fraction, 0 to 1, of one file. */
@@ -59,14 +60,31 @@ async function readZip(file: ImportFile, zipPath: string, context: ReadContext):
     context.reportFraction((memberIndex + fraction / 2) / members.length);
   const reportFraction: ReportFraction = (fraction) => reportExpansion(1 + fraction);
   const memberContext = { results, totals, depth: depth + 1, reportFraction };
+  // The cache holds views of the zip, so it would keep every window of a large zip in memory.
+  const cache = file.byteCount <= MAX_FILE_BYTES ? new MemberCache() : null;
+
+  async function readMember(member: ZipMember, fileName: string, path: string): Promise<void> {
+    if (/(^|\/)__MACOSX\//.test(member.path)) throw new ImportError('system_file');
+    const compressedBytes = await extractor.readCompressedBytes(member);
+    const cachedMember = cache?.findMember(member, compressedBytes);
+    if (cachedMember) {
+      extractor.countExpandedBytes(cachedMember.expandedByteCount);
+      results.push({ ...cachedMember.result, name: splitExtension(fileName).baseName, fileName, path });
+      return;
+    }
+    const bytes = await runWithProgress(extractor.expandMember(member, compressedBytes), reportExpansion);
+    await readFileBytes(bytes, fileName, path, memberContext);
+    const result = results[results.length - 1];
+    if (result.error === null && !isZip(bytes)) {
+      cache?.addMember(member, { compressedBytes, expandedByteCount: bytes.length, result });
+    }
+  }
+
   for (const member of members) {
     const path = `${zipPath}/${member.path}`;
     const fileName = member.path.slice(member.path.lastIndexOf('/') + 1);
     try {
-      if (/(^|\/)__MACOSX\//.test(member.path)) throw new ImportError('system_file');
-      const compressedBytes = await extractor.readCompressedBytes(member);
-      const bytes = await runWithProgress(extractor.expandMember(member, compressedBytes), reportExpansion);
-      await readFileBytes(bytes, fileName, path, memberContext);
+      await readMember(member, fileName, path);
     } catch (error) {
       if (!(error instanceof ImportError) || WHOLE_ZIP_ERRORS.includes(error.code)) throw error;
       results.push({ fileName, path, error: error.code, reason: error.reason });

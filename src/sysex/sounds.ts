@@ -1,5 +1,6 @@
 import type { PatchLocation, RecognizedMessage } from './descriptor';
 import { groupDumps } from './dumps';
+import { areBytesEqual } from './framing/ByteBuffer';
 import type { Inspection } from './inspection';
 import { getPatchMessageIndex, getSoundType, isPatchIntact, readSegments } from './patchData';
 import { recognizeMessage } from './registry';
@@ -32,10 +33,6 @@ export function getSound(inspection: Inspection, patchIndex: number): Sound | nu
   return readSound(inspection.messages, inspection.patches[patchIndex].location);
 }
 
-export function getSoundBytes(inspection: Inspection, patchIndex: number): Uint8Array | null {
-  return getSound(inspection, patchIndex)?.bytes ?? null;
-}
-
 /** Returns the sound of each patch by patchIndex, at a fraction of the cost of inspectMessages. */
 export function listSounds(messageBytes: readonly Uint8Array[]): (Sound | null)[] {
   const messages = messageBytes.map(recognizeMessage);
@@ -64,9 +61,5 @@ export function computeFingerprint({ bytes }: Sound): number {
 }
 
 export function areSoundsEqual(first: Sound, second: Sound): boolean {
-  return (
-    first.soundType === second.soundType &&
-    first.bytes.length === second.bytes.length &&
-    first.bytes.every((byte, index) => byte === second.bytes[index])
-  );
+  return first.soundType === second.soundType && areBytesEqual(first.bytes, second.bytes);
 }

@@ -75,6 +75,16 @@ test('a large member of a streamed zip is read exactly', async () => {
   expect(Buffer.compare(joinMessages(messages.map(({ bytes }) => bytes)), banks)).toBe(0);
 });
 
+test('repeated members keep their own names, and an equal CRC does not hide damage', async () => {
+  const zip = zipSync({ 'a.syx': VOICE, 'x/b.syx': VOICE, 'c.syx': VOICE }, { level: 0 });
+  zip[Buffer.from(zip).lastIndexOf('VOICE')] ^= 1;
+  expect(await readFile('z.zip', zip)).toMatchObject([
+    { name: 'a', path: 'z.zip/a.syx' },
+    { name: 'b', path: 'z.zip/x/b.syx', messages: [{ bytes: VOICE }] },
+    { error: 'damaged_zip' },
+  ]);
+});
+
 test('computeCrc32 gives the standard check value', () => {
   expect(computeCrc32(strToU8('6789'), computeCrc32(strToU8('12345')))).toBe(0xcbf43926);
 });

@@ -119,7 +119,7 @@ export class ZipExtractor {
     return output.takeBytes();
   }
 
-  private countExpandedBytes(byteCount: number): void {
+  countExpandedBytes(byteCount: number): void {
     this.totals.expandedByteCount += byteCount;
     if (this.totals.expandedByteCount > MAX_ZIP_EXPANDED_BYTES) throw new ImportError('zip_too_large');
   }

@@ -52,3 +52,12 @@ export function concatenateBytes(parts: readonly ArrayLike<number>[]): Uint8Arra
   }
   return bytes;
 }
+
+export function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
+  const byteCount = first.length;
+  if (byteCount !== second.length) return false;
+  for (let offset = 0; offset < byteCount; offset++) {
+    if (first[offset] !== second[offset]) return false;
+  }
+  return true;
+}
