@@ -61,7 +61,7 @@ export interface EntryActions {
   /** In one commit, moves tags, notes, stars and references to each kept entry and removes the others. */
   mergeDuplicates(merges: readonly DuplicateMerge[]): Promise<PendingUndo>;
   /** Rejects for an unknown entry, and with MissingContentError if its bytes were lost. */
-  loadMessages(entryId: string): Promise<Message[]>;
+  loadMessages(entryId: string, task?: Task): Promise<Message[]>;
   loadOriginalFile(entryId: string): Promise<OriginalFile | null>;
   /**
    * Calls visit once per entry, in storage order, so that each pack is read once. Resolves to the ids that
@@ -93,7 +93,7 @@ export interface RecordActions {
   createSnapshot(name: string, messages: readonly NewMessage[], task?: Task): Promise<Snapshot>;
   renameSnapshot(snapshotId: string, name: string): Promise<void>;
   deleteSnapshot(snapshotId: string): Promise<void>;
-  loadSnapshotMessages(snapshotId: string): Promise<Message[]>;
+  loadSnapshotMessages(snapshotId: string, task?: Task): Promise<Message[]>;
   /** Null discards the draft. */
   saveBankDraft(draft: BankDraft | null): Promise<void>;
   updatePreferences(changes: Changes<Preferences>): Promise<void>;

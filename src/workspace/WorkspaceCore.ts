@@ -1,23 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
-import { BLOCKING_TASK } from '@/src/sysex/task';
-
-import {
-  EMPTY_WORKSPACE_DATA,
-  type ContentReference,
-  type Entry,
-  type Message,
-  type WorkspaceData,
-} from './entities';
+import { EMPTY_WORKSPACE_DATA, type ContentReference, type Entry, type WorkspaceData } from './entities';
 import { CacheStore } from './storage/CacheStore';
 import { ContentStore, PACK_STORE_NAMES } from './storage/ContentStore';
 import { DataStore } from './storage/DataStore';
-import { getErrorMessage, MissingContentError } from './storage/errors';
+import { getErrorMessage } from './storage/errors';
 import { collectLiveHashes } from './storage/liveHashes';
 import { recoverEntries } from './storage/recoverEntries';
 import { SerialQueue } from './storage/SerialQueue';
 import { ValueStore, type ValueStoreDependencies } from './storage/ValueStore';
-import { decodeMessages, visitContent, type ContentOwner } from './storage/visitContent';
 import type { WriterLock } from './storageInterfaces';
 import type { WorkspaceState } from './Workspace';
 
@@ -67,7 +58,7 @@ export class WorkspaceCore {
     const values = new ValueStore(dependencies);
     this.caches = new CacheStore(values);
     this.content = new ContentStore(values, dependencies.crypto, onReset);
-    this.data = new DataStore(values, dependencies.crypto, onReset);
+    this.data = new DataStore(values, dependencies.crypto, dependencies.clock, onReset);
   }
 
   createId(): string {
@@ -119,22 +110,6 @@ export class WorkspaceCore {
       this.pins.delete(references);
       this.scheduleCleanup();
     };
-  }
-
-  async loadMessages(owner: ContentOwner): Promise<Message[]> {
-    let messages: Message[] = [];
-    const lostOwners = await this.withContent(() =>
-      visitContent(
-        this.content,
-        [owner],
-        (_, content) => {
-          messages = decodeMessages(owner.id, content);
-        },
-        BLOCKING_TASK,
-      ),
-    );
-    if (lostOwners.length > 0) throw new MissingContentError(owner.id);
-    return messages;
   }
 
   /** Resolves to whether the state is stored. After a failure it frees what it can and tries once more. */

@@ -9,7 +9,7 @@ import { removeEntries, removeDuplicates } from './entryRemoval';
 import { splitIntoBatches } from './storage/batches';
 import { MissingContentError } from './storage/errors';
 import type { MessageRecord } from './storage/messageList';
-import { decodeMessages, visitContent } from './storage/visitContent';
+import { decodeMessages, loadOwnerMessages, visitContent } from './storage/visitContent';
 import type { EntryActions } from './Workspace';
 import type { WorkspaceCore } from './WorkspaceCore';
 
@@ -110,7 +110,8 @@ export function createEntryActions(core: WorkspaceCore): EntryActions {
 
     mergeDuplicates: (merges) => removeDuplicates(core, merges),
 
-    loadMessages: async (entryId) => core.loadMessages(getEntry(entryId)),
+    loadMessages: (entryId, task = BLOCKING_TASK) =>
+      core.withContent(() => loadOwnerMessages(core.content, getEntry(entryId), task)),
 
     async loadOriginalFile(entryId) {
       const entry = getEntry(entryId);

@@ -4,6 +4,8 @@ import { RECOGNIZER_VERSION, summarizeMessages } from '@/src/sysex/summarizeMess
 import type { SysexSummary } from '@/src/sysex/summary';
 import type { Task } from '@/src/sysex/task';
 
+import type { Entry } from './entities';
+import { applyEntryChanges } from './entryFields';
 import { splitIntoBatches } from './storage/batches';
 import { visitContent } from './storage/visitContent';
 import type { WorkspaceCore } from './WorkspaceCore';
@@ -11,6 +13,22 @@ import type { WorkspaceCore } from './WorkspaceCore';
 /** Each batch is committed, so that a rebuild resumes after a restart. */
 const ENTRIES_PER_COMMIT = 2000;
 const ENTRIES_PER_YIELD = 16;
+
+/** Newly recognised patches shift the indexes of the others, so each star follows its patch's name. */
+function applySummary(entry: Entry, summary: SysexSummary): Entry {
+  const listIndexes = ({ patchNames }: SysexSummary, name: string): number[] =>
+    patchNames.split('\n').flatMap((candidate, index) => (candidate === name ? index : []));
+  const movedIndexes = entry.favouritePatchIndexes.map((patchIndex) => {
+    const name = entry.summary.patchNames.split('\n')[patchIndex];
+    return listIndexes(summary, name)[listIndexes(entry.summary, name).indexOf(patchIndex)] ?? patchIndex;
+  });
+  const favouritePatchIndexes = movedIndexes.filter((patchIndex) => patchIndex < summary.patchCount);
+  return {
+    ...applyEntryChanges(entry, { favouritePatchIndexes }, entry.updatedAt),
+    summary,
+    recognizerVersion: RECOGNIZER_VERSION,
+  };
+}
 
 /** Recomputes the summaries that another RECOGNIZER_VERSION produced, while the workspace stays usable. */
 async function rebuildSummaries(core: WorkspaceCore): Promise<void> {
@@ -37,7 +55,7 @@ async function rebuildSummaries(core: WorkspaceCore): Promise<void> {
     await core.updateData(({ entries }) => ({
       entries: entries.map((entry) => {
         const summary = entry.recognizerVersion !== RECOGNIZER_VERSION && summariesById.get(entry.id);
-        return summary ? { ...entry, summary, recognizerVersion: RECOGNIZER_VERSION } : entry;
+        return summary ? applySummary(entry, summary) : entry;
       }),
     }));
   }

@@ -4,6 +4,7 @@ import { pacingProfileSchema } from '@/src/transfer/types';
 import type { ContentReference, NewMessage, SendSet, SendSetItem, Snapshot } from './entities';
 import { normalizeName } from './entryFields';
 import { bankDraftSchema, preferencesSchema, sendSetSchema } from './schemas';
+import { loadOwnerMessages } from './storage/visitContent';
 import type { NewSendSetItem, RecordActions } from './Workspace';
 import type { WorkspaceCore } from './WorkspaceCore';
 
@@ -101,10 +102,10 @@ export function createRecordActions(core: WorkspaceCore): RecordActions {
     deleteSnapshot: (snapshotId) =>
       core.updateData(({ snapshots }) => ({ snapshots: snapshots.filter(({ id }) => id !== snapshotId) })),
 
-    async loadSnapshotMessages(snapshotId) {
+    async loadSnapshotMessages(snapshotId, task = BLOCKING_TASK) {
       const snapshot = core.getState().snapshots.find(({ id }) => id === snapshotId);
       if (!snapshot) throw new Error(`No snapshot has snapshotId=${snapshotId}`);
-      return core.loadMessages(snapshot);
+      return core.withContent(() => loadOwnerMessages(core.content, snapshot, task));
     },
 
     saveBankDraft: (draft) => core.updateData(() => ({ bankDraft: draft && bankDraftSchema.parse(draft) })),

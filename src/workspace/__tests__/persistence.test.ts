@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ManualClock } from '@/dev/clocks/ManualClock';
-import { buildDx7Bank } from '@/dev/fixtures/dx7';
+import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildNewEntry, buildNoiseMessage, exportBackupBytes } from '@/dev/fixtures/workspace';
 import { MemoryStorage, MemoryWriterLock } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
@@ -135,20 +135,23 @@ describe('layout', () => {
 test('an entry stored before its format was recognised gains its names on the next launch', async () => {
   const { workspace, ...dependencies } = await openMemoryWorkspace();
   const bank = buildDx7Bank({ names: ['WARM PAD'] });
+  const voice = buildDx7Voice({ name: 'STARRED' });
   await workspace.addEntry({
-    ...buildNewEntry('Bank', bank),
-    summary: summarizeMessages([buildNoiseMessage(1, bank.length)]),
+    ...buildNewEntry('Bank', bank, voice),
+    summary: summarizeMessages([buildNoiseMessage(1, bank.length), voice]),
+    favouritePatchIndexes: [0],
   });
   const olderVersion = new WorkspaceCore(dependencies);
   await createStorageActions(olderVersion).open();
   await olderVersion.updateData(({ entries }) => ({ entries: [{ ...entries[0], recognizerVersion: 0 }] }));
-  expect(olderVersion.getState().entries[0].summary.model).toBeNull();
+  expect(olderVersion.getState().entries[0].summary.patchNames).toBe('STARRED');
 
   const clock = new ManualClock();
   await openMemoryWorkspace({ storage: dependencies.storage, clock });
   await clock.runUntilIdle();
   const [entry] = (await restartWorkspace(dependencies.storage)).workspace.store.getState().entries;
   expect(entry.summary).toMatchObject({ model: 'DX7', patchNames: expect.stringMatching(/^WARM PAD\n/) });
+  expect(entry.favouritePatchIndexes).toEqual([32]);
   expect(entry.updatedAt).toBe(entry.createdAt);
 });
 

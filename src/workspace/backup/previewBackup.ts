@@ -81,8 +81,10 @@ export async function previewBackup(
   task: Task = BLOCKING_TASK,
 ): Promise<BackupPreview> {
   const source = await identifyBackup(file);
-  const scan = await scanBackup(source, crypto, task);
+  let scan = await scanBackup(source, crypto, task, { verifiesContent: false });
   const isChecksumValid = scan.storedChecksum === scan.computedChecksum;
+  // Decoding every message is needed only to locate damage. A restore verifies each one in any case.
+  if (!isChecksumValid) scan = await scanBackup(source, crypto, task, { verifiesContent: true });
   const problems: BackupProblem[] = scan.storedChecksum === null ? [{ kind: 'missing_checksum' }] : [];
   const plan = planRestore(scan, isChecksumValid, problems);
   const problemCount = problems.length + scan.unreadableLineCount;

@@ -2,13 +2,14 @@ import { readFileRange } from '@/src/import/fileAccess';
 import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
 import type { Task } from '@/src/sysex/task';
 import { MAX_STORED_MESSAGE_BYTES } from '@/src/workspace/entities';
+import { splitIntoBatches } from '@/src/workspace/storage/batches';
 
 import { createLayoutRestorer } from './lineLayout';
 import type { BackupSource } from './types';
 
-const CHUNK_BYTE_COUNT = 256 * 1024;
-/** Bounds the count of concurrent digests. */
-const MAX_BATCH_LINE_COUNT = 512;
+const CHUNK_BYTE_COUNT = 1024 * 1024;
+/** Bounds the count of concurrent digests, and the work between two progress reports. */
+const BATCH_LIMITS = { maxCount: 512, maxSize: 128 * 1024, getSize: ({ bytes }: Line) => bytes.length };
 /** Base64 takes 4/3 of the bytes; the rest is room for the other fields. */
 const MAX_LINE_BYTE_COUNT = MAX_STORED_MESSAGE_BYTES * 1.5;
 const LINE_FEED = 0x0a;
@@ -62,8 +63,9 @@ export async function readLines(
       const lines = segments
         .map((segment) => ({ number: ++lineNumber, bytes: trimLine(segment) }))
         .filter(({ bytes }) => bytes.length > 0);
-      for (let start = 0; start < lines.length; start += MAX_BATCH_LINE_COUNT) {
-        await visit(lines.slice(start, start + MAX_BATCH_LINE_COUNT));
+      for (const batch of splitIntoBatches(lines, BATCH_LIMITS)) {
+        await visit(batch);
+        await task.reportProgress(byteOffset, file.byteCount);
       }
     }
     await task.reportProgress(endOffset, file.byteCount);

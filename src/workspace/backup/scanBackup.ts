@@ -89,11 +89,14 @@ export async function scanBackup(
   source: BackupSource,
   crypto: CryptoService,
   task: Task,
+  { verifiesContent }: { verifiesContent: boolean },
 ): Promise<BackupScan> {
   const scan = new BackupScan();
   const checksum = new BackupChecksum(crypto);
   const visitLines = async (lines: Line[]): Promise<void> => {
-    const parsedLines = await Promise.all(lines.map((line) => parseVerifiedLine(line, crypto)));
+    const parsedLines = verifiesContent
+      ? await Promise.all(lines.map((line) => parseVerifiedLine(line, crypto)))
+      : lines.map(({ bytes }) => parseBackupLine(bytes));
     await checksum.addLines(
       lines.filter((_, index) => parsedLines[index].type !== 'checksum').map(({ bytes }) => bytes),
     );

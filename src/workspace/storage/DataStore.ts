@@ -1,3 +1,4 @@
+import type { Clock } from '@/src/midi/Clock';
 import type { CryptoService } from '@/src/transfer/CryptoService';
 import type { WorkspaceData } from '@/src/workspace/entities';
 
@@ -9,9 +10,10 @@ import {
   listValues,
   planStoredData,
   readStoredData,
-  type StoredData,
 } from './storedData';
 import type { KeyValuePair, ValueStore } from './ValueStore';
+
+const VALUES_PER_YIELD = 8;
 
 /**
  * Loads and commits WorkspaceData. A changed shard or document gets a new key, and takes effect when the
@@ -30,6 +32,7 @@ export class DataStore {
   constructor(
     private readonly values: ValueStore,
     private readonly crypto: CryptoService,
+    private readonly clock: Clock,
     private readonly onReset: () => void,
   ) {}
 
@@ -143,9 +146,10 @@ export class DataStore {
 
   private async writeCommit(data: WorkspaceData, previous: Manifest['previous']): Promise<void> {
     const newValues: KeyValuePair[] = [];
-    const stored = planStoredData(data, this.committed, (name, text) => {
+    const stored = await planStoredData(data, this.committed, async (name, text) => {
       const key = `${name}/${this.nextKeyNumber++}`;
       newValues.push([key, text]);
+      if (newValues.length % VALUES_PER_YIELD === 0) await this.clock.yieldToEventLoop();
       return key;
     });
     const manifest: Manifest = {

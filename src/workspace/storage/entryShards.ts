@@ -17,16 +17,16 @@ export interface Shard {
  * Divides entries into shards, in order. A stored shard is reused if it holds the same objects; addValue
  * receives the text of every other shard and returns its key.
  */
-export function planShards(
+export async function planShards(
   entries: readonly Entry[],
   storedShards: readonly Shard[],
-  addValue: (text: string) => string,
-): Shard[] {
+  addValue: (text: string) => Promise<string>,
+): Promise<Shard[]> {
   const storedByFirstEntry = new Map(storedShards.map((shard) => [shard.entries[0], shard]));
   const shards: Shard[] = [];
 
   /** Appends new shards for entries[start..end). */
-  function appendChangedRange(start: number, end: number): void {
+  async function appendChangedRange(start: number, end: number): Promise<void> {
     if (start === end) return;
     const last = shards[shards.length - 1];
     const mergedEntryCount = last && last.length < MIN_SHARD_LENGTH ? last.entries.length : 0;
@@ -35,7 +35,7 @@ export function planShards(
     for (let offset = 0; offset < changedEntries.length;) {
       const { text, entryCount } = encodeShard(changedEntries, offset, MAX_SHARD_LENGTH);
       shards.push({
-        key: addValue(text),
+        key: await addValue(text),
         entries: changedEntries.slice(offset, offset + entryCount),
         length: text.length,
       });
@@ -50,7 +50,7 @@ export function planShards(
     const shard = storedByFirstEntry.get(entries[start]);
     const isUnchanged = shard?.entries.every((entry, offset) => entry === entries[start + offset]);
     if (shard && isUnchanged && (changedStart === start || shard.length >= MIN_SHARD_LENGTH)) {
-      appendChangedRange(changedStart, start);
+      await appendChangedRange(changedStart, start);
       shards.push(shard);
       index += shard.entries.length;
       changedStart = index;
@@ -58,6 +58,6 @@ export function planShards(
       index++;
     }
   }
-  appendChangedRange(changedStart, entries.length);
+  await appendChangedRange(changedStart, entries.length);
   return shards;
 }

@@ -87,20 +87,20 @@ export async function readStoredData(
 }
 
 /** Compares data with stored by identity. addValue receives each changed value and returns its new key. */
-export function planStoredData(
+export async function planStoredData(
   data: WorkspaceData,
   stored: StoredData,
-  addValue: (name: string, text: string) => string,
-): StoredData {
+  addValue: (name: string, text: string) => Promise<string>,
+): Promise<StoredData> {
   const documents = new Map(stored.documents);
   for (const name of DOCUMENT_NAMES) {
     if (data[name] === stored.data[name]) continue;
     const text = JSON.stringify(data[name]);
-    documents.set(name, { key: addValue(name, text), length: text.length });
+    documents.set(name, { key: await addValue(name, text), length: text.length });
   }
   const shards =
     data.entries === stored.data.entries
       ? stored.shards
-      : planShards(data.entries, stored.shards, (text) => addValue(SHARD_NAME, text));
+      : await planShards(data.entries, stored.shards, (text) => addValue(SHARD_NAME, text));
   return { data, shards, documents };
 }

@@ -5,9 +5,11 @@ import type { Entry, Message, Snapshot } from '@/src/workspace/entities';
 
 import { splitIntoBatches } from './batches';
 import type { ContentStore } from './ContentStore';
-import { deriveMessageId, type MessageList } from './messageList';
+import { MissingContentError } from './errors';
+import { deriveMessageId, type MessageList, type MessageRecord } from './messageList';
 
 const MAX_BATCH_BYTE_COUNT = 1024 * 1024;
+const HASHES_PER_READ = 64;
 
 export type ContentOwner = Entry | Snapshot;
 
@@ -20,13 +22,17 @@ export function getContentSize(owner: ContentOwner): { messageCount: number; byt
   return 'summary' in owner ? owner.summary : owner;
 }
 
-export function decodeMessages(ownerId: string, content: EncodedContent): Message[] {
-  return content.messages.map(({ sha256, metadata }, index) => ({
-    id: deriveMessageId(ownerId, index),
-    bytes: toByteArray(content.base64Texts[index]),
-    sha256,
-    ...metadata,
-  }));
+function decodeMessage(
+  ownerId: string,
+  index: number,
+  { sha256, metadata }: MessageRecord,
+  text: string,
+): Message {
+  return { id: deriveMessageId(ownerId, index), bytes: toByteArray(text), sha256, ...metadata };
+}
+
+export function decodeMessages(ownerId: string, { messages, base64Texts }: EncodedContent): Message[] {
+  return messages.map((record, index) => decodeMessage(ownerId, index, record, base64Texts[index]));
 }
 
 /**
@@ -86,4 +92,32 @@ export async function visitContent<Owner extends ContentOwner>(
     task,
   );
   return [...incompleteOwners];
+}
+
+/** Rejects with MissingContentError unless every message of owner is stored. */
+export async function loadOwnerMessages(
+  store: ContentStore,
+  owner: ContentOwner,
+  task: Task,
+): Promise<Message[]> {
+  const messageStore = store.packStores.messages;
+  const [list] = await store.loadMessageLists([owner]);
+  if (!list) throw new MissingContentError(owner.id);
+  await messageStore.loadIndex();
+  const positions = list.messages
+    .map((record, index) => ({ record, index, packNumber: messageStore.getPackNumber(record.sha256) }))
+    .sort((first, second) => first.packNumber - second.packNumber);
+
+  const messages = new Array<Message>(positions.length);
+  for (let start = 0; start < positions.length; start += HASHES_PER_READ) {
+    const batch = positions.slice(start, start + HASHES_PER_READ);
+    const textsByHash = await messageStore.readRecords(batch.map(({ record }) => record.sha256));
+    for (const { record, index } of batch) {
+      const text = textsByHash.get(record.sha256);
+      if (text === undefined) throw new MissingContentError(owner.id);
+      messages[index] = decodeMessage(owner.id, index, record, text);
+    }
+    await task.reportProgress(start + batch.length, positions.length);
+  }
+  return messages;
 }
