@@ -46,7 +46,10 @@ async function loadItem(
 ): Promise<ReviewItem> {
   const emptyItem = { ...fields, source, steps: [] };
   if (!library.getEntry(source.entryId)) {
-    return { ...emptyItem, problem: `“${fields.name}” is no longer in the library, so it cannot be sent.` };
+    return {
+      ...emptyItem,
+      problem: fields.problem ?? `“${fields.name}” is no longer in the library, so it cannot be sent.`,
+    };
   }
   try {
     const messages = await library.loadMessages(source.entryId);
@@ -100,8 +103,12 @@ async function loadSendSetRequest(library: ReviewLibrary, setId: string, task: T
   }
   const items: ReviewItem[] = [];
   for (const { entryId, destinationId, deviceChannel, programChange } of sendSet.items) {
+    const entry = library.getEntry(entryId);
     const fields = {
-      name: library.getEntry(entryId)?.name ?? `Deleted entry (item ${items.length + 1})`,
+      name: entry?.name ?? 'Deleted entry',
+      problem: entry
+        ? undefined
+        : `Item ${items.length + 1} is no longer in the library. Remove it from the set.`,
       destinationId: destinationId ?? sendSet.defaultDestinationId,
       options: deviceChannel === null ? {} : { deviceChannel },
     };

@@ -32,6 +32,9 @@ export interface TransferPlan {
   readonly maxUnansweredStepCount: number;
 }
 
+/** A digest costs one round trip to another thread, so several are requested at once. */
+const HASH_BATCH_SIZE = 128;
+
 const frozenPlans = new WeakSet<TransferPlan>();
 
 /** True only for an object that freezeTransferPlan returned. */
@@ -66,13 +69,19 @@ export async function freezeTransferPlan(
     });
   });
 
-  const steps: PlanStep[] = [];
-  for (const step of draft.items.flatMap((item) => item.steps)) {
-    const bytes = step.bytes.slice();
+  async function freezeStep(step: DraftStep): Promise<PlanStep> {
+    const bytes = new Uint8Array(step.bytes);
     const { destinationId } = items[step.itemIndex];
     const messageSha = await crypto.computeSha256(bytes);
-    steps.push(Object.freeze({ ...step, bytes, destinationId, messageSha, length: bytes.length }));
-    await task.reportProgress(steps.length, draft.stepCount);
+    return Object.freeze({ ...step, bytes, destinationId, messageSha, length: bytes.length });
+  }
+
+  const draftSteps = draft.items.flatMap((item) => item.steps);
+  const steps: PlanStep[] = [];
+  while (steps.length < draftSteps.length) {
+    const batch = draftSteps.slice(steps.length, steps.length + HASH_BATCH_SIZE);
+    steps.push(...(await Promise.all(batch.map(freezeStep))));
+    await task.reportProgress(steps.length, draftSteps.length);
   }
 
   const plan: TransferPlan = Object.freeze({

@@ -14,17 +14,10 @@ import type { ReviewSession, ReviewState } from '@/src/transfer/reviewSession';
 import { DestinationBand } from './DestinationBand';
 import { ItemOptions } from './ItemOptions';
 import { PlanItemLines, PlanStepLines } from './PlanLines';
+import { ProblemBanner } from './ProblemBanner';
 import { SysexWarning } from './SysexWarning';
 import { TransferList } from './TransferList';
 import { REVIEW_TITLE, useCloseAction } from './useCloseAction';
-
-const MAX_LISTED_PROBLEM_COUNT = 8;
-
-function formatProblems(texts: readonly string[]): string {
-  const omittedCount = texts.length - MAX_LISTED_PROBLEM_COUNT;
-  const listed = texts.slice(0, MAX_LISTED_PROBLEM_COUNT).join('\n\n');
-  return omittedCount > 0 ? `${listed}\n\nAnd ${formatInteger(omittedCount)} more.` : listed;
-}
 
 function listTotals({ items, stepCount, byteCount, durationMs }: TransferDraft): StripValue[] {
   const destinationCount = new Set(items.flatMap((item) => item.destinationId ?? [])).size;
@@ -96,10 +89,8 @@ export function PlanScreen({
                 message="Another transfer is finishing. You can confirm this one when it ends."
               />
             )}
-            {blockers.length > 0 && (
-              <Banner kind="error" title="Sending is blocked" message={formatProblems(blockers)} />
-            )}
-            {draft.warnings.length > 0 && <Banner kind="warning" message={formatProblems(draft.warnings)} />}
+            <ProblemBanner kind="error" title="Sending is blocked" problems={blockers} />
+            <ProblemBanner kind="warning" problems={draft.warnings} />
             {isWarningFirst && sysexWarning}
           </>
         }
