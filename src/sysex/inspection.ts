@@ -74,7 +74,7 @@ export interface PatchCapabilities {
   canExtract: boolean;
   canRename: boolean;
   canConvertToEditBuffer: boolean;
-  /** True when getSoundBytes returns bytes. */
+  /** True when getSound returns a sound. */
   canCompare: boolean;
 }
 

@@ -45,7 +45,7 @@ function listKindUses({ messageTypes, dumpLayouts = [], patchKinds = [] }: Sysex
 }
 
 /** Returns what the app can do with at least one patch kind or message type of a format. */
-export function getFormatCapabilities(format: SysexFormat): FormatCapabilities {
+function getFormatCapabilities(format: SysexFormat): FormatCapabilities {
   const uses = listKindUses(format);
   return {
     hasPatchNames: uses.some(({ kind }) => kind.name),

@@ -2,10 +2,16 @@ import { writeChecksums } from './checksums';
 import { PLAIN_CODEC, writeRange } from './codecs/PayloadCodec';
 import type { PatchContent, PatchLocation } from './descriptor';
 import { readDeviceValue, writeDeviceValue } from './deviceChannel';
-import type { InspectedMessage, InspectedPatch, Inspection, PatchCapabilities } from './inspection';
+import type {
+  ChecksumCheck,
+  InspectedMessage,
+  InspectedPatch,
+  Inspection,
+  PatchCapabilities,
+} from './inspection';
 import { encodeName, findNameProblem, getWritableLength } from './names';
 import { isSinglePatchDump } from './patchCapabilities';
-import { readSegments, sliceSegments } from './patchData';
+import { getSegmentByteRange, readSegments, sliceSegments } from './patchData';
 import { recognizeMessage } from './registry';
 
 interface PatchSource {
@@ -33,6 +39,20 @@ function getPatchSource(
   };
 }
 
+/**
+ * Lists the invalid checksums that cover mostly this patch's data. That of a whole bank is left out, because it
+ * does not identify the damaged patch.
+ */
+function listFailedPatchChecks({ messages }: Inspection, { segments }: PatchLocation): ChecksumCheck[] {
+  return segments.flatMap((segment) => {
+    const range = getSegmentByteRange(segment);
+    return (messages[segment.messageIndex]?.checksumChecks ?? []).filter(({ start, end, isValid }) => {
+      const overlapLength = Math.min(end, range.end) - Math.max(start, range.start);
+      return !isValid && 2 * overlapLength > end - start;
+    });
+  });
+}
+
 /** Runs a PatchKind conversion, then gives its messages the source's device channel and their checksums. */
 function convertPatch(
   inspection: Inspection,
@@ -45,13 +65,12 @@ function convertPatch(
     messages: dumpMessages.map((message) => message.bytes),
     slotIndex: location.slotIndex,
   });
-  const damagedMessage = dumpMessages.find((message) => message.checksum === 'invalid');
+  const isOneToOne = isSingle && results.length === dumpMessages.length;
+  const failedChecks = listFailedPatchChecks(inspection, location).slice(0, 1);
   return results.map((bytes, index) => {
     const result = recognizeMessage(new Uint8Array(bytes));
     if (deviceValue !== null) writeDeviceValue(result, deviceValue);
-    // A bank's wrong checksum does not identify the damaged patch, so only that of a single patch carries over.
-    const origin = results.length === dumpMessages.length ? dumpMessages[index] : damagedMessage;
-    writeChecksums(result, isSingle ? origin?.checksumChecks : undefined);
+    writeChecksums(result, isOneToOne ? dumpMessages[index].checksumChecks : failedChecks);
     return result.bytes;
   });
 }

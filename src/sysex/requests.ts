@@ -91,13 +91,13 @@ function listReadBackPresets(type: MessageType): RequestPreset[] {
 export function findReadBackRequest(inspection: Inspection, dumpIndex: number): ReadBackRequest | null {
   const { startIndex, messageCount } = inspection.dumps[dumpIndex];
   const messages = inspection.messages.slice(startIndex, startIndex + messageCount);
-  const firstSlotIndex = messages.map(readSlotIndex).find((slotIndex) => slotIndex !== null) ?? 0;
+  const firstSlotIndex = messages.map(readSlotIndex).find((slotIndex) => slotIndex !== null);
   const dumpBytes = messages.map((message) => message.bytes);
   for (const { type, deviceChannel } of messages) {
     const preset =
       type && listReadBackPresets(type).find((candidate) => candidate.canReadBack?.(dumpBytes) ?? true);
-    if (!preset) continue;
-    const slotIndex = firstSlotIndex / (preset.slots?.patchesPerSlot ?? 1);
+    if (!preset || (preset.slots && firstSlotIndex === undefined)) continue;
+    const slotIndex = (firstSlotIndex ?? 0) / (preset.slots?.patchesPerSlot ?? 1);
     const channel = deviceChannel ?? preset.channel?.defaultChannel ?? 1;
     const isAddressable =
       Number.isInteger(slotIndex) &&
