@@ -7,7 +7,7 @@ import { compileHeaderPattern } from '../headerPattern';
 import { findMessageType, getTypeLengths, recognizeMessage } from '../registry';
 
 const PREFIX_LENGTH = 20;
-const VARIABLE_MESSAGE_LENGTH = 200;
+const VARIABLE_MESSAGE_LENGTH = 80;
 const MAX_ATTEMPT_COUNT = 3000;
 /** Values at which headers and address ranges tend to change meaning. */
 const BOUNDARY_VALUES = [
@@ -64,7 +64,7 @@ function buildAlphaJunoBankMessage(firstSlotIndex) {
 const GROUPED_EXAMPLES = new Map([
   ['roland-d50', [buildAddressRange(0x14, 0x00, 448), buildAddressRange(0x14, 0x02, 3 * 448)]],
   ['roland-mt32', [buildAddressRange(0x16, 0x08, 2 * 256), buildAddressRange(0x16, 0x07, 14 * 38)]],
-  ['roland-jd800', [buildAddressRange(0x3d, 0x05, 3 * 384)]],
+  ['roland-jd800', [buildAddressRange(0x3d, 0x00, 384), buildAddressRange(0x3d, 0x05, 3 * 384)]],
   ['roland-alpha-juno', [Array.from({ length: 16 }, (_, index) => buildAlphaJunoBankMessage(index * 4))]],
 ]);
 

@@ -47,10 +47,12 @@ describe.each([
     encode: packSevenInEight, lastSlot: 'A99' },
   { model: 'Wavestation', header: 'F0 42 37 28 4C 01', length: 29828, records: createRecords(35, 426, 0, 16),
     encode: encodeWavestationData, lastSlot: 'RAM2-34', singleHeader: 'F0 42 37 28 40 01 22' },
-  { model: 'Wavestation', header: 'F0 42 30 28 4D 00', length: 18108, records: createRecords(50, 181, 0, 16),
-    encode: encodeWavestationData, lastSlot: 'RAM1-49', singleHeader: 'F0 42 30 28 49 00 31' },
+  { model: 'Wavestation', header: 'F0 42 30 28 4D 03', length: 18108, records: createRecords(50, 181, 0, 16),
+    encode: encodeWavestationData, lastSlot: 'Card-49', singleHeader: 'F0 42 30 28 49 03 31' },
   { model: 'Microwave', header: 'F0 3E 00 00 50', length: 11527, records: createRecords(64, 180, 148, 16, 0x7f),
     encode: appendSum, lastSlot: 'B32', singleHeader: 'F0 3E 00 00 42' },
+  { model: 'Microwave II/XT', header: 'F0 3E 0E 00 10 10 00', length: 65545, records: createRecords(256, 256, 240, 16, 0x7f),
+    encode: appendSum, lastSlot: 'B128', singleHeader: 'F0 3E 0E 00 10 20 00' },
   { model: 'K1', header: 'F0 40 00 21 00 03 00 20', length: 2825, records: createKawaiRecords(32, 88),
     encode: copyData, lastSlot: 'iD-8', singleHeader: 'F0 40 00 20 00 03 00 3F' },
   { model: 'ESQ-1', header: 'F0 0F 02 01 02', length: 8166, records: createRecords(40, 102, 0, 6),
@@ -75,7 +77,7 @@ describe.each([
   });
 });
 
-it('verifies the 222 checksums of a K4 dump and locates a wrong one', () => {
+it('verifies the 222 checksums of a K4 dump and keeps a wrong one with its patch', () => {
   const runs = [
     [64, 131],
     [64, 77],
@@ -87,7 +89,11 @@ it('verifies the 222 checksums of a K4 dump and locates a wrong one', () => {
     ...runs.flatMap(([count, length]) => createKawaiRecords(count, length)),
   );
   bytes[8 + 131 + 50] ^= 1;
-  const { messages, patches } = inspectMessages([bytes]);
+  const inspection = inspectMessages([bytes]);
+  const { messages, patches } = inspection;
+  const readExtractedChecksum = (index: number) =>
+    inspectMessages(extractPatch(inspection, index)).messages[0].checksum;
+  expect([0, 1, 2].map(readExtractedChecksum)).toEqual(['valid', 'invalid', 'valid']);
   expect(bytes).toHaveLength(15123);
   expect(messages[0].checksumChecks).toHaveLength(222);
   expect(messages[0].warnings).toMatchObject([{ code: 'checksum', byteOffset: 8 + 2 * 131 - 1 }]);

@@ -137,14 +137,12 @@ describe('MT-32 and D-10', () => {
   });
 });
 
-it('extracts a JD-800 patch at its stored address', () => {
+it('extracts a JD-800 patch to the edit buffer', () => {
   const patches = ['First', 'Second'].map((name) => createPatchData(384, { 0: name.padEnd(16) }));
   const inspection = inspectMessages(buildRolandPackets('F0 41 10 3D 12', [5, 0, 0], patches.flat()));
-  expect(inspection.patches[1]).toMatchObject({
-    name: 'Second',
-    capabilities: { canConvertToEditBuffer: false },
-  });
-  expect(extractPatch(inspection, 1)).toEqual(buildRolandPackets('F0 41 10 3D 12', [5, 3, 0], patches[1]));
+  const expected = buildRolandPackets('F0 41 10 3D 12', [0, 0, 0], patches[1]);
+  expect(extractPatch(inspection, 1)).toEqual(expected);
+  expect(listNames(expected)).toEqual(['Second']);
 });
 
 // prettier-ignore

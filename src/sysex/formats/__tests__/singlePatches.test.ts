@@ -10,6 +10,7 @@ import {
 import { setDeviceChannel } from '@/src/sysex/deviceChannel';
 import { inspectMessages } from '@/src/sysex/inspectMessages';
 import { convertToEditBuffer, findPatchNameProblem, renamePatch } from '@/src/sysex/patchOperations';
+import { findReadBackRequest } from '@/src/sysex/requests';
 import { listSounds } from '@/src/sysex/sounds';
 
 type Names = Record<number, string>;
@@ -84,6 +85,7 @@ const CASES: [string, string, string, string | null, BuildPatch, number, number,
   ['Matrix-6/1000', '07', 'F0 10 06 01 07', 'F0 10 06 0D 00', buildMatrixPatch, 0, 8],
   ['Blofeld', 'H128', 'F0 3E 13 05 10 07 7F', 'F0 3E 13 05 10 7F 00', createSumBuilder(383), 363, 16],
   ['Microwave II/XT', 'B003', 'F0 3E 0E 00 10 01 02', 'F0 3E 0E 00 10 20 00', createSumBuilder(256), 240, 16],
+  ['Microwave II/XT', '3', 'F0 3E 0E 00 11 00 02', null, createSumBuilder(256), 16, 16],
   ['Virus', 'B005', 'F0 00 20 33 01 03 10 02 05', 'F0 00 20 33 01 03 10 00 40', createVirusBuilder(1), 240, 10],
   ['Virus', 'A127', 'F0 00 20 33 01 10 10 01 7F', 'F0 00 20 33 01 10 10 00 40', createVirusBuilder(2), 240, 10],
   ['Virus', 'M5', 'F0 00 20 33 01 00 11 01 05', null, createVirusBuilder(1), 4, 10],
@@ -177,6 +179,13 @@ it('accepts 7F as any Blofeld checksum, and no other wrong value', () => {
 it('adjusts both Virus TI checksums to a new device ID', () => {
   const buildSingle = (device: string) => createVirusBuilder(2)(`F0 00 20 33 01 ${device} 10 01 00`, {});
   expect(setDeviceChannel(buildSingle('00'), 6)).toEqual(buildSingle('05'));
+});
+
+it.each([
+  ['a Virus single for a part', createVirusBuilder(2)('F0 00 20 33 01 00 10 00 03', {})],
+  ['an UltraNova patch for bank 0', createPlainBuilder(512)('F0 00 20 29 03 01 7F 01 00 09 06 00 23', {})],
+])('does not read %s back from the first stored slot', (_, bytes) => {
+  expect(findReadBackRequest(inspectMessages([bytes]), 0)).toBeNull();
 });
 
 it('checks an Elektron sound against its own length field', () => {

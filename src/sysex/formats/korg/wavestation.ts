@@ -13,6 +13,8 @@ const HEADER = 'F0 42 3g 28';
 const CONTEXT = { gap: DEFAULT_GAP, device: KORG_DEVICE };
 /** Every model has at least these. */
 const RAM_BANK_COUNT = 2;
+/** By bank byte. */
+const BANK_NAMES = ['RAM1', 'RAM2', 'ROM', 'Card', 'RAM3'];
 
 interface RecordDefinition {
   title: string;
@@ -33,7 +35,7 @@ function createRecordMessages({ title, length, bankSize, functions }: RecordDefi
   const noun = title.toLowerCase();
   const formatSlot = createBankedFormatter(
     bankSize,
-    (bank, number) => `${bank < RAM_BANK_COUNT ? 'RAM' : ''}${bank + 1}-${padNumber(number, 2)}`,
+    (bank, number) => `${BANK_NAMES[bank] ?? bank + 1}-${padNumber(number, 2)}`,
   );
   const kind: PatchKind = {
     noun,

@@ -7,20 +7,28 @@ import { buildAreaPatch, createAreaGrouping, createMemoryArea, type MemoryArea }
 
 const MODEL_ID = '3D';
 
-/** The address of the edit buffer is not confirmed, so an extracted patch keeps its stored slot. */
 const PATCH: PatchKind = {
   noun: 'patch',
   name: createAsciiName(0, 16),
   formatSlot: (slotIndex) => `I-${formatOctalSlot(slotIndex)}`,
-  buildSingle: ({ data, slotIndex }) => buildAreaPatch(MODEL_ID, STORED_AREA, slotIndex ?? 0, data),
+  buildEditBuffer: ({ data }) => buildAreaPatch(MODEL_ID, TEMPORARY_AREA, 0, data),
 };
 
-const STORED_AREA: MemoryArea = createMemoryArea(MODEL_ID, {
+const PATCH_LAYOUT = { kind: PATCH, patchLength: 384 };
+
+const TEMPORARY_AREA: MemoryArea = createMemoryArea(MODEL_ID, {
+  ...PATCH_LAYOUT,
+  label: 'Current patch',
+  effect: 'edit-buffer',
+  address: [0x00, 0x00, 0x00],
+  patchCount: 1,
+});
+
+const STORED_AREA = createMemoryArea(MODEL_ID, {
+  ...PATCH_LAYOUT,
   label: 'Patch memory',
   effect: 'stored',
   address: [0x05, 0x00, 0x00],
-  kind: PATCH,
-  patchLength: 384,
   patchCount: 64,
 });
 
@@ -30,11 +38,11 @@ export const JD800_FORMAT: SysexFormat = {
   model: 'JD-800',
   recognition: 'community',
   isCheckedOnRealDump: true,
-  sources: ['Dumps in Ahlzen/SysexSharp'],
+  sources: ['Dumps in Ahlzen/SysexSharp and jpcaruana/jsynthlib', 'sequence15.blogspot.com'],
   gap: DATA_SET_GAP,
   device: ROLAND_DEVICE,
   formatByteOffset: 4,
-  messageTypes: [STORED_AREA.type, ...createFrameTypes(MODEL_ID)],
-  ...createAreaGrouping([STORED_AREA]),
+  messageTypes: [TEMPORARY_AREA.type, STORED_AREA.type, ...createFrameTypes(MODEL_ID)],
+  ...createAreaGrouping([TEMPORARY_AREA, STORED_AREA]),
   instruments: [{ id: 'roland-jd800', name: 'JD-800', setupSteps: ROLAND_SETUP_STEPS }],
 };

@@ -1,7 +1,7 @@
 import { SUM_CHECKSUM } from '@/src/sysex/codecs/sumChecksum';
 import type { ChecksumLayout, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
 import { createAsciiName, createFallbackType } from '@/src/sysex/formats/commonFields';
-import { extendHeader, replaceHeader } from '@/src/sysex/formats/messageBuilders';
+import { buildMessage, extendHeader } from '@/src/sysex/formats/messageBuilders';
 import {
   createSimpleRequest,
   DEVICE_NUMBER_STEP,
@@ -24,8 +24,11 @@ interface SoundModel extends Pick<SysexFormat, 'id' | 'model' | 'isCheckedOnReal
   nameOffset: number;
   bankCount: number;
   editBufferBank: number;
+  /** The bank byte of a message that holds the sounds of all banks. */
+  allSoundsBank?: number;
   hasRequestChecksum: boolean;
-  otherTypes: readonly MessageType[];
+  multi: { length: number; nameOffset: number };
+  otherTypes?: readonly MessageType[];
 }
 
 const MODELS: readonly SoundModel[] = [
@@ -40,17 +43,8 @@ const MODELS: readonly SoundModel[] = [
     bankCount: 8,
     editBufferBank: 0x7f,
     hasRequestChecksum: false,
+    multi: { length: 416, nameOffset: 0 },
     otherTypes: [
-      {
-        header: 'F0 3E 13 dd 11',
-        label: 'Multi',
-        effect: (bytes) => (bytes[5] === 0x7f ? 'edit-buffer' : 'stored'),
-        lengths: [425],
-        checksum: CHECKSUM,
-        payload: PAYLOAD,
-        records: [{ kind: { noun: 'multi', name: createAsciiName(0, 16) }, length: 416 }],
-        getSlotIndex: (bytes) => (bytes[5] === 0x00 ? bytes[6] : null),
-      },
       { header: 'F0 3E 13 dd 12', label: 'Wave', effect: 'stored', lengths: [410], checksum: CHECKSUM },
     ],
   },
@@ -64,8 +58,9 @@ const MODELS: readonly SoundModel[] = [
     nameOffset: 240,
     bankCount: 2,
     editBufferBank: 0x20,
+    allSoundsBank: 0x10,
     hasRequestChecksum: true,
-    otherTypes: [],
+    multi: { length: 256, nameOffset: 16 },
   },
 ];
 
@@ -75,8 +70,10 @@ function createSoundFormat({
   nameOffset,
   bankCount,
   editBufferBank,
+  allSoundsBank,
   hasRequestChecksum,
-  otherTypes,
+  multi,
+  otherTypes = [],
   ...fields
 }: SoundModel): SysexFormat {
   const editBufferHeader = extendHeader(header, [0x10, editBufferBank]);
@@ -84,7 +81,7 @@ function createSoundFormat({
     noun: 'sound',
     name: createAsciiName(nameOffset, 16),
     formatSlot,
-    buildEditBuffer: ({ messages }) => [replaceHeader(messages[0], PAYLOAD.offset, `${editBufferHeader} 00`)],
+    buildEditBuffer: ({ data }) => [buildMessage(`${editBufferHeader} 00`, data, [0x00])],
   };
   const currentSound: MessageType = {
     header: editBufferHeader,
@@ -102,6 +99,26 @@ function createSoundFormat({
     effect: (bytes) => (bytes[5] < bankCount ? 'stored' : 'unknown'),
     getSlotIndex: (bytes) => (bytes[5] < bankCount ? bytes[5] * 128 + bytes[6] : null),
   };
+  const multiType: MessageType = {
+    ...currentSound,
+    header: `${header} 11`,
+    label: 'Multi',
+    effect: (bytes) => (bytes[5] === editBufferBank ? 'edit-buffer' : 'stored'),
+    lengths: [multi.length + 9],
+    records: [{ kind: { noun: 'multi', name: createAsciiName(multi.nameOffset, 16) }, length: multi.length }],
+    getSlotIndex: (bytes) => (bytes[5] === 0x00 ? bytes[6] : null),
+  };
+  const dumpTypes = [storedSound, currentSound, multiType, ...otherTypes];
+  if (allSoundsBank !== undefined) {
+    dumpTypes.push({
+      ...currentSound,
+      header: extendHeader(header, [0x10, allSoundsBank]),
+      label: 'All sounds',
+      effect: 'stored',
+      lengths: [bankCount * 128 * soundLength + 9],
+      records: [{ kind, length: soundLength, count: bankCount * 128 }],
+    });
+  }
   const soundRequest = createSimpleRequest(WALDORF_CONTEXT, {
     id: 'sound',
     label: 'Stored sound',
@@ -123,13 +140,7 @@ function createSoundFormat({
     ...WALDORF_FIELDS,
     ...fields,
     recognition: 'published',
-    messageTypes: [
-      storedSound,
-      currentSound,
-      ...otherTypes,
-      ...listRequestTypes(requests),
-      createFallbackType(header),
-    ],
+    messageTypes: [...dumpTypes, ...listRequestTypes(requests), createFallbackType(header)],
     instruments: [
       {
         id: fields.id,
