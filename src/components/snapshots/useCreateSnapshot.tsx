@@ -6,6 +6,7 @@ import { useRunTask } from '@/src/context/foregroundTask';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import { formatCount } from '@/src/sysex/quantities';
+import { createSubtask } from '@/src/sysex/task';
 import { ComparedSide } from '@/src/workspace/comparison/ComparedSide';
 import { createEntrySnapshot } from '@/src/workspace/comparison/sources';
 import { MAX_NAME_LENGTH, type Entry, type NewMessage, type Snapshot } from '@/src/workspace/entities';
@@ -36,8 +37,8 @@ export function useCreateSnapshot(): (content: SnapshotContent) => Promise<Snaps
 
   async function saveSelectedMessages(entry: Entry): Promise<Snapshot | undefined> {
     const loaded = await runTask({ ...TASK_LABELS, title: 'Reading the messages' }, async (task) => {
-      const messages = await workspace.loadMessages(entry.id);
-      return { messages, side: await ComparedSide.create(messages, task) };
+      const messages = await workspace.loadMessages(entry.id, createSubtask(task, 0, 0.5));
+      return { messages, side: await ComparedSide.create(messages, createSubtask(task, 0.5, 1)) };
     });
     if (!loaded) return undefined;
     const selection = await openSheet<SnapshotSelection>({

@@ -5,6 +5,7 @@ import { openMenu } from '@/src/components/overlays/openMenu';
 import { promptText } from '@/src/components/overlays/promptText';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { useWorkspace } from '@/src/context/workspace';
+import { createSubtask } from '@/src/sysex/task';
 import { MAX_NAME_LENGTH, type Snapshot } from '@/src/workspace/entities';
 
 export function useSnapshotMenu(): (snapshot: Snapshot) => Promise<void> {
@@ -25,11 +26,10 @@ export function useSnapshotMenu(): (snapshot: Snapshot) => Promise<void> {
   async function copyToLibrary({ id, name }: Snapshot): Promise<void> {
     const entry = await runTask(
       { title: 'Copying to the library', failureMessage: 'The snapshot could not be copied.' },
-      async (task) =>
-        workspace.addEntry(
-          { name, origin: 'recovery', messages: await workspace.loadSnapshotMessages(id) },
-          task,
-        ),
+      async (task) => {
+        const messages = await workspace.loadSnapshotMessages(id, createSubtask(task, 0, 0.5));
+        return workspace.addEntry({ name, origin: 'recovery', messages }, createSubtask(task, 0.5, 1));
+      },
     );
     if (entry) router.push({ pathname: '/entry/[id]', params: { id: entry.id } });
   }

@@ -32,9 +32,11 @@ export async function compareSources(
   after: ComparisonSource,
   task: Task,
 ): Promise<Comparison> {
-  const loadMessages = ({ type, id }: ComparisonSource): Promise<Message[]> =>
-    type === 'snapshot' ? workspace.loadSnapshotMessages(id) : workspace.loadMessages(id);
-  return compareMessages(await loadMessages(before), await loadMessages(after), task);
+  const loadMessages = ({ type, id }: ComparisonSource, subtask: Task): Promise<Message[]> =>
+    type === 'snapshot' ? workspace.loadSnapshotMessages(id, subtask) : workspace.loadMessages(id, subtask);
+  const beforeMessages = await loadMessages(before, createSubtask(task, 0, 0.25));
+  const afterMessages = await loadMessages(after, createSubtask(task, 0.25, 0.5));
+  return compareMessages(beforeMessages, afterMessages, createSubtask(task, 0.5, 1));
 }
 
 /** Creates a snapshot of all messages of the entries, in the order of entryIds. Rejects if one is unreadable. */
