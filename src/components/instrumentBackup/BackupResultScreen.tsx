@@ -84,7 +84,7 @@ function SessionScreen({ session }: { session: BackupSession }): ReactElement {
               <>
                 <ValueStrip
                   values={[
-                    { label: 'Requested', value: formatInteger(backup.parts.length) },
+                    { label: 'Expected', value: formatInteger(backup.parts.length) },
                     { label: 'Received', value: formatInteger(backup.parts.length - missingCount) },
                     {
                       label: 'Missing',

@@ -21,7 +21,6 @@ export function RequestBytesCard({ steps }: { steps: readonly ReviewStep[] }): R
           <AppText variant="mono" selectable>
             {formatHexBytes(step.bytes)}
           </AppText>
-
           <View style={layoutStyles.wrapRow}>
             <AppText variant="detail">{`Then a gap of ${step.formatGap.ms} ms`}</AppText>
             <Badge

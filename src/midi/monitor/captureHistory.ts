@@ -43,6 +43,8 @@ interface OpenCapture {
   id: number;
   earlierDumps: CapturedDump | null;
   lastDump: CapturedDump;
+  /** The preceding capture of the same transmission, while this one has a single dump. */
+  previousId?: number;
 }
 
 function createCaptureMatcher(captures: readonly Capture[]): (capture: Capture) => boolean {
@@ -89,12 +91,16 @@ export function createCaptureHistory(clock: Clock): CaptureHistory {
     let open = openCapturesBySourceId.get(sourceId);
     if (open && !(capturesById.has(open.id) && canExtendCapture(open, messages))) open = undefined;
     splitIntoDumps(open ? open.lastDump.messages.concat(messages) : messages).forEach((dump, index) => {
-      if (open && index === 0) {
+      const isNewDump = !open || index > 0;
+      // A dump of several messages may have no slot until its last one, and can join a bank only then.
+      const previous = capturesById.get((isNewDump ? open?.id : open?.previousId) ?? -1);
+      if (previous && continuesBank(previous, dump)) {
+        if (open && !isNewDump) capturesById.delete(open.id);
+        open = { id: previous.id, earlierDumps: previous, lastDump: dump };
+      } else if (open && !isNewDump) {
         open = { ...open, lastDump: dump };
-      } else if (open && continuesBank(open.lastDump, dump)) {
-        open = { id: open.id, earlierDumps: joinDumps(open.earlierDumps, open.lastDump), lastDump: dump };
       } else {
-        open = { id: ++lastCaptureId, earlierDumps: null, lastDump: dump };
+        open = { id: ++lastCaptureId, earlierDumps: null, lastDump: dump, previousId: open?.id };
       }
       openCapturesBySourceId.set(sourceId, open);
       const joinedDump = joinDumps(open.earlierDumps, dump);

@@ -1,5 +1,6 @@
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { createDevRig, DROPPED_BYTE_FAULT } from '@/dev/createDevRig';
+import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 
 import { createMidiHarness, createTestMessage, toHex } from '../../__tests__/midiHarness';
 import { Emitter } from '../../Emitter';
@@ -65,6 +66,19 @@ describe('grouping', () => {
     await clock.runUntilIdle();
     expect(summarizeCaptures(getCaptures())).toEqual([[4, expect.stringMatching(/between .*2 and .*4$/)]]);
   });
+
+  it.each([0, 40, 150])(
+    'joins multi-message voices %i ms apart into one bank, and flags an absent one',
+    async (gapMs) => {
+      const { clock, device, getCaptures } = await setUp();
+      for (const message of [0, 1, 3, 4].flatMap((slotIndex) => buildRefaceDxVoice({ slotIndex }))) {
+        device.inject(message);
+        await clock.advance(gapMs);
+      }
+      await clock.runUntilIdle();
+      expect(summarizeCaptures(getCaptures())).toEqual([[28, 'Nothing arrived between 2 and 4']]);
+    },
+  );
 
   it('treats the dumps of one source as one transmission until a pause of over 2 s', async () => {
     const { clock, dx7, device, getCaptures } = await setUp();
