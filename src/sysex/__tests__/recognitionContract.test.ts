@@ -8,7 +8,6 @@ import { listInstruments } from '../instruments';
 import { listRegisteredTypes, matchesType } from '../registry';
 import { listRepairs } from '../repairs';
 import { listSounds } from '../sounds';
-import { summarizeMessages } from '../summarizeMessages';
 import { buildExampleMessage } from './contractExamples';
 
 const EXAMPLES = ALL_FORMATS.map((format) => [
