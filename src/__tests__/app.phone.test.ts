@@ -74,7 +74,7 @@ describe('routes', () => {
     await launchApp(createPhone().services);
     await act(async () => router.navigate('/instrument-backup?instrumentId=yamaha-tx81z'));
     await pressText('Back up…');
-    await pressText('Simulated TX81Z');
+    await expectText('To Simulated TX81Z');
     await pressText('Confirm and send');
     await advanceTime(30_000);
     expect(screen).toHavePathname('/instrument-backup-result');
