@@ -7,10 +7,15 @@ import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
 import { buildItemContent } from './itemContent';
 import { loadReceiptItem, type ReviewLibrary } from './libraryRequests';
 import { groupReceiptSteps } from './receiptSteps';
-import { buildPresetSteps, type ReviewItem, type ReviewRequest, type ReviewStep } from './reviewRequest';
-import type { ReadBackResult, Receipt, ReceiptItem } from './types';
-
-const MAX_UNANSWERED_STEP_COUNT = 3;
+import { getRememberedChannel } from './requestTargets';
+import {
+  buildPresetSteps,
+  MAX_UNANSWERED_REQUEST_COUNT,
+  type ReviewItem,
+  type ReviewRequest,
+  type ReviewStep,
+} from './reviewRequest';
+import type { ReadBackResult, Receipt, ReceiptItem, SendChoice } from './types';
 
 /** A dump that was sent, and the request that reads it. */
 interface ReadBackTarget {
@@ -135,17 +140,30 @@ function compareReplies(
   return result;
 }
 
+/** A Circuit patch holds no channel, but the Program Change that selects it needs one. */
+function getRequestChannel(
+  { item, inspection, dumpIndex, request }: ReadBackTarget,
+  choices: readonly SendChoice[],
+): number {
+  const { deviceChannel } = inspection.messages[inspection.dumps[dumpIndex].startIndex];
+  return deviceChannel === null
+    ? getRememberedChannel(choices, request.preset, item.destinationId)
+    : request.parameters.channel;
+}
+
 /** onResult is not called when the transfer ends before any patch was checked. */
 export function createReadBackRequest(
   title: string,
   { targets, sentPatchCount }: ReadBackScope,
+  choices: readonly SendChoice[],
   onResult: (result: ReadBackResult) => Promise<void> | void,
 ): ReviewRequest {
   const groups: { item: ReceiptItem; steps: ReviewStep[]; stepTargets: ReadBackTarget[] }[] = [];
   for (const target of targets) {
     if (groups.at(-1)?.item !== target.item) groups.push({ item: target.item, steps: [], stepTargets: [] });
     const group = groups[groups.length - 1];
-    for (const step of buildPresetSteps(target.request.preset, target.request.parameters)) {
+    const parameters = { ...target.request.parameters, channel: getRequestChannel(target, choices) };
+    for (const step of buildPresetSteps(target.request.preset, parameters)) {
       group.steps.push(step);
       group.stepTargets.push(target);
     }
@@ -161,7 +179,7 @@ export function createReadBackRequest(
       options: { deviceChannel: item.options.deviceChannel },
       hasFixedBytes: true,
     })),
-    maxUnansweredStepCount: MAX_UNANSWERED_STEP_COUNT,
+    maxUnansweredStepCount: MAX_UNANSWERED_REQUEST_COUNT,
     isDiagnostic: true,
     onReply({ itemIndex, itemStepIndex, messages, isInterrupted }) {
       const target = groups[itemIndex].stepTargets[itemStepIndex];

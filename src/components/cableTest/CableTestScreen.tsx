@@ -10,7 +10,7 @@ import { usePorts } from '@/src/context/ports';
 import { showToast } from '@/src/context/toast';
 import { useOpenReview } from '@/src/context/transfer';
 import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
-import { findReplySources, getPortKeyName, resolveDestination } from '@/src/midi/portKeys';
+import { findReplySources, getOnlyPortKey, getPortKeyName, resolveDestination } from '@/src/midi/portKeys';
 import { createCableTestRequest, findSlowerPacing, type CableTestResult } from '@/src/transfer/cableTest';
 import {
   arePacingSettingsEqual,
@@ -26,10 +26,14 @@ export function CableTestScreen(): ReactElement {
   const profiles = useWorkspaceState((state) => state.profiles);
   const { sources, destinations } = usePorts();
   const openReview = useOpenReview();
-  const [destinationId, setDestinationId] = useState<string | null>(null);
-  const [sourceId, setSourceId] = useState<string | null>(null);
+  const [chosenDestinationId, setDestinationId] = useState<string | null>(null);
+  const [chosenSourceId, setSourceId] = useState<string | null>(null);
   const [latestResult, setLatestResult] = useState<CableTestResult | null>(null);
 
+  const destinationId = chosenDestinationId ?? getOnlyPortKey(destinations);
+  const resolution = resolveDestination(destinationId ?? '', destinations);
+  const replySources = resolution.status === 'connected' ? findReplySources(resolution.port, sources) : [];
+  const sourceId = chosenSourceId ?? getOnlyPortKey(replySources);
   const destinationName = getPortKeyName(destinationId ?? '');
   const profile = findPacingProfile(profiles, destinationName);
   const isResultCurrent =
@@ -37,14 +41,13 @@ export function CableTestScreen(): ReactElement {
   const result = isResultCurrent ? latestResult : null;
 
   function chooseDestination(chosenId: string): void {
-    const resolution = resolveDestination(chosenId, destinations);
-    const replySources = resolution.status === 'connected' ? findReplySources(resolution.port, sources) : [];
     setDestinationId(chosenId);
-    setSourceId(replySources.length === 1 ? replySources[0].key : null);
+    setSourceId(null);
   }
 
   function showResult(testResult: CableTestResult): void {
     setDestinationId(testResult.destinationId);
+    setSourceId(testResult.sourceId);
     setLatestResult(testResult);
   }
 

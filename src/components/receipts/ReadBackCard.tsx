@@ -20,7 +20,7 @@ const COLLAPSED_PROBLEM_COUNT = 5;
 const PROBLEM_TEXTS = {
   different: {
     label: 'different on the instrument',
-    advice: 'Check that memory protection is off, then send again.',
+    advice: 'Check that memory protection is off and the channel is right, then send again.',
   },
   damaged: {
     label: 'came back damaged',
@@ -89,8 +89,11 @@ export function ReadBackCard({ receipt }: { receipt: Receipt }): ReactElement | 
 
   function reviewReadBack(readableScope: ReadBackScope): void {
     openReview({
-      ...createReadBackRequest(receipt.title, readableScope, (value) =>
-        workspace.saveReadBack(receipt.id, value),
+      ...createReadBackRequest(
+        receipt.title,
+        readableScope,
+        workspace.store.getState().preferences.sendChoices,
+        (value) => workspace.saveReadBack(receipt.id, value),
       ),
       nextScreen: { href: `/receipt/${encodeURIComponent(receipt.id)}`, label: 'Show the result' },
     });

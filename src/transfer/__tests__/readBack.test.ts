@@ -1,7 +1,10 @@
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
+import { findInstrument } from '@/src/sysex/instruments';
 
+import { buildBackupRequest } from '../instrumentBackup/backupRequest';
+import { createInstrumentBackup } from '../instrumentBackup/instrumentBackup';
 import { createReadBackRequest, loadReadBackScope } from '../readBack';
 import {
   buildMessage,
@@ -20,8 +23,11 @@ beforeEach(async () => {
 
 async function startReadBack(receipt) {
   const scope = await loadReadBackScope(harness.library, receipt);
-  const request = createReadBackRequest('Test', scope, (result) =>
-    harness.workspace.saveReadBack(receipt.id, result),
+  const request = createReadBackRequest(
+    'Test',
+    scope,
+    harness.workspace.store.getState().preferences.sendChoices,
+    (result) => harness.workspace.saveReadBack(receipt.id, result),
   );
   const { session, finish } = await harness.start(request);
   return { session, finish: () => finish().then(() => harness.workspace.loadReceipt(receipt.id)) };
@@ -75,6 +81,33 @@ test('an instrument on another channel gives no reply', async () => {
 
   expect(result.problems).toMatchObject([{ status: 'no-reply' }]);
   expect(harness.getWireMessages(TX81Z).at(-1)[2]).toBe(0x28);
+});
+
+test('a Circuit patch is selected on the channel of its last backup', async () => {
+  harness.transport.addDevice({ name: 'Circuit' });
+  const target = {
+    instrument: findInstrument('novation-circuit'),
+    destinationId: harness.getKey('Circuit'),
+    channel: 5,
+  };
+  await harness.send(buildBackupRequest(createInstrumentBackup(target), () => {}));
+  const patch = Uint8Array.of(
+    0xf0,
+    0x00,
+    0x20,
+    0x29,
+    0x01,
+    0x60,
+    0x01,
+    9,
+    0x00,
+    ...Array(340).fill(0x20),
+    0xf7,
+  );
+
+  await runReadBack(await sendMessages([patch], 'Circuit'));
+
+  expect([...harness.getWireMessages('Circuit').at(-2)]).toEqual([0xc4, 9]);
 });
 
 test('only the last dump sent to a slot is compared', async () => {
