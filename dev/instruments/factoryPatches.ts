@@ -19,7 +19,7 @@ export function getFactoryPatchName(patchNumber: number): string {
 export const FIRST_PATCH_NUMBERS = { prophet08: 0, dx7: 256, tx81z: 288, refaceDx: 352, deepMind12: 384 };
 
 /** Returns reproducible pseudo-random parameters; the one at each index is at most maxValues[index]. */
-export function createParameters(seed: number, maxValues: readonly number[]): Uint8Array {
+function createParameters(seed: number, maxValues: readonly number[]): Uint8Array {
   let state = Math.imul(seed + 1, 0x9e3779b1);
   return Uint8Array.from(maxValues, (maxValue) => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;

@@ -10,7 +10,7 @@ import {
 
 const DEVICE = { name: 'Internal loopback', manufacturer: 'Sevenbit', serialNumber: null };
 
-export const LOOPBACK_SOURCE: MidiPort = { ...DEVICE, id: 'loopback:source', direction: 'source' };
+const LOOPBACK_SOURCE: MidiPort = { ...DEVICE, id: 'loopback:source', direction: 'source' };
 export const LOOPBACK_DESTINATION: MidiPort = {
   ...DEVICE,
   id: 'loopback:destination',

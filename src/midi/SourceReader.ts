@@ -3,7 +3,7 @@ import { createSysexParser, type FramedMessage, type SysexParser } from '@/src/s
 
 import type { Clock } from './Clock';
 
-export const INACTIVITY_TIMEOUT_MS = 1000;
+const INACTIVITY_TIMEOUT_MS = 1000;
 export const MAX_CAPTURED_MESSAGE_BYTES = 16 * 1024 * 1024;
 
 // The end of the timeout is a separate timer. If the JavaScript thread was blocked, input that queued up

@@ -31,3 +31,7 @@ export function formatDuration(durationMs: number): string {
   const seconds = Math.round(durationMs / 1000);
   return `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
 }
+
+export function countMessageBytes(messages: readonly { bytes: Uint8Array }[]): number {
+  return messages.reduce((byteCount, { bytes }) => byteCount + bytes.length, 0);
+}

@@ -7,6 +7,7 @@ import {
   type ConnectedPort,
   type PortResolution,
 } from '@/src/midi/portKeys';
+import { countMessageBytes } from '@/src/sysex/quantities';
 import type { Task } from '@/src/sysex/task';
 
 import { listBlockers, listWarnings } from './draftProblems';
@@ -122,7 +123,7 @@ export async function buildTransferDraft(
     blockers: listBlockers(items, environment.capabilities),
     warnings: [...(request.warnings ?? []), ...listWarnings(items, environment.capabilities)],
     stepCount: steps.length,
-    byteCount: steps.reduce((sum, step) => sum + step.bytes.length, 0),
+    byteCount: countMessageBytes(steps),
     durationMs: steps.reduce((sum, step) => sum + step.durationMs, 0),
     maxUnansweredStepCount: request.maxUnansweredStepCount ?? Infinity,
   };

@@ -1,3 +1,4 @@
+import { countMessageBytes } from '@/src/sysex/quantities';
 import { BLOCKING_TASK } from '@/src/sysex/task';
 import { pacingProfileSchema } from '@/src/transfer/types';
 
@@ -13,7 +14,7 @@ export function buildSnapshot(
   messages: readonly NewMessage[],
   reference: ContentReference,
 ): Snapshot {
-  const byteCount = messages.reduce((sum, { bytes }) => sum + bytes.length, 0);
+  const byteCount = countMessageBytes(messages);
   return { id, name: normalizeName(name), createdAt, messageCount: messages.length, byteCount, ...reference };
 }
 

@@ -12,13 +12,8 @@ import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { Toggle } from '@/src/components/common/Toggle';
 import { TERMINATION_LABELS } from '@/src/components/inspector/MessageFacts';
 import type { IncomingMessage } from '@/src/midi/midiInput';
-import {
-  countMessageBytes,
-  describeDumpMessage,
-  getCaptureTitle,
-  type Capture,
-} from '@/src/midi/monitor/captures';
-import { formatByteCount, formatCount } from '@/src/sysex/quantities';
+import { describeDumpMessage, getCaptureTitle, type Capture } from '@/src/midi/monitor/captures';
+import { countMessageBytes, formatByteCount, formatCount } from '@/src/sysex/quantities';
 import { layoutStyles, sizes, spacing } from '@/src/theme/layout';
 
 /** Formats time, source, length and termination: "21:04:12 · reface DX · 241 B · F7". The last two do not wrap. */

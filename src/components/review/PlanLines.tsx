@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/src/components/common/AppText';
 import { Badge } from '@/src/components/common/Badge';
 import type { EffectKind } from '@/src/sysex/descriptor';
-import { formatByteCount, formatCount } from '@/src/sysex/quantities';
+import { countMessageBytes, formatByteCount, formatCount } from '@/src/sysex/quantities';
 import { layoutStyles } from '@/src/theme/layout';
 import type { DraftItem, DraftStep } from '@/src/transfer/draft';
 import { describeGaps, summarizeEffects, type EffectSummary } from '@/src/transfer/summaries';
@@ -41,7 +41,7 @@ export function PlanItemLines({
   firstSha: string | undefined;
 }): ReactElement {
   const { name, model, steps, skippedStepCount } = item;
-  const byteCount = steps.reduce((sum, step) => sum + step.bytes.length, 0);
+  const byteCount = countMessageBytes(steps);
   return (
     <>
       <View style={layoutStyles.row}>

@@ -1,4 +1,5 @@
 import { findStatusByte, MAX_DATA_BYTE, SYSEX_START } from '@/src/sysex/framing/statusBytes';
+import { countMessageBytes } from '@/src/sysex/quantities';
 import { getExpectedLengths } from '@/src/sysex/registry';
 
 import type { LocatedMessage } from './splitMessages';
@@ -70,7 +71,7 @@ export function selectMessages(fileBytes: Uint8Array, candidates: LocatedMessage
     return isSelected;
   });
 
-  const messageByteCount = messages.reduce((sum, { bytes }) => sum + bytes.length, 0);
+  const messageByteCount = countMessageBytes(messages);
   const isSysexFile =
     candidates.length - messages.length <= MAX_WRAPPER_FRAGMENT_COUNT ||
     messageByteCount * 2 >= fileBytes.length;

@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { countMessageBytes } from '@/src/sysex/quantities';
+
 import type { Clock } from '../Clock';
 import type { IncomingMessage } from '../midiInput';
 import {
   continuesBank,
-  countMessageBytes,
   estimatePauseMs,
   joinDumps,
   MAX_TRANSMISSION_PAUSE_MS,

@@ -157,7 +157,3 @@ export function describeDumpMessage(message: IncomingMessage): { title: string; 
     problem: describeMessageProblem(message, { ...inspected, warnings }),
   };
 }
-
-export function countMessageBytes(messages: readonly { bytes: Uint8Array }[]): number {
-  return messages.reduce((byteCount, message) => byteCount + message.bytes.length, 0);
-}

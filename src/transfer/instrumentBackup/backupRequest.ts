@@ -1,6 +1,6 @@
 import { createCapturedMessage } from '@/src/midi/capturedMessage';
-import { countMessageBytes } from '@/src/midi/monitor/captures';
 import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { countMessageBytes } from '@/src/sysex/quantities';
 import { convertToStoredForm } from '@/src/sysex/requests';
 
 import { buildRequestItem } from '../requestTargets';

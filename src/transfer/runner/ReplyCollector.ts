@@ -2,6 +2,7 @@ import type { Clock } from '@/src/midi/Clock';
 import type { IncomingMessage, MidiInput } from '@/src/midi/midiInput';
 import type { Unsubscribe } from '@/src/midi/MidiTransport';
 import type { ConnectedPort } from '@/src/midi/portKeys';
+import { countMessageBytes } from '@/src/sysex/quantities';
 import { matchesReply } from '@/src/sysex/requests';
 
 import type { ReplyExpectation } from '../reviewRequest';
@@ -50,7 +51,7 @@ export class ReplyCollector {
   getReceivedByteCount(): number {
     const { input } = this.dependencies;
     return (
-      this.messages.reduce((sum, message) => sum + message.bytes.length, 0) +
+      countMessageBytes(this.messages) +
       this.sources.reduce((sum, source) => sum + input.getPendingByteCount(source.id), 0)
     );
   }

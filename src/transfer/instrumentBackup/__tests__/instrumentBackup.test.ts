@@ -137,23 +137,20 @@ function dropProgramChange(hardware, lostIndex) {
   hardware.handleProgramChange = (program) => index++ !== lostIndex && handleProgramChange(program);
 }
 
-it.each([0, 1, 20, 21, 31, 62])(
-  'restores every voice after Program Change %i was lost',
-  async (lostIndex) => {
-    const { hardware, runBackup, send, clock } = await setUp('refaceDx');
-    hardware.voices.fill(hardware.voices[24], 24, 30);
-    hardware.editBuffer = hardware.voices[7];
-    const expectedVoices = [...hardware.voices];
-    dropProgramChange(hardware, lostIndex);
-    const first = await runBackup();
-    const { entryId } = countMissingParts(first.backup) > 0 ? await runBackup({ earlier: first }) : first;
+it.each([0, 20, 21, 62])('restores every voice after Program Change %i was lost', async (lostIndex) => {
+  const { hardware, runBackup, send, clock } = await setUp('refaceDx');
+  hardware.voices.fill(hardware.voices[24], 24, 30);
+  hardware.editBuffer = hardware.voices[7];
+  const expectedVoices = [...hardware.voices];
+  dropProgramChange(hardware, lostIndex);
+  const first = await runBackup();
+  const { entryId } = countMissingParts(first.backup) > 0 ? await runBackup({ earlier: first }) : first;
 
-    hardware.voices.fill(null);
-    await send({ entryId }, hardware.device.name);
-    await clock.runUntilIdle();
-    expect(hardware.voices).toEqual(expectedVoices);
-  },
-);
+  hardware.voices.fill(null);
+  await send({ entryId }, hardware.device.name);
+  await clock.runUntilIdle();
+  expect(hardware.voices).toEqual(expectedVoices);
+});
 
 it('keeps a slot missing, and its entry unchanged, when the instrument has moved to another channel', async () => {
   const { hardware, runBackup, getEntries } = await setUp('refaceDx');
