@@ -19,7 +19,9 @@ async function captureScreens(app: AppDriver): Promise<Buffer[]> {
   }
 
   await app.open();
-  await app.page.addStyleTag({ content: '[data-testid=dev-panel], [data-testid=toast] { display: none }' });
+  await app.page.addStyleTag({
+    content: '[data-testid=dev-panel], [data-testid=toast] { display: none !important }',
+  });
   for (const name of SAMPLE_NAMES) {
     await app.openTabRoot('Explore');
     await app.pressButton(/^Samples/);
