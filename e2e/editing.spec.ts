@@ -1,5 +1,5 @@
 import { corruptChecksum, joinMessages, parseHex } from '@/dev/fixtures/bytes';
-import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
+import { buildDx7Voice } from '@/dev/fixtures/dx7';
 
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/test';
@@ -27,25 +27,6 @@ async function saveCopy(app: AppDriver, expectedName: string) {
   await app.pressDialogButton('Save');
   await expect(app.getTitle()).toHaveText(expectedName);
 }
-
-test('acceptance 4: Repair makes a new entry with a valid checksum and leaves the original unchanged', async ({
-  app,
-}) => {
-  const bank = buildDx7Bank();
-  const exportEntry = async () =>
-    (await app.captureDownload(() => app.chooseMenuItem('Share as .syx'))).bytes;
-  await app.open();
-  await app.importEntry('Damaged', corruptChecksum(bank));
-  await app.chooseMenuItem('Repair');
-  await expect(app.getText('Byte 4,102')).toBeVisible();
-  await app.pressButton('Save repaired copy');
-
-  await expect(app.getTitle()).toHaveText('Damaged (repaired)');
-  await expect(app.page.getByRole('group', { name: 'Checksum: OK' })).toBeVisible();
-  expect(await exportEntry()).toEqual(bank);
-  await app.openEntry('Damaged');
-  expect(await exportEntry()).toEqual(corruptChecksum(bank));
-});
 
 test('clearing bit 7 is a separate repair with a caution', async ({ app }) => {
   const voice = buildDx7Voice();

@@ -1,30 +1,11 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strToU8, unzipSync } from 'fflate';
 
-import { corruptChecksum } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
-import { buildFourOpBank } from '@/dev/fixtures/fourOp';
 
 import { expect, test } from './support/test';
 
 const BANK = buildDx7Bank({ names: ['WARM PAD'] });
 const HEADERLESS_BANK = buildDx7Bank({ seed: 1 }).slice(6, -2);
-
-test('acceptance 2: a 4-op bank of the wrong length is identified by its format byte, with a warning', async ({
-  app,
-}) => {
-  const bank = buildFourOpBank({ names: ['LatelyBass'] });
-  await app.open();
-  await app.importFiles([
-    { name: 'Long bank.syx', bytes: Uint8Array.from([...bank.slice(0, -2), 0, ...bank.slice(-2)]) },
-  ]);
-  await expect(app.page.getByRole('group', { name: 'Flagged: 1' })).toBeVisible();
-  await app.pressButton(/Long bank\.syx/);
-
-  await expect(app.getTitle()).toHaveText('Long bank');
-  await expect(app.page.getByRole('group', { name: /^Model: (4-op|TX81Z)/i })).toBeVisible();
-  await expect(app.getText('LatelyBass')).toBeVisible();
-  await expect(app.getText(/Wrong length: 4,?105 bytes, expected 4,?104/)).toBeVisible();
-});
 
 test('a zip reports each file, and the whole import can be tagged and undone', async ({ app }) => {
   const zip = zipSync({

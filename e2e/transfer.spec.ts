@@ -1,12 +1,6 @@
-import { createHash } from 'node:crypto';
-
-import { joinMessages, parseHex } from '@/dev/fixtures/bytes';
+import { parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
-import { buildFourOpVoice } from '@/dev/fixtures/fourOp';
-import { buildReceipt } from '@/dev/fixtures/workspace';
 
-import type { AppDriver } from './support/AppDriver';
-import { configureSetItem, createSendSet } from './support/sendSets';
 import { expect, test } from './support/test';
 import {
   chooseDestination,
@@ -18,104 +12,6 @@ import {
 } from './support/transfer';
 
 const DX7 = 'Simulated DX7';
-const TX81Z = 'Simulated TX81Z';
-
-async function setTx81zConnected(app: AppDriver, isConnected: boolean) {
-  await app.page.evaluate((value) => {
-    const device = sevenbitDev.rig.transport.devices.find(({ name }) => name === 'Simulated TX81Z')!;
-    if (value) device.replug();
-    else device.unplug();
-  }, isConnected);
-}
-
-test('acceptance 6: a set item whose destination is disconnected blocks Review, and nothing is sent', async ({
-  app,
-}) => {
-  await app.open();
-  await app.importEntry('Friday bank', buildDx7Bank());
-  await app.importEntry('Rubber bass', joinMessages(buildFourOpVoice()));
-  await createSendSet(app, 'Friday', ['Friday bank', 'Rubber bass'], DX7);
-  await configureSetItem(app, 'Rubber bass', { destinationName: TX81Z, deviceChannel: 2 });
-  await setTx81zConnected(app, false);
-
-  await app.pressButton('Review');
-
-  await expect(app.page.getByRole('alert').filter({ hasText: 'Sending is blocked' })).toContainText(
-    `${TX81Z} is not connected`,
-  );
-  await expect(app.getButton('Confirm and send')).toBeDisabled();
-  expect(await getAcceptedBytes(app)).toHaveLength(0);
-
-  await setTx81zConnected(app, true);
-  await completeTransfer(app);
-  expect(await getAcceptedBytes(app, DX7)).toEqual(buildDx7Bank());
-  expect(await getAcceptedBytes(app, TX81Z)).toEqual(joinMessages(buildFourOpVoice({ channel: 2 })));
-});
-
-test('acceptance 7: Cancel leaves later steps unsent, and the rest needs a new confirmation', async ({
-  app,
-}) => {
-  const banks = await startLongTransfer(app);
-
-  await app.pressButton('Cancel');
-
-  await expectReceipt(app, 'Cancelled');
-  const sentBytes = await getAcceptedBytes(app);
-  const sentCount = sentBytes.length / 4104;
-  expect(sentBytes).toEqual(joinMessages(banks.slice(0, sentCount)));
-  await expect(app.getText(`${sentCount} of ${banks.length} messages sent`).first()).toBeVisible();
-
-  await app.pressButton('Review the rest');
-  await expect(app.page.getByRole('group', { name: `Messages: ${banks.length - sentCount}` })).toBeVisible();
-  await expect(app.getButton('Confirm and send')).toBeEnabled();
-  expect(await getAcceptedBytes(app)).toHaveLength(sentBytes.length);
-});
-
-test('acceptance 8: with 200 receipts, a completed transfer replaces the oldest', async ({ app }) => {
-  await app.open();
-  const receipts = Array.from({ length: 200 }, (_, index) =>
-    buildReceipt(`old-${index}`, { title: `Transfer ${index}` }),
-  );
-  await app.page.evaluate(async ([oldest, secondOldest, ...others]) => {
-    await sevenbitDev.workspace.saveReceipt(oldest);
-    await sevenbitDev.workspace.saveReceipt(secondOldest);
-    await Promise.all(others.map((receipt) => sevenbitDev.workspace.saveReceipt(receipt)));
-  }, receipts);
-  await app.importEntry('Newest', buildDx7Voice());
-  await app.pressButton('Send…');
-  await completeTransfer(app, DX7);
-
-  await app.open('/receipt/old-1');
-  await expect(app.getText('Transfer 1')).toBeVisible();
-  await app.open('/receipt/old-0');
-  await expect(app.getText('This receipt isn’t here')).toBeVisible();
-  await app.pressButton('Open receipts');
-  await expect(app.getText('200 receipts')).toBeVisible();
-  await app.pressButton(/^Newest/);
-  await expect(app.getText(createHash('sha256').update(buildDx7Voice()).digest('hex'))).toBeVisible();
-  await expect(app.getText('operating system’s result only')).toBeVisible();
-});
-
-test('acceptance 12: the shortcut of a send set opens Review, and nothing is sent until Confirm', async ({
-  app,
-}) => {
-  await app.open();
-  await app.importEntry('Friday bank', buildDx7Bank());
-  await createSendSet(app, 'Friday', ['Friday bank'], DX7);
-  const setId = new URL(app.page.url()).pathname.split('/').pop();
-
-  await app.open(`/review?setId=${setId}&confirm=true`);
-
-  await expect(app.getButton('Confirm and send')).toBeEnabled();
-  await expect(app.getText('Replaces stored voices 1–32')).toBeVisible();
-  expect(await getAcceptedBytes(app)).toHaveLength(0);
-  await completeTransfer(app);
-  expect(await getAcceptedBytes(app, DX7)).toEqual(buildDx7Bank());
-
-  await app.page.reload();
-  await expectReceipt(app, 'Completed');
-  expect(await getAcceptedBytes(app)).toHaveLength(0);
-});
 
 test('a patch is tried in two taps, with the remembered destination and options', async ({ app }) => {
   await app.open();

@@ -25,6 +25,8 @@ test('read-back verifies a bank, fails on a faulty cable, and leaves the outcome
   });
   await verifyByReadingBack(app, '1 patch came back damaged');
 
+  // The browser's history follows a dismissed modal asynchronously.
+  await expect(app.page).toHaveURL(/\/receipt\//);
   await app.page.reload();
   await expectReceipt(app, 'Completed');
   await expect(app.getText(/^Not verified/)).toBeVisible();

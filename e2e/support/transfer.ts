@@ -70,3 +70,14 @@ export async function startLongTransfer(app: AppDriver): Promise<Uint8Array[]> {
   await app.page.waitForFunction(() => sevenbitDev.rig.transport.sendLog.length > 0);
   return banks;
 }
+
+export async function setDeviceConnected(app: AppDriver, deviceName: string, isConnected: boolean) {
+  await app.page.evaluate(
+    (values) => {
+      const device = sevenbitDev.rig.transport.devices.find(({ name }) => name === values.deviceName)!;
+      if (values.isConnected) device.replug();
+      else device.unplug();
+    },
+    { deviceName, isConnected },
+  );
+}
