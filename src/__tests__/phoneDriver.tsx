@@ -27,7 +27,7 @@ interface ToolbarItem {
 }
 
 export function createPhone(storage = new MemoryStorage()) {
-  const clock = { ...systemClock, yieldToEventLoop: async () => {} };
+  const clock = { ...systemClock, timerResolutionMs: 0, yieldToEventLoop: async () => {} };
   const rig = createDevRig(clock);
   const services: Services = {
     midi: rig.transport,

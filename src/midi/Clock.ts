@@ -1,4 +1,6 @@
 export interface Clock {
+  /** Set when timers fire only at this interval. yieldToEventLoop must then resolve sooner, and let time pass. */
+  readonly timerResolutionMs?: number;
   /** Monotonic time in milliseconds, for durations. */
   getMonotonicMs(): number;
   /** Wall-clock time, for timestamps. */

@@ -133,7 +133,8 @@ export function createAudition({
       return true;
     } finally {
       // A transfer that started in the meantime may be using this port.
-      if (!isTransferRunning()) transport.close(portId).catch(() => {});
+      if (!isTransferRunning())
+        await applyTimeout(transport.close(portId), SEND_TIMEOUT_MS, clock).catch(() => {});
     }
   }
 

@@ -125,28 +125,43 @@ test('a late timer does not shorten the next wait, and an early one does not end
 });
 
 test.each([
-  ['whole messages on millisecond timers', false, 1],
-  ['chunks on 60 Hz timers', true, 1000 / 60],
-  ['chunks on 120 Hz timers', true, 1000 / 120],
+  ['whole messages on millisecond timers', false, 1, [0]],
+  ['chunks on 60 Hz timers', true, 1000 / 60, [0]],
+  ['chunks on 60 Hz timers with send calls of 3 ms', true, 1000 / 60, [3]],
+  ['chunks on 120 Hz timers with send calls of 0 to 8 ms', true, 1000 / 120, [8, 0, 1]],
 ])(
   '%s take 1 to 1.05 times the wire time plus the gaps, in simulated time',
-  async (_, supportsFragments, tickMs) => {
+  async (_, isPhone, tickMs, latenciesMs) => {
     const clock = new ManualClock();
-    const setTimer = clock.setTimer.bind(clock);
-    clock.setTimer = (callback, delayMs) => {
-      const nowMs = clock.getMonotonicMs();
-      return setTimer(callback, Math.ceil((nowMs + delayMs) / tickMs) * tickMs - nowMs);
+    const runnerClock = {
+      timerResolutionMs: isPhone ? 1000 / 60 : 0,
+      getMonotonicMs: () => clock.getMonotonicMs(),
+      getDate: () => clock.getDate(),
+      yieldToEventLoop: () => new Promise<void>((resolve) => clock.setTimer(resolve, 0.5)),
+      setTimer(callback, delayMs) {
+        const nowMs = clock.getMonotonicMs();
+        return clock.setTimer(callback, Math.ceil((nowMs + delayMs) / tickMs) * tickMs - nowMs);
+      },
     };
-    const harness = await createTransferHarness({ clock, capabilities: { supportsFragments } });
+    const harness = await createTransferHarness({
+      clock,
+      runnerClock,
+      capabilities: { supportsFragments: isPhone },
+    });
+    const device = harness.transport.addDevice({ name: 'Interface', bufferBytes: isPhone ? 255 : 446 });
+    let sendCount = 0;
+    harness.setSendLatency(() => latenciesMs[sendCount++ % latenciesMs.length]);
 
     await harness.send(
       createRequest(Array(100).fill(buildMessage(446)), { ms: 20, source: 'documented' }),
-      DX7,
+      'Interface',
     );
 
     const ratio = clock.getMonotonicMs() / (100 * (446 * 0.32 + 20));
     expect(ratio).toBeGreaterThanOrEqual(1);
     expect(ratio).toBeLessThanOrEqual(1.05);
+    expect(device.overrunByteCount).toBe(0);
+    expect(listWireGapsMs(device).filter((gapMs) => gapMs >= 20)).toHaveLength(99);
   },
 );
 

@@ -104,17 +104,36 @@ describe('Cancel', () => {
     expect(clock.getMonotonicMs()).toBe(6400);
   });
 
-  test('reports completed, and says why, when it came too late to stop anything', async () => {
-    const { session, clock, finish } = await startEntry([buildDx7Bank()]);
-    await clock.advance(200);
+  test('abandons a message without a speed limit when its send calls are slow', async () => {
+    const harness = await createTransferHarness();
+    await harness.saveProfile(DX7, { bytesPerSecond: null });
+    harness.setSendLatency(() => 80);
+    const { session, finish } = await harness.start(await harness.addEntry([buildMessage(20_000)]), DX7);
+    await harness.clock.advance(200);
 
     session.cancel();
 
-    expect(await finish()).toMatchObject({
-      outcome: 'completed',
-      error: expect.stringContaining('everything was sent'),
-    });
+    expect((await finish()).steps).toMatchObject([{ osResult: 'interrupted', acceptedByteCount: 3 * 255 }]);
   });
+
+  test.each(['button', 'background'])(
+    'by %s during the last message says that everything was sent',
+    async (cause) => {
+      const { session, clock, finish, setBackground } = await startEntry([buildDx7Bank()], {
+        capabilities: { supportsFragments: false },
+      });
+      await clock.advance(200);
+
+      if (cause === 'button') session.cancel();
+      else setBackground(true);
+
+      expect(await finish()).toMatchObject({
+        outcome: 'cancelled',
+        acceptedStepCount: 1,
+        error: expect.stringContaining('everything was sent'),
+      });
+    },
+  );
 
   test('before the first byte sends nothing', async () => {
     const harness = await createTransferHarness();

@@ -2,6 +2,7 @@ import { ManualClock } from '@/dev/clocks/ManualClock';
 import { createDevRig, type DevRig } from '@/dev/createDevRig';
 import { MemoryStorage } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
+import type { Clock } from '@/src/midi/Clock';
 import { Emitter } from '@/src/midi/Emitter';
 import { createMidiInput } from '@/src/midi/midiInput';
 import type { MidiCapabilities } from '@/src/midi/MidiTransport';
@@ -32,6 +33,8 @@ export function buildMessage(length: number, marker = 0) {
 interface HarnessOptions {
   capabilities?: Partial<MidiCapabilities>;
   clock?: ManualClock;
+  /** The runner's view of clock. The rig keeps exact timers. */
+  runnerClock?: Clock;
   storage?: MemoryStorage;
   rig?: DevRig;
 }
@@ -54,7 +57,7 @@ export async function createTransferHarness(options: HarnessOptions = {}) {
     transport,
     directory,
     input,
-    clock,
+    clock: options.runnerClock ?? clock,
     lifecycle,
     crypto,
     store: workspace,
@@ -131,6 +134,14 @@ export async function createTransferHarness(options: HarnessOptions = {}) {
       workspace.saveProfile({ destinationName, ...STANDARD_PACING, ...settings }),
     getWireMessages: (name: string) =>
       transport.devices.find((device) => device.name === name)!.wireMessages.map((message) => message.bytes),
+    /** Delays the acceptance of every later send call. */
+    setSendLatency(getLatencyMs: () => number) {
+      const send = transport.send.bind(transport);
+      transport.send = (portId, bytes) => {
+        transport.scheduleSendFault({ type: 'delay', delayMs: getLatencyMs() });
+        return send(portId, bytes);
+      };
+    },
     setBackground(isBackground: boolean) {
       isInBackground = isBackground;
       lifecycleEmitter.emit(isBackground);

@@ -11,8 +11,6 @@ export const SEND_TIMEOUT_MS = 5000;
 
 /** Cancel lets a message end when at most this much of it remains. */
 const MAX_FINISH_MS = 2000;
-/** Timers on phones fire on display frames, so no chunk takes less than one. */
-const FRAME_MS = 1000 / 60;
 /** A lone F7 would give the truncated message valid framing. F0 invalidates it, and F7 then closes the line. */
 const CLOSING_PAIR = Uint8Array.of(SYSEX_START, SYSEX_END);
 
@@ -31,6 +29,7 @@ export class MessageSender {
   private readonly step: PlanStep;
   private readonly item: PlanItem;
   private readonly dependencies: MessageSenderDependencies;
+  private readonly startMs: number;
   private isAbandoned = false;
   private isPortLost = false;
 
@@ -38,6 +37,7 @@ export class MessageSender {
     this.step = step;
     this.item = item;
     this.dependencies = dependencies;
+    this.startMs = dependencies.clock.getMonotonicMs();
   }
 
   /** Resolves when the last chunk is accepted or the message is abandoned. Rejects when a send call fails. */
@@ -78,8 +78,12 @@ export class MessageSender {
     const unsentByteCount = length - this.acceptedByteCount;
     // A message that is submitted in one call cannot be recalled.
     if (unsentByteCount === 0 || chunkBytes >= length) return;
-    const unsentMs = Math.max(this.getWireTimeMs(unsentByteCount), (unsentByteCount / chunkBytes) * FRAME_MS);
-    if (this.getQueuedMs() + unsentMs > MAX_FINISH_MS) this.abandon();
+    // The rate so far includes the latency of the send calls, which dominates with small chunks or no speed limit.
+    const msPerByte =
+      this.acceptedByteCount > 0
+        ? (this.wireEndMs - this.startMs) / this.acceptedByteCount
+        : this.getWireTimeMs(1);
+    if (this.getQueuedMs() + unsentByteCount * msPerByte > MAX_FINISH_MS) this.abandon();
   }
 
   /** Returns whether bytes of the message were lost. Accepted bytes that had not left the port are. */

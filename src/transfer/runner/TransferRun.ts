@@ -209,7 +209,7 @@ export class TransferRun {
       }
       const idleAtMs = gapStartMs + step.gapMs;
       this.idleAtMsByConnection.set(port.connectionId, idleAtMs);
-      // One timer covers the wire time and the gap, because each timer on a phone can be a frame late.
+      // One wait covers the wire time and the gap, because each timer can be late.
       await waiter.waitUntil(Math.max(idleAtMs, clock.getMonotonicMs() + MIN_STEP_MS), this.isStopped);
       await sender.waitForWire();
     } finally {
@@ -259,13 +259,11 @@ export class TransferRun {
     const isPlanDone = plan.steps.every(
       (step, index) => results[index]?.osResult === 'accepted' && (!step.reply || results[index].replyResult),
     );
-    // "Cancelled" would suggest that the instrument's sounds were spared.
-    if (isPlanDone && stopReason.outcome === 'cancelled') {
-      return {
-        outcome: 'completed',
-        error: stopReason === reasons.CANCELLED_BY_USER ? reasons.LATE_CANCEL_TEXT : null,
-      };
-    }
-    return { outcome: stopReason.outcome, error: stopReason.text };
+    // "Cancelled" alone would suggest that the instrument's sounds are unchanged.
+    const isLate = isPlanDone && stopReason.outcome === 'cancelled';
+    return {
+      outcome: stopReason.outcome,
+      error: isLate ? `${stopReason.text} ${reasons.LATE_CANCEL_TEXT}` : stopReason.text,
+    };
   }
 }

@@ -17,16 +17,20 @@ export class Waiter {
 
   /** Resolves at deadlineMs or later, unless isInterrupted is true at the start or at a notify(). */
   async waitUntil(deadlineMs: number, isInterrupted: () => boolean): Promise<void> {
-    // Timers can fire early, so the clock decides.
+    const { timerResolutionMs = 0 } = this.clock;
+    // A coarse timer is set to fire before the deadline, and the remainder is polled. Only the clock ends the wait.
     while (!isInterrupted() && this.clock.getMonotonicMs() < deadlineMs) {
-      await this.waitForTimer(Math.ceil(deadlineMs - this.clock.getMonotonicMs()), isInterrupted);
+      const delayMs = Math.ceil(deadlineMs - timerResolutionMs - this.clock.getMonotonicMs());
+      await this.waitForDelay(delayMs, isInterrupted);
     }
   }
 
-  private async waitForTimer(delayMs: number, isInterrupted: () => boolean): Promise<void> {
+  /** A delayMs of 0 or less waits for one turn of the event loop. */
+  private async waitForDelay(delayMs: number, isInterrupted: () => boolean): Promise<void> {
     let cancelTimer = (): void => {};
     await new Promise<void>((resolve) => {
-      if (delayMs < Infinity) cancelTimer = this.clock.setTimer(resolve, delayMs);
+      if (delayMs <= 0) void this.clock.yieldToEventLoop().then(resolve);
+      else if (delayMs < Infinity) cancelTimer = this.clock.setTimer(resolve, delayMs);
       this.handleNotification = () => {
         if (isInterrupted()) resolve();
       };
