@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import type { AppDriver } from './support/AppDriver';
 import { getCaptureRows, reviewInstrumentBackup, transmitPanelDump } from './support/capture';
