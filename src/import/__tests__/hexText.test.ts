@@ -8,8 +8,8 @@ import { parsePastedBytes } from '../hexText/parsePastedBytes';
 
 const GM_ON = 'F0 7E 7F 09 01 F7';
 
-function readText(text, encoding = 'utf8') {
-  return readFileContent(new Uint8Array(Buffer.from(text, encoding))).messages.map(({ bytes }) =>
+function readText(text) {
+  return readFileContent(new Uint8Array(Buffer.from(text))).messages.map(({ bytes }) =>
     formatHexBytes(bytes),
   );
 }
@@ -33,13 +33,26 @@ test.each([
   ' 00001A2B   1  --     F0  Buffer:     3 Bytes   System Exclusive\n SYSX: F0 7E 7F\n 00001A2C   1  --     F0  Buffer:     3 Bytes   SysEx End\n SYSX: 09 01 F7',
   `Offset(h) 00 01 02 03 04 05\n\n00000000  ${GM_ON}  ð~...÷`,
   `12:00:01.240\tFrom Port 1\tSysEx\t6 bytes\t${GM_ON}`,
+  '12:00:01 F0 7E 7F\n12:00:02 09 01 F7',
+  '[2026-01-07 12:00:01.240] F0 7E 7F\n\n[2026-01-07 12:00:01.250] 09 01 F7',
+  '1: F0 7E\n2: 7F 09\n3: 01 F7',
+  '1. F0 7E 7F\n2. 09 01 F7',
+  'F0:7E\n7F:09:01 F7',
+  '[F0] [7E] [7F]\n[09] [01] [F7]',
+  ' 20:0   System exclusive           F0 7E 7F\n 20:0   System exclusive           09 01 F7',
+  `## Reset\n**${GM_ON}**`,
 ])('reads %j', (text) => {
   expect(readText(text)).toEqual([GM_ON]);
 });
 
-test('reads UTF-16 with a byte order mark', () => {
-  expect(readText(`\ufeff${GM_ON}\r\n`, 'utf16le')).toEqual([GM_ON]);
-});
+test.each(['', 'Étude\r\n', 'リセット 上\r\n'])(
+  'reads UTF-16 in both byte orders after the title %j',
+  (title) => {
+    const bytes = Buffer.from(`\ufeff${title}${GM_ON.replace(' ', '\u00a0')}\r\n`, 'utf16le');
+    expect(readText(bytes)).toEqual([GM_ON]);
+    expect(readText(bytes.swap16())).toEqual([GM_ON]);
+  },
+);
 
 describe('hex dumps', () => {
   const toCharacters = (row) => String.fromCharCode(...row).replace(/[^ -~]/g, '.');
@@ -87,6 +100,7 @@ describe('hex dumps', () => {
 
 test.each([
   ['F0 7E\n7F O9 01 F7', 'Line 2: “O9” is inside a message'],
+  ['F0 4G 10 F7', 'Line 1: “4G”'],
   ['F0 43 0n 09 F7', 'Line 1: “0n”'],
   ['F0 43 ... F7', 'Line 1: “...”'],
   ['F0 7E7 F09 01 F7', 'Line 1: “7E7”'],
@@ -97,6 +111,11 @@ test.each([
   ['F0 7E 09 01 7\nF F7', 'Line 2: “7” and “F” could be one byte or two'],
   ['0000: F0 7D 00 00\n0008: 01 F7', 'Line 2: the offset “0008”'],
   ['0000000 7ef0 097f f701', 'swaps each pair of bytes'],
+  ['index,value\n0,F0\n1,7D\n2,01\n3,F7', 'Line 3: “1” could be data, a line number or a time'],
+  ['F0 7E 7F\n12:00:02 09 01 F7', 'Line 2: “12:00:02” could be data'],
+  ['F0,#N/A,10,F7', 'Line 1: “#N/A”'],
+  ['F0 43 ## 09 F7', 'Line 1: “##”'],
+  ['F0.7E.7F.09.01.F7', 'Line 1: put spaces between the bytes'],
 ])('refuses %j and names the cause', (text, expectedReason) => {
   expect(() => readText(text)).toThrow(
     expect.objectContaining({ code: 'invalid_hex_text', reason: expect.stringContaining(expectedReason) }),

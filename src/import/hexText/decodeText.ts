@@ -1,17 +1,35 @@
+import { SYSEX_START } from '@/src/sysex/framing/statusBytes';
+
+import { createDataView } from '../fileAccess';
 import { ImportError } from '../ImportError';
 import { hasSignature } from '../signatures';
 
 const BINARY_CHARACTER = /[\0-\x08\x0e-\x19]/;
 const PROBE_BYTES = 256;
+const UTF16_BYTE_ORDER_MARKS = ['\xff\xfe', '\xfe\xff'];
+const MAX_ARGUMENT_COUNT = 8192;
+
+/** React Native's TextDecoder reads only UTF-8. */
+function decodeUtf16(fileBytes: Uint8Array): string {
+  const view = createDataView(fileBytes);
+  const isLittleEndian = fileBytes[0] === 0xff;
+  const codeUnits = new Uint16Array((fileBytes.length >> 1) - 1).map((_, index) =>
+    view.getUint16(2 + 2 * index, isLittleEndian),
+  );
+  let text = '';
+  for (let index = 0; index < codeUnits.length; index += MAX_ARGUMENT_COUNT) {
+    text += String.fromCharCode(...codeUnits.subarray(index, index + MAX_ARGUMENT_COUNT));
+  }
+  return text;
+}
 
 /** Returns the content as a string, or null for a binary file. */
 export function decodeText(fileBytes: Uint8Array): string | null {
-  // Byte notation is ASCII, so UTF-16 (Notepad's "Unicode", PowerShell) needs only its zero bytes removed.
-  if (hasSignature(fileBytes, 0, '\xff\xfe') || hasSignature(fileBytes, 0, '\xfe\xff')) {
-    if (fileBytes[2] < 0x80) return new TextDecoder().decode(fileBytes.subarray(2)).replace(/\0/g, '');
-  }
-  if (fileBytes.subarray(0, PROBE_BYTES).some((byte) => byte > 0 && byte < 9)) return null;
-  const text = new TextDecoder().decode(fileBytes);
+  // FE and FF are also real-time bytes, which can precede F0 in a recording.
+  const isUtf16 =
+    UTF16_BYTE_ORDER_MARKS.some((mark) => hasSignature(fileBytes, 0, mark)) && fileBytes[2] < SYSEX_START;
+  if (!isUtf16 && fileBytes.subarray(0, PROBE_BYTES).some((byte) => byte > 0 && byte < 9)) return null;
+  const text = isUtf16 ? decodeUtf16(fileBytes) : new TextDecoder().decode(fileBytes);
   const binaryOffset = text.search(BINARY_CHARACTER);
   // Trailing NUL bytes are padding.
   return binaryOffset < 0 || !/[^\0]/.test(text.slice(binaryOffset)) ? text : null;

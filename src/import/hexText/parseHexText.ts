@@ -5,6 +5,7 @@ import { ImportError } from '../ImportError';
 import { MAX_FILE_BYTES } from '../limits';
 import type { Steps } from '../steps';
 import { DumpRowReader } from './DumpRowReader';
+import { LinePrefixReader } from './LinePrefixReader';
 import {
   containsWords,
   createLineError,
@@ -25,14 +26,22 @@ const UNITS_PER_STEP = 2048;
 // A spreadsheet row, where ";" separates bytes. On any other line it starts a comment.
 const SEMICOLON_ROW =
   /^;*"?(?:0x|\$)?[0-9a-f]{1,3}h?"?;(?:\s*"?(?:0x|\$)?(?:[0-9a-f]{1,2}|\d{3})h?"?\s*)?(?:;|$)/i;
+// After the start of a line, "##" is a placeholder, and "#N/A" or "#REF!" a spreadsheet error.
+const COMMENT_START = /\/[/*]|^#|(?<!#)#(?!#|N\/A|[A-Z/0]+[!?])/g;
+const COMMENT_OR_SEMICOLON_START = new RegExp(`${COMMENT_START.source}|;`, 'g');
+// A word on such a line is a mistyped byte, not a title.
+const MESSAGE_LINE = /^\W{0,3}(?:0x)?f0h?\W.*f7h?\W{0,64}$/i;
+const UNKNOWN_SEPARATOR = /^(?:0x)?f0(0x|[\W_])[0-7][0-9a-f]\1/i;
 const MISTYPED_MESSAGE = /^f[0o][0-7o]\w*f7$/i;
-const LINE_LABEL = /^[a-f]{0,8}[g-z][a-z]{0,24}:\s/i;
+// A word, as in the "SYSX:" of MIDI-OX, or the port and event name of aseqdump.
+const LINE_LABEL = /^(?:[a-f]{0,8}[g-z][a-z]{0,24}:|\d+:\d+ +System exclusive)\s/i;
 // MIDI-OX logs a message in several buffers, each under a line of this form.
 const BUFFER_HEADING = /\bF0\s+Buffer:\s+\d+ Bytes/;
 
 class TextParser {
   private readonly output = new ByteBuffer();
   private readonly dumpRows = new DumpRowReader();
+  private readonly linePrefixes = new LinePrefixReader();
   private readonly tokenPattern = createTokenPattern();
   private readonly text: string;
   private readonly isDecimal: boolean;
@@ -61,7 +70,7 @@ class TextParser {
       if (++unitCount % UNITS_PER_STEP === 0) yield lineOffset / text.length;
 
       const line = this.prepareLine(text.slice(lineOffset, lineBreak?.index).trim());
-      const hasWords = containsWords(line);
+      const hasWords = containsWords(line) && !MESSAGE_LINE.test(line);
       tokenPattern.lastIndex = 0;
       let match = tokenPattern.exec(line);
       if (match) this.rejectSplitByte(match[0]);
@@ -92,11 +101,14 @@ class TextParser {
         return '';
       }
     }
-    return this.removeComments(line).replace(LINE_LABEL, '');
+    const code = this.removeComments(line).replace(LINE_LABEL, '').trim();
+    const prefix = code && this.linePrefixes.readPrefix(code, this.lineNumber, this.isInsideMessage);
+    if (prefix) this.firstSkippedWord ??= prefix;
+    return code.slice(prefix.length);
   }
 
   private removeComments(line: string): string {
-    const commentPattern = SEMICOLON_ROW.test(line) ? /\/[/*]|#/g : /\/[/*]|[#;]/g;
+    const commentPattern = SEMICOLON_ROW.test(line) ? COMMENT_START : COMMENT_OR_SEMICOLON_START;
     let code = '';
     let offset = 0;
     for (;;) {
@@ -161,6 +173,9 @@ class TextParser {
       this.rejectEndWithoutStart(bytes);
       this.firstSkippedByte ??= token;
     } else {
+      if (UNKNOWN_SEPARATOR.test(token)) {
+        throw createLineError(this.lineNumber, `put spaces between the bytes of ${quoteToken(token)}.`);
+      }
       if (MISTYPED_MESSAGE.test(token)) this.readMessageToken(token);
       this.firstSkippedWord ??= token;
     }

@@ -3,7 +3,8 @@ import { ImportError } from '../ImportError';
 // Whitespace, zero-width characters, list punctuation, quotes, dashes, NUL and the DOS end-of-file mark.
 const SEPARATORS = '\\s\\u200b-\\u200f,;:=|"\'`\\u2018-\\u201e\\-\\u2010-\\u2015()\\[\\]{}<>\\\\\\x00\\x1a';
 const TEXT_CHARACTER = new RegExp(`[^0-9a-fxh$&${SEPARATORS}]`, 'i');
-const HEX_TOKEN = /^(?:0?x|\$|&h)?([0-9a-f]+)h?\.?$/i;
+// "**" is Markdown's bold.
+const HEX_TOKEN = /^(?:\*\*)?(?:0?x|\$|&h)?([0-9a-f]+)h?(?:\*\*)?\.?$/i;
 const MAX_QUOTED_LENGTH = 24;
 
 /** Returns a new global pattern for the tokens of a line; each caller needs its own lastIndex. */
