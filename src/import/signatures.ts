@@ -28,12 +28,14 @@ export function isZip(bytes: Uint8Array): boolean {
 // AppleDouble and .DS_Store.
 const SYSTEM_FILE_SIGNATURES = ['\x00\x05\x16\x07', '\x00\x00\x00\x01Bud1'];
 
+const ARCHIVE_REASON = 'Sevenbit opens only zip archives. Unpack this archive first, then import its files.';
 const UNSUPPORTED_TYPES = [
   {
     offset: 0,
-    signatures: ['Rar!\x1a', '7z\xbc\xaf', '\x1f\x8b\x08', '\xfd7zXZ', 'SIT!', 'StuffIt '],
-    reason: 'Sevenbit opens only zip archives. Unpack this archive first, then import its files.',
+    signatures: ['Rar!\x1a', '7z\xbc\xaf', '\x1f\x8b\x08', '\xfd7zXZ', 'BZh9', 'SIT!', 'StuffIt '],
+    reason: ARCHIVE_REASON,
   },
+  { offset: 2, signatures: ['-lh1-', '-lh5-'], reason: ARCHIVE_REASON },
   {
     offset: 8,
     signatures: ['WAVE', 'AIFF', 'AIFC'],

@@ -179,6 +179,11 @@ describe('files that yield no entry', () => {
       joinMessages([createNoise(9000, 1), [0xf0, 0x43, 4], new Uint8Array(99), createNoise(9000, 2)]),
       'no_sysex',
     ],
+    [
+      'a small program whose line table holds F0 and F7',
+      joinMessages([encodeText('\x01\x02module'), parseHex('F0 03 01 01 01 F7 0A 0E 72 04 00 00 00')]),
+      'no_sysex',
+    ],
     ['AppleDouble metadata', [0, 5, 0x16, 7, ...UNKNOWN_MESSAGE], 'system_file'],
     ['a RAR archive', [...encodeText('Rar!\x1a\x07'), ...VOICE], 'unsupported_type'],
     ['a backup', encodeText('{"format":"workspace","version":1'), 'unsupported_type'],

@@ -1,6 +1,6 @@
 import { findStatusByte, MAX_DATA_BYTE, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { countMessageBytes } from '@/src/sysex/quantities';
-import { getExpectedLengths } from '@/src/sysex/registry';
+import { findMessageType, getExpectedLengths } from '@/src/sysex/registry';
 
 import type { LocatedMessage } from './splitMessages';
 
@@ -10,6 +10,9 @@ const MIN_PLAUSIBLE_LENGTH = 5;
 const MIN_DISTINCTIVE_LENGTH = 23;
 /** The count of stray F0 bytes that a wrapper may hold. */
 const MAX_WRAPPER_FRAGMENT_COUNT = 2;
+/** Padding repeats one value, which a line ending may precede. */
+const MAX_PADDING_VALUE_COUNT = 3;
+const TRAILER_SAMPLE_BYTES = 256;
 
 /** Returns the length of the message up to its first status byte after F0. */
 function getDataLength({ bytes, isWellFramed }: LocatedMessage): number {
@@ -23,6 +26,10 @@ export function isRecognizedDump(message: LocatedMessage): boolean {
     ? message.bytes.length
     : getDataLength(message);
   return expectedLengths.length > 0 && length >= MIN_DISTINCTIVE_LENGTH;
+}
+
+function isIntact({ bytes, isWellFramed }: LocatedMessage): boolean {
+  return isWellFramed && bytes.length >= MIN_PLAUSIBLE_LENGTH;
 }
 
 function isMostlyData({ bytes }: LocatedMessage): boolean {
@@ -41,12 +48,27 @@ function isMidiStream(bytes: Uint8Array, startOffset: number, endOffset: number)
 }
 
 /**
+ * Whether the messages are only a few bytes of no known format in the middle of other data. Tables in
+ * programs hold such sequences, whereas a wrapper ends with its messages or with padding.
+ */
+function isChanceMatch(fileBytes: Uint8Array, messages: LocatedMessage[]): boolean {
+  const intactMessages = messages.filter(isIntact);
+  const endOffset = intactMessages.at(-1)?.endOffset;
+  if (endOffset === undefined || messages[0].startOffset === 0) return false;
+  const trailer = fileBytes.subarray(endOffset, endOffset + TRAILER_SAMPLE_BYTES);
+  return (
+    countMessageBytes(intactMessages) < MIN_DISTINCTIVE_LENGTH &&
+    messages.every(({ bytes }) => findMessageType(bytes) === null) &&
+    new Set(trailer).size > MAX_PADDING_VALUE_COUNT &&
+    !isMidiStream(trailer, 0, trailer.length)
+  );
+}
+
+/**
  * Separates messages, damaged ones included, from F0 bytes that belong to a wrapper or to a file of another
  * type. Any binary file holds some F0 bytes, and a large one holds some well-framed sequences.
  */
 export function selectMessages(fileBytes: Uint8Array, candidates: LocatedMessage[]): LocatedMessage[] {
-  const isIntact = (message: LocatedMessage): boolean =>
-    message.isWellFramed && message.bytes.length >= MIN_PLAUSIBLE_LENGTH;
   const manufacturerBytes = new Set(candidates.filter(isIntact).map(({ bytes }) => bytes[1]));
 
   let previousEndOffset: number | null = 0;
@@ -71,10 +93,10 @@ export function selectMessages(fileBytes: Uint8Array, candidates: LocatedMessage
     return isSelected;
   });
 
-  const messageByteCount = countMessageBytes(messages);
   const isSysexFile =
-    candidates.length - messages.length <= MAX_WRAPPER_FRAGMENT_COUNT ||
-    messageByteCount * 2 >= fileBytes.length;
+    countMessageBytes(messages) * 2 >= fileBytes.length ||
+    (candidates.length - messages.length <= MAX_WRAPPER_FRAGMENT_COUNT &&
+      !isChanceMatch(fileBytes, messages));
   if (isSysexFile) return messages;
 
   // A disk image or a sequencer's project: only a known instrument's dumps and their companions are certain.
