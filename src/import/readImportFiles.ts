@@ -116,18 +116,19 @@ async function readFileBytes(
 async function readImportFile(file: ImportFile, reportFraction: ReportFraction): Promise<ImportResult[]> {
   const totals = { memberCount: 0, expandedByteCount: 0 };
   const context: ReadContext = { results: [], totals, depth: 0, reportFraction };
+  const path = file.path ?? null;
   try {
     if (file.byteCount <= MAX_FILE_BYTES) {
-      await readFileBytes(await readFileRange(file, 0, file.byteCount), file.name, null, context);
+      await readFileBytes(await readFileRange(file, 0, file.byteCount), file.name, path, context);
     } else if (isZip(await readFileRange(file, 0, SIGNATURE_BYTES))) {
-      await readZip(file, file.name, context);
+      await readZip(file, path ?? file.name, context);
     } else {
       throw new ImportError('file_too_large');
     }
     return context.results;
   } catch (error) {
     if (!(error instanceof ImportError)) throw error;
-    return [{ fileName: file.name, path: null, error: error.code, reason: error.reason }];
+    return [{ fileName: file.name, path, error: error.code, reason: error.reason }];
   }
 }
 

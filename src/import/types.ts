@@ -4,6 +4,8 @@ import type { SysexSummary } from '@/src/sysex/summary';
 /** A file whose content is read on demand. */
 export interface ImportFile {
   name: string;
+  /** For a file in a dropped directory, its path from that directory on: "Tour/rom/ROM1A.syx". */
+  path?: string;
   byteCount: number;
   /** Reads up to byteCount bytes from byteOffset; fewer at the end of the file. */
   readBytes(byteOffset: number, byteCount: number): Promise<Uint8Array>;
@@ -29,7 +31,7 @@ export interface FileContent {
 interface FileIdentity {
   /** The file name with its extension. */
   fileName: string;
-  /** For a zip member, the zip's name and the path inside it: "banks.zip/rom/ROM1A.syx". Otherwise null. */
+  /** The path from the enclosing zip or dropped directory on: "banks.zip/rom/ROM1A.syx". Otherwise null. */
   path: string | null;
 }
 

@@ -1,15 +1,16 @@
 import { createUnreadableFile } from '@/src/import/fileAccess';
+import type { ImportFile } from '@/src/import/types';
 
 import { wrapBrowserFile } from './browserFile';
-import type { PickedFile } from './FileService';
 
-async function listEntryFiles(entry: FileSystemEntry): Promise<PickedFile[]> {
+async function listEntryFiles(entry: FileSystemEntry): Promise<ImportFile[]> {
+  const path = entry.fullPath.slice(1);
   try {
     if (entry.isFile) {
       const file = await new Promise<File>((resolve, reject) =>
         (entry as FileSystemFileEntry).file(resolve, reject),
       );
-      return [wrapBrowserFile(file)];
+      return [{ ...wrapBrowserFile(file), path }];
     }
     const reader = (entry as FileSystemDirectoryEntry).createReader();
     const children: FileSystemEntry[] = [];
@@ -24,12 +25,12 @@ async function listEntryFiles(entry: FileSystemEntry): Promise<PickedFile[]> {
     children.sort((first, second) => first.name.localeCompare(second.name));
     return (await Promise.all(children.map(listEntryFiles))).flat();
   } catch {
-    return [createUnreadableFile(entry.name)];
+    return [{ ...createUnreadableFile(entry.name), path }];
   }
 }
 
 /** Lists dropped files and the files inside dropped directories. Call it synchronously from the drop event. */
-export async function listDroppedFiles(dataTransfer: DataTransfer): Promise<PickedFile[]> {
+export async function listDroppedFiles(dataTransfer: DataTransfer): Promise<ImportFile[]> {
   const fileLists = Array.from(dataTransfer.items, (item) => {
     const entry = item.webkitGetAsEntry();
     if (entry?.isDirectory) return listEntryFiles(entry);

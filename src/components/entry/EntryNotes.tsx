@@ -54,7 +54,7 @@ export function EntryNotes({ entry }: { entry: Entry }): ReactElement {
         {entry.updatedAt !== entry.createdAt && (
           <FactRow label="Details changed" value={formatDateTime(entry.updatedAt)} />
         )}
-        {entry.path !== null && <FactRow label="Path in zip" value={entry.path} />}
+        {entry.path !== null && <FactRow label="File" value={entry.path} />}
         {parent && (
           <Row
             title={parent.name}

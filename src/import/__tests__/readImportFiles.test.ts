@@ -56,6 +56,21 @@ test('a zip with two banks, a text file and AppleDouble data yields two entries 
   ]);
 });
 
+test('a member name that Windows wrote in code page 437 keeps its accents', async () => {
+  const zip = rewriteDirectory(zipSync({ 'Flote.syx': VOICE }), (record) => record.writeUInt8(0x94, 48));
+  expect(await readFile('a.zip', zip)).toMatchObject([{ name: 'Flöte' }]);
+});
+
+test('files from a directory keep their path, also when skipped or zipped', async () => {
+  const files = Object.entries({
+    'a.syx': VOICE,
+    'b.txt': strToU8('Enjoy'),
+    'c.zip': zipSync({ d: VOICE }),
+  }).map(([name, bytes]) => ({ ...createMemoryFile(name, bytes), path: `Tour/${name}` }));
+  const results = await readImportFiles(files, BLOCKING_TASK);
+  expect(results.map(({ path }) => path)).toEqual(['Tour/a.syx', 'Tour/b.txt', 'Tour/c.zip/d']);
+});
+
 test('content decides the type, never the extension', async () => {
   expect(await readFile('bank.zip', BANK)).toMatchObject([{ error: null, path: null }]);
   expect(await readFile('bank.syx', zipSync({ 'a.txt': BANK }))).toMatchObject([

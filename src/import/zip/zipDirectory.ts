@@ -30,6 +30,17 @@ const MEMBER_RECORD_BYTES = 46;
 const ZIP64_EXTRA_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
 const ENCRYPTED_FLAG = 1;
+/** The characters of bytes 80 to FF. */
+const CODE_PAGE_437 =
+  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑªº¿⌐¬½¼¡«»░▒▓│┤╡╢╖╕╣║╗╝╜╛┐' +
+  '└┴┬├─┼╞╟╚╔╩╦╠═╬╧╨╤╥╙╘╒╓╫╪┘┌█▄▌▐▀αßΓπΣσµτΦΘΩδ∞φε∩≡±≥≤⌠⌡÷≈°∙·√ⁿ²■\u00a0';
+
+/** The zip format's default encoding is code page 437, but macOS writes UTF-8 without the flag that says so. */
+function decodePath(bytes: Uint8Array): string {
+  const path = strFromU8(bytes);
+  if (!path.includes('\ufffd')) return path;
+  return Array.from(bytes, (byte) => CODE_PAGE_437[byte - 0x80] ?? String.fromCharCode(byte)).join('');
+}
 
 function readUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
@@ -81,7 +92,7 @@ export async function readZipDirectory(file: ImportFile): Promise<ZipMember[]> {
     if (commentOffset > bytes.length) throw new ImportError('damaged_zip');
 
     const member: ZipMember = {
-      path: strFromU8(bytes.subarray(nameOffset, extraOffset)).replace(/\\/g, '/'),
+      path: decodePath(bytes.subarray(nameOffset, extraOffset)).replace(/\\/g, '/'),
       isEncrypted: (view.getUint16(offset + 8, true) & ENCRYPTED_FLAG) !== 0,
       compressionMethod: view.getUint16(offset + 10, true),
       crc32: view.getUint32(offset + 16, true),

@@ -1,6 +1,6 @@
 import { readImportFiles } from '@/src/import/readImportFiles';
 import type { ImportedFile, ImportFile } from '@/src/import/types';
-import type { Task } from '@/src/sysex/task';
+import { createSubtask, type Task } from '@/src/sysex/task';
 
 import type { NewEntry } from '../entities';
 import type { Workspace } from '../Workspace';
@@ -8,16 +8,6 @@ import type { ImportItem } from './importReport';
 
 /** The share of the progress bar that reading takes; storing takes the rest. */
 const READ_FRACTION = 0.6;
-
-function createPhaseTask(task: Task, startFraction: number, endFraction: number): Task {
-  return {
-    reportProgress: (completedCount, totalCount) =>
-      task.reportProgress(
-        startFraction + ((endFraction - startFraction) * completedCount) / (totalCount || 1),
-        1,
-      ),
-  };
-}
 
 function createNewEntry(file: ImportedFile): NewEntry {
   return {
@@ -37,11 +27,11 @@ export async function importIntoWorkspace(
   files: readonly ImportFile[],
   task: Task,
 ): Promise<ImportItem[]> {
-  const results = await readImportFiles(files, createPhaseTask(task, 0, READ_FRACTION));
+  const results = await readImportFiles(files, createSubtask(task, 0, READ_FRACTION));
   const newEntries = results.filter((result) => result.error === null).map(createNewEntry);
   const entries =
     newEntries.length > 0
-      ? await workspace.addEntries(newEntries, createPhaseTask(task, READ_FRACTION, 1))
+      ? await workspace.addEntries(newEntries, createSubtask(task, READ_FRACTION, 1))
       : [];
 
   const firstEntriesByHash = new Map(
