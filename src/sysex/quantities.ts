@@ -35,3 +35,13 @@ export function formatDuration(durationMs: number): string {
 export function countMessageBytes(messages: readonly { bytes: Uint8Array }[]): number {
   return messages.reduce((byteCount, { bytes }) => byteCount + bytes.length, 0);
 }
+
+const MAX_LISTED_COUNT = 4;
+
+/** Returns "A, B, C, D and 28 more". */
+export function formatShortList(items: readonly string[]): string {
+  const text = items.slice(0, MAX_LISTED_COUNT).join(', ');
+  return items.length > MAX_LISTED_COUNT
+    ? `${text} and ${formatInteger(items.length - MAX_LISTED_COUNT)} more`
+    : text;
+}

@@ -6,6 +6,8 @@ export const FONT_ASSETS = { [MONO_FONT]: JetBrainsMono_500Medium };
 
 const MONO_STYLE: TextStyle = {
   fontFamily: MONO_FONT,
+  // The bundled font has one weight, so nested text must not inherit another.
+  fontWeight: 'normal',
   // Ligatures merge characters of patch names such as "->". On phones React Native logs this value as an error.
   fontVariant: Platform.OS === 'web' ? ['no-contextual'] : undefined,
 };

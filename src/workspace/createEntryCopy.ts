@@ -2,7 +2,7 @@ import { SYSEX_END } from '@/src/sysex/framing/statusBytes';
 
 import { type Entry, MAX_NAME_LENGTH, type Message, type NewEntry } from './entities';
 
-const NAME_SUFFIXES = { edit: ' (edited)', repair: ' (repaired)' };
+const NAME_SUFFIXES = { edit: ' (edited)', repair: ' (repaired)', bank: ' (rebuilt)' };
 
 export function suggestCopyName(parentName: string, origin: keyof typeof NAME_SUFFIXES): string {
   const suffix = NAME_SUFFIXES[origin];

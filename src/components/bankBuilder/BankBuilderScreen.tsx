@@ -5,18 +5,19 @@ import { Button } from '@/src/components/common/Button';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { openMenu } from '@/src/components/overlays/openMenu';
-import { useEntry } from '@/src/context/workspace';
-import { useBankDraft } from '@/src/hooks/useBankDraft';
-import { countEmptySlots, countFilledSlots } from '@/src/workspace/banks/bankDraft';
+import { useEntry, useWorkspaceState } from '@/src/context/workspace';
+import { countEmptySlots, countFilledSlots, createBankDraft } from '@/src/workspace/banks/bankDraft';
 
 import { BankSummary } from './BankSummary';
 import { SlotGrid } from './SlotGrid';
 import { useBankActions } from './useBankActions';
 import { useSlotActions } from './useSlotActions';
 
+const EMPTY_DRAFT = createBankDraft('dx7');
+
 /** `sourceEntryId` names an entry whose voices start a new draft. */
 export function BankBuilderScreen({ sourceEntryId }: { sourceEntryId?: string }): ReactElement {
-  const draft = useBankDraft();
+  const draft = useWorkspaceState((state) => state.bankDraft ?? EMPTY_DRAFT);
   const sourceEntry = useEntry(sourceEntryId);
   const bankActions = useBankActions(draft);
   const slotActions = useSlotActions(draft);

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/src/components/common/AppText';
 import { Card, CardBody } from '@/src/components/common/Card';
 import { ProgressBar } from '@/src/components/common/ProgressBar';
 import { Row } from '@/src/components/common/Row';
 import { SegmentedControl } from '@/src/components/common/SegmentedControl';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
-import { AppText } from '@/src/components/common/AppText';
+import { useEntry } from '@/src/context/workspace';
 import { formatCount } from '@/src/sysex/quantities';
 import {
   BANK_FAMILY_LABELS,
@@ -28,6 +29,7 @@ const FAMILY_HINTS = {
 };
 
 export function BankSummary({ draft, actions }: { draft: BankDraft; actions: BankActions }): ReactElement {
+  const parent = useEntry(draft.parentId);
   const family = getDraftFamily(draft);
   const filledCount = countFilledSlots(draft);
   const emptyCount = countEmptySlots(draft);
@@ -48,6 +50,7 @@ export function BankSummary({ draft, actions }: { draft: BankDraft; actions: Ban
         </CardBody>
       ) : (
         <CardBody>
+          {parent && <AppText numberOfLines={2}>Started from {parent.name}</AppText>}
           <ProgressBar label="Filled slots" fraction={filledCount / draft.slots.length} />
           {emptyCount === 0 ? (
             <StatusLabel tone="success" label="Ready to save" />

@@ -12,17 +12,21 @@ import type { BankDraftVoice } from '@/src/workspace/entities';
 interface SlotTileProps {
   slotIndex: number;
   voice: BankDraftVoice | null;
+  /** Adds the drag handle. It is valid only inside a Sortable.Grid. */
+  isSortable?: boolean;
+  disabled?: boolean;
   onPress(slotIndex: number): void;
 }
 
-export function SlotTile({ slotIndex, voice, onPress }: SlotTileProps): ReactElement {
+export function SlotTile({ slotIndex, voice, isSortable, disabled, onPress }: SlotTileProps): ReactElement {
   const slotLabel = formatSlotLabel(String(slotIndex + 1));
   const name = voice ? formatPatchName(voice.name) : 'Empty';
   return (
-    <View testID="bank-slot" style={[styles.tile, !voice && styles.emptyTile]}>
+    <View style={[styles.tile, !voice && styles.emptyTile]}>
       <Pressable
         role="button"
         aria-label={`Slot ${slotIndex + 1}: ${name}`}
+        disabled={disabled}
         onPress={() => onPress(slotIndex)}
         style={({ pressed }) => [styles.content, pressed && layoutStyles.pressed]}
       >
@@ -40,13 +44,13 @@ export function SlotTile({ slotIndex, voice, onPress }: SlotTileProps): ReactEle
           ) : null}
         </View>
       </Pressable>
-      <Sortable.Handle mode={voice ? 'draggable' : 'non-draggable'}>
-        {voice && (
+      {voice && isSortable && (
+        <Sortable.Handle>
           <View testID="drag-handle" style={styles.handle}>
             <Icon name="drag" tone="secondary" />
           </View>
-        )}
-      </Sortable.Handle>
+        </Sortable.Handle>
+      )}
     </View>
   );
 }

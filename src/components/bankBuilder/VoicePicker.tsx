@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '@/src/components/common/ActionBar';
 import { AppText } from '@/src/components/common/AppText';
@@ -72,7 +71,7 @@ export function VoicePicker({ family, capacity, onSubmit }: VoicePickerProps): R
     return (
       <CheckRow
         title={
-          <AppText variant="monoValue" style={styles.name}>
+          <AppText variant="monoValue">
             <HighlightedText text={name} words={words} />
           </AppText>
         }
@@ -119,8 +118,3 @@ export function VoicePicker({ family, capacity, onSubmit }: VoicePickerProps): R
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The bundled font has one weight, so the name must not inherit that of the row's title.
-  name: { fontWeight: 'normal' },
-});

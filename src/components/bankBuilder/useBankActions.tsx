@@ -7,8 +7,7 @@ import { promptText } from '@/src/components/overlays/promptText';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
-import { useLoadDraftVoices } from '@/src/hooks/useBankDraft';
-import { formatCount, formatInteger } from '@/src/sysex/quantities';
+import { formatCount, formatInteger, formatShortList } from '@/src/sysex/quantities';
 import type { BankFamily } from '@/src/sysex/summary';
 import {
   addVoices,
@@ -20,14 +19,13 @@ import {
   fillWithInitVoices,
   getDraftFamily,
 } from '@/src/workspace/banks/bankDraft';
-import { loadEntryDrafts } from '@/src/workspace/banks/loadVoices';
+import { loadEntryDrafts, type LoadedDraft } from '@/src/workspace/banks/loadVoices';
 import { searchFavouriteVoices } from '@/src/workspace/banks/searchVoices';
 import { MAX_NAME_LENGTH, type BankDraft, type Entry } from '@/src/workspace/entities';
 
 import { BankPicker } from './BankPicker';
+import { useLoadVoices } from './useLoadVoices';
 import { useReplaceDraft } from './useReplaceDraft';
-
-const PREVIEW_VOICE_COUNT = 3;
 
 export interface BankActions {
   changeFamily(family: BankFamily): Promise<void>;
@@ -39,18 +37,15 @@ export interface BankActions {
   saveBank(): Promise<void>;
 }
 
-async function chooseDraft(drafts: readonly BankDraft[]): Promise<BankDraft | undefined> {
+async function chooseDraft(drafts: readonly LoadedDraft[]): Promise<LoadedDraft | undefined> {
   if (drafts.length === 0)
     showToast({ kind: 'error', message: 'This entry has no intact DX7 or 4-op voice.' });
   if (drafts.length <= 1) return drafts[0];
-  const options = drafts.map((draft, index) => {
-    const names = draft.slots.flatMap(({ voice }) => (voice?.name ? [voice.name] : []));
-    return {
-      value: draft,
-      label: `Bank ${index + 1}`,
-      detail: names.slice(0, PREVIEW_VOICE_COUNT).join(' · '),
-    };
-  });
+  const options = drafts.map((value, index) => ({
+    value,
+    label: `Bank ${index + 1}`,
+    detail: formatShortList(value.draft.slots.flatMap(({ voice }) => voice?.name || [])),
+  }));
   return pickOption({ title: 'Choose a bank', options });
 }
 
@@ -68,7 +63,7 @@ async function confirmReplacement(draft: BankDraft, entry: Entry): Promise<boole
 export function useBankActions(draft: BankDraft): BankActions {
   const workspace = useWorkspace();
   const runTask = useRunTask();
-  const loadVoices = useLoadDraftVoices();
+  const loadVoices = useLoadVoices();
   const replaceDraft = useReplaceDraft();
   const family = getDraftFamily(draft);
 
@@ -77,15 +72,10 @@ export function useBankActions(draft: BankDraft): BankActions {
       { title: 'Reading voices', failureMessage: 'The entry could not be read.' },
       () => loadEntryDrafts(workspace, entry),
     );
-    const nextDraft = drafts && (await chooseDraft(drafts));
-    if (!nextDraft || !(await confirmReplacement(draft, entry))) return;
-    await workspace.saveBankDraft(nextDraft);
-    if (entry.summary.partialCount > 0 && countEmptySlots(nextDraft) > 0) {
-      showToast({
-        kind: 'error',
-        message: 'This entry is damaged. The slots of its unreadable voices are empty.',
-      });
-    }
+    const chosen = drafts && (await chooseDraft(drafts));
+    if (!chosen || !(await confirmReplacement(draft, entry))) return;
+    if (chosen.warning) replaceDraft(chosen.draft, '', chosen.warning);
+    else await workspace.saveBankDraft(chosen.draft);
   }
 
   async function pickBank(): Promise<void> {
@@ -102,7 +92,7 @@ export function useBankActions(draft: BankDraft): BankActions {
     // At most one favourite per filled slot is already in the bank.
     const candidates = await loadVoices(favourites.slice(0, draft.slots.length));
     if (!candidates) return;
-    const voices = candidates
+    const voices = candidates.voices
       .filter(({ packedBase64 }) => !draft.slots.some((slot) => slot.voice?.packedBase64 === packedBase64))
       .slice(0, countEmptySlots(draft));
     if (voices.length > 0) {
@@ -110,7 +100,10 @@ export function useBankActions(draft: BankDraft): BankActions {
       replaceDraft(
         addVoices(draft, voices),
         `Added ${prefix}${formatCount(favourites.length, 'favourite')}.`,
+        candidates.warning,
       );
+    } else if (candidates.warning) {
+      showToast({ kind: 'warning', message: `No favourite was added. ${candidates.warning}` });
     } else if (favourites.length > 0) {
       showToast({ message: 'Your favourites are already in this bank.' });
     } else {
@@ -125,7 +118,7 @@ export function useBankActions(draft: BankDraft): BankActions {
       title: 'Save bank',
       label: 'Name',
       confirmLabel: 'Save',
-      initialValue: draft.name.slice(0, MAX_NAME_LENGTH),
+      initialValue: draft.name,
       maxLength: MAX_NAME_LENGTH,
     });
     if (name === undefined) return;

@@ -2,8 +2,9 @@ import { openMenu } from '@/src/components/overlays/openMenu';
 import { openSheet } from '@/src/components/overlays/openSheet';
 import { pickOption } from '@/src/components/overlays/pickOption';
 import { formatPatchName, formatPatchTitle } from '@/src/components/patch/patchLabels';
+import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
-import { useLoadDraftVoices } from '@/src/hooks/useBankDraft';
+import { formatCount } from '@/src/sysex/quantities';
 import {
   addVoices,
   clearSlot,
@@ -11,9 +12,11 @@ import {
   getDraftFamily,
   moveSlot,
 } from '@/src/workspace/banks/bankDraft';
-import type { BankDraft, BankDraftVoice } from '@/src/workspace/entities';
+import type { LoadedVoices } from '@/src/workspace/banks/loadVoices';
+import type { BankDraft } from '@/src/workspace/entities';
 import type { EntryPatch } from '@/src/workspace/search/searchPatches';
 
+import { useLoadVoices } from './useLoadVoices';
 import { useReplaceDraft } from './useReplaceDraft';
 import { VoicePicker } from './VoicePicker';
 
@@ -27,10 +30,10 @@ interface SlotActions {
 
 export function useSlotActions(draft: BankDraft): SlotActions {
   const workspace = useWorkspace();
-  const loadVoices = useLoadDraftVoices();
+  const loadVoices = useLoadVoices();
   const replaceDraft = useReplaceDraft();
 
-  async function chooseVoices(title: string, capacity: number): Promise<BankDraftVoice[] | undefined> {
+  async function chooseVoices(title: string, capacity: number): Promise<LoadedVoices | undefined> {
     const references = await openSheet<EntryPatch[]>({
       title,
       layout: 'list',
@@ -38,21 +41,24 @@ export function useSlotActions(draft: BankDraft): SlotActions {
         <VoicePicker family={getDraftFamily(draft)} capacity={capacity} onSubmit={close} />
       ),
     });
-    return references && loadVoices(references);
+    const loaded = references && (await loadVoices(references));
+    if (loaded?.voices.length !== 0) return loaded;
+    showToast({ kind: 'error', message: loaded.warning });
+    return undefined;
   }
 
   async function pickVoices(startSlotIndex?: number): Promise<void> {
-    const voices = await chooseVoices('Add voices', countEmptySlots(draft));
-    if (voices) await workspace.saveBankDraft(addVoices(draft, voices, startSlotIndex));
+    const chosen = await chooseVoices('Add voices', countEmptySlots(draft));
+    if (!chosen) return;
+    const message = `Added ${formatCount(chosen.voices.length, 'voice')}.`;
+    replaceDraft(addVoices(draft, chosen.voices, startSlotIndex), message, chosen.warning);
   }
 
   async function replaceVoice(slotIndex: number): Promise<void> {
-    const voices = await chooseVoices(`Replace slot ${slotIndex + 1}`, 1);
-    if (voices)
-      replaceDraft(
-        addVoices(clearSlot(draft, slotIndex), voices, slotIndex),
-        `Replaced slot ${slotIndex + 1}.`,
-      );
+    const chosen = await chooseVoices(`Replace slot ${slotIndex + 1}`, 1);
+    if (!chosen) return;
+    const nextDraft = addVoices(clearSlot(draft, slotIndex), chosen.voices, slotIndex);
+    replaceDraft(nextDraft, `Replaced slot ${slotIndex + 1}.`, chosen.warning);
   }
 
   function moveVoice(fromIndex: number, toIndex: number): Promise<void> {

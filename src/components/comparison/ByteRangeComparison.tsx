@@ -10,7 +10,6 @@ import { radii, spacing } from '@/src/theme/layout';
 import { describeRange } from './changeLabels';
 
 const CONTEXT_BYTE_COUNT = 1;
-export const DEFAULT_MAX_BYTE_COUNT = 36;
 
 interface ByteColumnProps {
   label: string;
@@ -41,7 +40,7 @@ interface ByteRangeComparisonProps {
   before: Uint8Array;
   after: Uint8Array;
   range: ChangedRange;
-  maxByteCount?: number;
+  maxByteCount: number;
 }
 
 /** Shows one changed range of two messages side by side, between its unchanged neighbours. */
@@ -49,7 +48,7 @@ export function ByteRangeComparison({
   before,
   after,
   range,
-  maxByteCount = DEFAULT_MAX_BYTE_COUNT,
+  maxByteCount,
 }: ByteRangeComparisonProps): ReactElement {
   return (
     <View style={styles.comparison}>

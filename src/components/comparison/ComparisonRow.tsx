@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { CardBand, CardBody, CardSegment } from '@/src/components/common/Card';
+import { Row } from '@/src/components/common/Row';
 import { StatusLabel, type StatusLabelProps } from '@/src/components/common/StatusLabel';
-import { formatInteger } from '@/src/sysex/quantities';
-import type { MessageChange } from '@/src/workspace/comparison/compareMessages';
+import { countChangedBytes } from '@/src/sysex/diff/changedRanges';
+import { formatCount, formatInteger } from '@/src/sysex/quantities';
+import type { ComparedRange, MessageChange } from '@/src/workspace/comparison/compareMessages';
 
-import { ByteRangeComparison, DEFAULT_MAX_BYTE_COUNT } from './ByteRangeComparison';
+import { ByteRangeComparison } from './ByteRangeComparison';
 import { formatAffectedPatches, formatMessageFacts } from './changeLabels';
 import type { ComparisonItem } from './comparisonItems';
 
@@ -17,6 +19,7 @@ const STATUS_BY_TYPE: Record<MessageChange['type'], StatusLabelProps> = {
   removed: { label: 'Removed', tone: 'warning', icon: 'remove' },
   changed: { label: 'Changed', tone: 'secondary', icon: 'edit' },
 };
+const DEFAULT_MAX_BYTE_COUNT = 36;
 const SHOW_MORE_BYTE_COUNT = 512;
 
 function MessageRow({ change }: { change: MessageChange }): ReactElement {
@@ -32,54 +35,68 @@ function MessageRow({ change }: { change: MessageChange }): ReactElement {
       <CardSegment isLast={change.ranges.length === 0}>
         <CardBody>
           <AppText variant="detail">{joinDistinct(messages.map(formatMessageFacts))}</AppText>
-          {patches !== '' && (change.type !== 'changed' || change.afterPatches.length > 1) && (
-            <AppText variant="mono">{patches}</AppText>
-          )}
+          {patches !== '' && change.type !== 'changed' && <AppText variant="mono">{patches}</AppText>}
         </CardBody>
       </CardSegment>
     </>
   );
 }
 
-function RangeRow({
-  change,
-  range,
-  previousRange,
-  isLast,
-}: ComparisonItem & { type: 'range' }): ReactElement {
+function PatchRow({
+  group,
+  isExpanded,
+  onToggle,
+}: ComparisonItem & { type: 'patch'; onToggle(): void }): ReactElement {
+  const title = (
+    <AppText variant="monoValue" tone="accent">
+      {formatAffectedPatches(group)}
+    </AppText>
+  );
+  if (isExpanded === undefined) return <Row title={title} />;
+  const detail = `${formatCount(countChangedBytes(group.ranges), 'byte')} in ${formatCount(group.ranges.length, 'range')}`;
+  return <Row title={title} detail={detail} expanded={isExpanded} onPress={onToggle} />;
+}
+
+function RangeRow({ change, range }: ComparisonItem & { type: 'range' }): ReactElement {
   const [maxByteCount, setMaxByteCount] = useRecyclingState(DEFAULT_MAX_BYTE_COUNT, [range]);
-  const patches = formatAffectedPatches(range);
-  const isFirstOfPatch =
-    patches !== '' && (!previousRange || formatAffectedPatches(previousRange) !== patches);
   return (
-    <CardSegment isLast={isLast}>
-      <CardBody>
-        {isFirstOfPatch && (
-          <AppText variant="monoValue" tone="accent">
-            {patches}
-          </AppText>
-        )}
-        {range.field !== null && <AppText variant="control">{range.field}</AppText>}
-        {change.before && change.after && (
-          <ByteRangeComparison
-            before={change.before.bytes}
-            after={change.after.bytes}
-            range={range}
-            maxByteCount={maxByteCount}
-          />
-        )}
-        {Math.max(range.beforeLength, range.afterLength) > maxByteCount && (
-          <Button
-            variant="plain"
-            label="Show more bytes"
-            onPress={() => setMaxByteCount(maxByteCount + SHOW_MORE_BYTE_COUNT)}
-          />
-        )}
-      </CardBody>
-    </CardSegment>
+    <CardBody>
+      {range.field !== null && <AppText variant="control">{range.field}</AppText>}
+      {change.before && change.after && (
+        <ByteRangeComparison
+          before={change.before.bytes}
+          after={change.after.bytes}
+          range={range}
+          maxByteCount={maxByteCount}
+        />
+      )}
+      {Math.max(range.beforeLength, range.afterLength) > maxByteCount && (
+        <Button
+          variant="plain"
+          label="Show more bytes"
+          onPress={() => setMaxByteCount(maxByteCount + SHOW_MORE_BYTE_COUNT)}
+        />
+      )}
+    </CardBody>
   );
 }
 
-export function ComparisonRow({ item }: { item: ComparisonItem }): ReactElement {
-  return item.type === 'message' ? <MessageRow change={item.change} /> : <RangeRow {...item} />;
+interface ComparisonRowProps {
+  item: ComparisonItem;
+  /** Whether item ends the card of its message. */
+  isLast: boolean;
+  onToggleGroup(firstRange: ComparedRange): void;
+}
+
+export function ComparisonRow({ item, isLast, onToggleGroup }: ComparisonRowProps): ReactElement {
+  if (item.type === 'message') return <MessageRow change={item.change} />;
+  return (
+    <CardSegment isLast={isLast}>
+      {item.type === 'patch' ? (
+        <PatchRow {...item} onToggle={() => onToggleGroup(item.group.ranges[0])} />
+      ) : (
+        <RangeRow {...item} />
+      )}
+    </CardSegment>
+  );
 }

@@ -8,20 +8,21 @@ import { formatDateTime } from '@/src/components/common/dates';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { ScreenList } from '@/src/components/common/ScreenList';
+import { TaskStatus } from '@/src/components/common/TaskStatus';
 import { ValueStrip } from '@/src/components/common/ValueStrip';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { useServices } from '@/src/context/services';
 import { useWorkspace } from '@/src/context/workspace';
 import { useTaskValue } from '@/src/hooks/useTaskValue';
+import { useToggledSet } from '@/src/hooks/useToggledSet';
 import { createSafeFileName } from '@/src/import/fileNames';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { writeChangeReport, type ComparisonSource } from '@/src/workspace/comparison/changeReport';
-import type { Comparison } from '@/src/workspace/comparison/compareMessages';
+import type { ComparedRange, Comparison } from '@/src/workspace/comparison/compareMessages';
 import { compareSources } from '@/src/workspace/comparison/sources';
 
 import { listComparisonItems } from './comparisonItems';
 import { ComparisonRow } from './ComparisonRow';
-import { TaskStatus } from './TaskStatus';
 
 function SourceRow({ side, source }: { side: string; source: ComparisonSource }): ReactElement {
   const detail = `${formatDateTime(source.createdAt)} · ${formatCount(source.messageCount, 'message')}`;
@@ -64,6 +65,8 @@ export function ComparisonView({ before, after, onSwap }: ComparisonViewProps): 
   const runTask = useRunTask();
   const result = useTaskValue(null, (task) => compareSources(workspace, before, after, task));
   const comparison = result.status === 'ready' ? result.value : null;
+  const expandedRanges = useToggledSet<ComparedRange>();
+  const items = listComparisonItems(comparison?.changes ?? [], expandedRanges.values);
 
   async function shareReport(): Promise<void> {
     if (!comparison) return;
@@ -109,9 +112,15 @@ export function ComparisonView({ before, after, onSwap }: ComparisonViewProps): 
             )}
           </>
         }
-        data={comparison ? listComparisonItems(comparison.changes) : []}
+        data={items}
         getItemType={(item) => item.type}
-        renderItem={({ item }) => <ComparisonRow item={item} />}
+        renderItem={({ item, index }) => (
+          <ComparisonRow
+            item={item}
+            isLast={(items[index + 1]?.type ?? 'message') === 'message'}
+            onToggleGroup={expandedRanges.toggleValue}
+          />
+        )}
       />
     </Screen>
   );

@@ -1,19 +1,9 @@
 import { formatPatchName, formatPatchTitle } from '@/src/components/patch/patchLabels';
 import type { ChangedRange } from '@/src/sysex/diff/editScript';
 import { formatHexOffset } from '@/src/sysex/hex';
-import { formatByteCount, formatCount, formatInteger } from '@/src/sysex/quantities';
+import { formatByteCount, formatCount, formatInteger, formatShortList } from '@/src/sysex/quantities';
 import type { ComparedMessage, ComparedPatch } from '@/src/workspace/comparison/ComparedSide';
 import type { AffectedPatches } from '@/src/workspace/comparison/compareMessages';
-
-const MAX_LISTED_COUNT = 4;
-
-/** Returns "A, B, C, D and 28 more". */
-export function formatShortList(items: readonly string[]): string {
-  const text = items.slice(0, MAX_LISTED_COUNT).join(', ');
-  return items.length > MAX_LISTED_COUNT
-    ? `${text} and ${formatInteger(items.length - MAX_LISTED_COUNT)} more`
-    : text;
-}
 
 export function formatPatchList(patches: readonly ComparedPatch[]): string {
   // No-break spaces keep each slot on the line of its name.

@@ -7,7 +7,7 @@ import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { SearchField } from '@/src/components/common/SearchField';
 import { SegmentedControl } from '@/src/components/common/SegmentedControl';
-import { TaskStatus } from '@/src/components/comparison/TaskStatus';
+import { TaskStatus } from '@/src/components/common/TaskStatus';
 import { useEntry, useWorkspace, useWorkspaceState } from '@/src/context/workspace';
 import { useTaskValue } from '@/src/hooks/useTaskValue';
 import { spacing } from '@/src/theme/layout';

@@ -68,8 +68,7 @@ export function IdenticalFilesView({ groups, removal, query }: IdenticalFilesVie
         <CheckRow
           role="radio"
           title={copy.name}
-          detail={describeCopy(copy)}
-          value={isKept ? 'Keep' : undefined}
+          detail={`${isKept ? 'Keep' : 'Remove'} · ${describeCopy(copy)}`}
           checked={isKept}
           onChange={() => keepEntry(copy)}
           trailing={

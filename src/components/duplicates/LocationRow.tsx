@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Row } from '@/src/components/common/Row';
@@ -16,7 +15,7 @@ export function LocationRow({
   return (
     <Row
       title={
-        <AppText variant="mono" style={styles.title}>
+        <AppText variant="mono">
           <AppText variant="mono" tone="secondary">
             {formatSlotLabel(slotLabel)}
           </AppText>{' '}
@@ -28,8 +27,3 @@ export function LocationRow({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // The bundled monospace font has one weight, and a Row title is otherwise bold.
-  title: { fontWeight: 'normal' },
-});

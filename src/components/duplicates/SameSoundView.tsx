@@ -6,7 +6,7 @@ import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import { ScreenScroll } from '@/src/components/common/ScreenScroll';
-import { TaskStatus } from '@/src/components/comparison/TaskStatus';
+import { TaskStatus } from '@/src/components/common/TaskStatus';
 import { getSameSoundHref } from '@/src/components/patch/patchLabels';
 import { useSoundIndex } from '@/src/context/soundIndex';
 import { useTaskValue, type PendingTaskValue } from '@/src/hooks/useTaskValue';

@@ -5,7 +5,7 @@ import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import { ValueStrip } from '@/src/components/common/ValueStrip';
-import { TaskStatus } from '@/src/components/comparison/TaskStatus';
+import { TaskStatus } from '@/src/components/common/TaskStatus';
 import { useSoundLocations } from '@/src/context/soundIndex';
 import { useEntry } from '@/src/context/workspace';
 import { formatInteger } from '@/src/sysex/quantities';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
-import { ALGORITHM_LAYOUT_HEIGHT, computeAlgorithmLayout } from '@/src/sysex/fm/algorithmLayout';
+import { computeAlgorithmLayout } from '@/src/sysex/fm/algorithmLayout';
 import { describeAlgorithm, type FmAlgorithm } from '@/src/sysex/fm/algorithms';
 import { formatCount } from '@/src/sysex/quantities';
 import { colors } from '@/src/theme/colors';
@@ -11,11 +11,11 @@ import { colors } from '@/src/theme/colors';
 import { Figure, type FigureContent } from './Figure';
 
 function createAlgorithmContent(algorithm: FmAlgorithm, width: number): FigureContent {
-  const { boxes, polylines } = computeAlgorithmLayout(algorithm, width);
+  const { height, boxes, polylines } = computeAlgorithmLayout(algorithm, width);
   return {
     drawing: {
       width,
-      height: ALGORITHM_LAYOUT_HEIGHT,
+      height,
       polylines: polylines.map((points) => ({ points, color: colors.secondary, style: 'stroke' })),
       boxes: boxes.map((box) => ({
         ...box,

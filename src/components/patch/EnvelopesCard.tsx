@@ -18,29 +18,21 @@ const PLOT_INSET = 1;
 const LABEL_GAP = 3;
 const LARGE_FONT_SCALE = 1.2;
 
-const hasVisibleRelease = ({ envelope }: FmOperator): boolean => envelope.releaseX < 0.98;
-
 function createEnvelopePolylines(operator: FmOperator, origin: Point, width: number): Polyline[] {
   const { envelope, isCarrier } = operator;
   const toCanvasPoint = ({ x, y }: Point): Point => ({
     x: origin.x + PLOT_INSET + x * (width - 2 * PLOT_INSET),
     y: origin.y + PLOT_INSET + (1 - y) * (PLOT_HEIGHT - 2 * PLOT_INSET),
   });
-  const area = [{ x: 0, y: 0 }, ...envelope.points, { x: 1, y: 0 }];
-  const releaseLine: Polyline = {
-    points: [0, 1].map((y) => toCanvasPoint({ x: envelope.releaseX, y })),
-    color: colors.disabled,
-    style: 'stroke',
-  };
+  const area = [{ x: 0, y: 0 }, ...envelope, { x: 1, y: 0 }];
   return [
     {
       points: area.map(toCanvasPoint),
       color: isCarrier ? colors.accentSurface : colors.control,
       style: 'fill',
     },
-    ...(hasVisibleRelease(operator) ? [releaseLine] : []),
     {
-      points: envelope.points.map(toCanvasPoint),
+      points: envelope.map(toCanvasPoint),
       color: isCarrier ? colors.accent : colors.secondary,
       style: 'stroke',
     },
@@ -86,11 +78,7 @@ function createEnvelopesContent(operators: FmOperator[], width: number, fontScal
 export function EnvelopesCard({ operators }: { operators: FmOperator[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Card
-      padded
-      title="Operator envelopes"
-      accessory={operators.some(hasVisibleRelease) ? '| Key off' : undefined}
-    >
+    <Card padded title="Operator envelopes">
       <Figure
         description={operators.map(describeOperator).join('\n')}
         createContent={(width) => createEnvelopesContent(operators, width, fontScale)}

@@ -5,6 +5,7 @@ import { FactRow } from '@/src/components/common/FactRow';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { CHECKSUM_STATUSES, RECOGNITION_LABELS } from '@/src/components/inspector/verificationStatus';
 import type { InspectedPatch, Inspection } from '@/src/sysex/inspection';
+import { hasBadChecksum } from '@/src/sysex/patchContext';
 
 export function PatchFactsCard({
   inspection,
@@ -14,9 +15,6 @@ export function PatchFactsCard({
   patch: InspectedPatch;
 }): ReactElement {
   const message = inspection.messages[patch.messageIndex];
-  const hasBadChecksum = patch.location.segments.some(
-    ({ messageIndex }) => inspection.messages[messageIndex]?.checksum === 'invalid',
-  );
   return (
     <Card title={`About this ${patch.noun}`}>
       <FactRow
@@ -34,7 +32,11 @@ export function PatchFactsCard({
       )}
       <FactRow
         label="Checksum"
-        value={<StatusLabel {...CHECKSUM_STATUSES[hasBadChecksum ? 'invalid' : message.checksum]} />}
+        value={
+          <StatusLabel
+            {...CHECKSUM_STATUSES[hasBadChecksum(inspection, patch) ? 'invalid' : message.checksum]}
+          />
+        }
       />
     </Card>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAddVoiceToBank } from '@/src/components/bankBuilder/useAddVoiceToBank';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
@@ -11,12 +12,12 @@ import { Screen } from '@/src/components/common/Screen';
 import { ValueStrip, type StripValue } from '@/src/components/common/ValueStrip';
 import type { MenuItem } from '@/src/components/overlays/openMenu';
 import { useWorkspace } from '@/src/context/workspace';
-import { useAddVoiceToBank } from '@/src/hooks/useBankDraft';
 import { useIsWideScreen } from '@/src/hooks/useIsWideScreen';
 import { announceMessage } from '@/src/services/announce';
 import { playHaptic } from '@/src/services/haptics';
 import { readFmVoice, type FmVoice } from '@/src/sysex/fm/fmVoice';
 import type { InspectedPatch, Inspection } from '@/src/sysex/inspection';
+import { hasDx7iiData, listDumpMessages } from '@/src/sysex/patchContext';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { layoutStyles, spacing } from '@/src/theme/layout';
 import { getVoiceFamily } from '@/src/workspace/banks/searchVoices';
@@ -66,10 +67,9 @@ export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): Re
   const voice = readFmVoice(inspection, patchIndex);
   const isFavourite = entry.favouritePatchIndexes.includes(patchIndex);
   const tryProblem = getUnavailableReason(patch, 'canConvertToEditBuffer');
-  const { startIndex, messageCount } = inspection.dumps[patch.dumpIndex];
-  const warning = inspection.messages
-    .slice(startIndex, startIndex + messageCount)
-    .find(({ warnings }) => warnings.length > 0)?.warnings[0];
+  const warning = listDumpMessages(inspection, patch).find(({ warnings }) => warnings.length > 0)
+    ?.warnings[0];
+  const family = getVoiceFamily(entry, patchIndex);
 
   function showPatch(index: number): void {
     playHaptic('selection');
@@ -106,11 +106,11 @@ export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): Re
       onPress: () => actions.exportPatch(entry, patchIndex),
     },
   ];
-  if (getVoiceFamily(entry, patchIndex) !== null) {
+  if (family !== null) {
     menuItems.push({
       label: 'Add to bank builder',
       icon: 'bank',
-      onPress: () => addVoiceToBank(entry.id, patchIndex),
+      onPress: () => addVoiceToBank({ entry, patchIndex }, family),
     });
   }
   const columnStyle = [layoutStyles.stack, isWideScreen && layoutStyles.grow];
@@ -166,7 +166,13 @@ export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): Re
           )}
         </View>
         <View style={columnStyle}>
-          {patch.capabilities.canCompare && <SameSoundCard entry={entry} patchIndex={patchIndex} />}
+          {patch.capabilities.canCompare && (
+            <SameSoundCard
+              entry={entry}
+              patchIndex={patchIndex}
+              hasDx7iiData={hasDx7iiData(inspection, patch)}
+            />
+          )}
           <Card>
             <Row
               icon="file"

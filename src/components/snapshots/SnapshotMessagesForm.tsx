@@ -10,6 +10,7 @@ import { ScreenList } from '@/src/components/common/ScreenList';
 import { TextField } from '@/src/components/common/TextField';
 import { formatMessageFacts, formatPatchList } from '@/src/components/comparison/changeLabels';
 import { setSheetHasUnsavedInput } from '@/src/context/sheets';
+import { useToggledSet } from '@/src/hooks/useToggledSet';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { layoutStyles } from '@/src/theme/layout';
 import type { ComparedSide } from '@/src/workspace/comparison/ComparedSide';
@@ -35,8 +36,8 @@ export function SnapshotMessagesForm({
   onSubmit,
 }: SnapshotMessagesFormProps): ReactElement {
   const [name, setName] = useState(initialName);
-  const [selection, setSelection] = useState(() => messages.map(() => true));
-  const selectedMessages = messages.filter((_, index) => selection[index]);
+  const excludedIndexes = useToggledSet<number>();
+  const selectedMessages = messages.filter((_, index) => !excludedIndexes.values.has(index));
   const isAllSelected = selectedMessages.length === messages.length;
   return (
     <>
@@ -60,13 +61,13 @@ export function SnapshotMessagesForm({
               <Button
                 variant="plain"
                 label={isAllSelected ? 'Select none' : 'Select all'}
-                onPress={() => setSelection(messages.map(() => !isAllSelected))}
+                onPress={() => excludedIndexes.replaceValues(isAllSelected ? [...messages.keys()] : [])}
               />
             </View>
           </>
         }
         data={messages}
-        extraData={selection}
+        extraData={excludedIndexes.values}
         renderItem={({ index }) => (
           <CardSegment isFirst={index === 0} isLast={index === messages.length - 1}>
             <CheckRow
@@ -77,10 +78,8 @@ export function SnapshotMessagesForm({
               ]
                 .filter(Boolean)
                 .join('\n')}
-              checked={selection[index]}
-              onChange={(isChecked) =>
-                setSelection(selection.map((value, other) => (other === index ? isChecked : value)))
-              }
+              checked={!excludedIndexes.values.has(index)}
+              onChange={() => excludedIndexes.toggleValue(index)}
             />
           </CardSegment>
         )}

@@ -5,7 +5,7 @@ import { estimateSimilarity } from './messageSimilarity';
 import { findUnmatchedRuns } from './unmatchedRuns';
 
 export interface HashedMessage {
-  sha: string;
+  sha256: string;
   bytes: Uint8Array;
 }
 
@@ -66,10 +66,10 @@ export async function alignMessages(
   after: readonly HashedMessage[],
   task: Task,
 ): Promise<MessageDifference[]> {
-  const keyBySha = new Map<string, number>();
-  const toKey = ({ sha }: HashedMessage): number => {
-    let key = keyBySha.get(sha);
-    if (key === undefined) keyBySha.set(sha, (key = keyBySha.size));
+  const keyByHash = new Map<string, number>();
+  const toKey = ({ sha256 }: HashedMessage): number => {
+    let key = keyByHash.get(sha256);
+    if (key === undefined) keyByHash.set(sha256, (key = keyByHash.size));
     return key;
   };
   const totalCount = 2 * before.length;
@@ -99,7 +99,7 @@ export async function alignMessages(
         const afterIndex = run.afterOffset++;
         run.beforeLength--;
         run.afterLength--;
-        if (before[beforeIndex].sha !== after[afterIndex].sha) {
+        if (before[beforeIndex].sha256 !== after[afterIndex].sha256) {
           differences.push({ type: 'changed', beforeIndex, afterIndex });
         }
       }

@@ -15,17 +15,19 @@ export interface OperatorBox {
 }
 
 export interface AlgorithmLayout {
+  height: number;
   /** Indexed by operator number minus 1. */
   boxes: OperatorBox[];
   /** The modulations, the output bus and the feedback loop. */
   polylines: Point[][];
 }
 
-export const ALGORITHM_LAYOUT_HEIGHT = 168;
 const BOX_HEIGHT = 26;
 const MAX_BOX_WIDTH = 36;
 const MAX_COLUMN_PITCH = 80;
-const MAX_ROW_PITCH = 58;
+const MIN_ROW_PITCH = 36;
+/** The least distance from the first row to the last, so that one and two rows give the same height. */
+const MIN_ROW_SPAN = 52;
 const LOOP_CLEARANCE = 9;
 const BUS_CLEARANCE = 12;
 const VERTICAL_PADDING = 2;
@@ -59,17 +61,16 @@ function computeGridPositions({ carriers, modulations }: FmAlgorithm): { column:
   return positions;
 }
 
-/** Centres the diagram in an area of the given width and ALGORITHM_LAYOUT_HEIGHT, with carriers at the bottom. */
+/** Centres the diagram in an area of the given width, with carriers at the bottom. */
 export function computeAlgorithmLayout(algorithm: FmAlgorithm, width: number): AlgorithmLayout {
   const positions = computeGridPositions(algorithm);
   const lastColumn = Math.max(...positions.map(({ column }) => column));
   const lastRow = Math.max(...positions.map(({ row }) => row));
   const columnPitch = Math.min(MAX_COLUMN_PITCH, width / (lastColumn + 1.5));
   const boxWidth = Math.min(MAX_BOX_WIDTH, columnPitch * 0.68);
-  const singleRowHeight = LOOP_CLEARANCE + BOX_HEIGHT + BUS_CLEARANCE;
-  const spareHeight = ALGORITHM_LAYOUT_HEIGHT - singleRowHeight;
-  const rowPitch = Math.min(MAX_ROW_PITCH, (spareHeight - 2 * VERTICAL_PADDING) / Math.max(1, lastRow));
-  const firstTop = (spareHeight - lastRow * rowPitch) / 2 + LOOP_CLEARANCE;
+  const rowSpan = Math.max(MIN_ROW_SPAN, lastRow * MIN_ROW_PITCH);
+  const rowPitch = rowSpan / Math.max(1, lastRow);
+  const firstTop = VERTICAL_PADDING + LOOP_CLEARANCE + (rowSpan - lastRow * rowPitch) / 2;
 
   const boxes = positions.map(({ column, row }, index) => ({
     operator: index + 1,
@@ -96,6 +97,7 @@ export function computeAlgorithmLayout(algorithm: FmAlgorithm, width: number): A
   const loopRight = loopStart.x + Math.min(LOOP_CLEARANCE, (columnPitch - boxWidth) / 2);
   const loopTop = loopEnd.y - LOOP_CLEARANCE;
   return {
+    height: 2 * VERTICAL_PADDING + LOOP_CLEARANCE + rowSpan + BOX_HEIGHT + BUS_CLEARANCE,
     boxes,
     polylines: [
       ...algorithm.modulations.map(({ source, target }) => [getOutput(source), getInput(target)]),

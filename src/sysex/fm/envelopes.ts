@@ -1,11 +1,7 @@
 import type { Point } from './algorithmLayout';
 
 /** A schematic envelope: x is compressed time and y is the level, both in 0..1. */
-export interface EnvelopeShape {
-  points: Point[];
-  /** The x at which the key is released. */
-  releaseX: number;
-}
+export type EnvelopeShape = Point[];
 
 export interface FourOperatorEnvelope {
   attackRate: number;
@@ -31,15 +27,14 @@ const FOUR_OPERATOR_MAX_RATE = 31;
 const FOUR_OPERATOR_MAX_LEVEL = 15;
 const FOUR_OPERATOR_RATE_STEPS_PER_DOUBLING = 2;
 
-/** The last segment is the release. Time is logarithmic, because segments last from milliseconds to minutes. */
+/** Time is logarithmic, because segments last from milliseconds to minutes. */
 function createShape(startLevel: number, segments: Segment[]): EnvelopeShape {
   let totalWidth = 0;
   const endPoints = segments.map(({ durationSeconds, endLevel }) => {
     totalWidth += Math.log1p(durationSeconds / TIME_SCALE_SECONDS);
     return { x: totalWidth, y: endLevel };
   });
-  const points = [{ x: 0, y: startLevel }, ...endPoints.map(({ x, y }) => ({ x: x / totalWidth, y }))];
-  return { points, releaseX: points[points.length - 2].x };
+  return [{ x: 0, y: startLevel }, ...endPoints.map(({ x, y }) => ({ x: x / totalWidth, y }))];
 }
 
 function createRamp(startLevel: number, endLevel: number, fullDecaySeconds: number): Segment {

@@ -2,9 +2,12 @@ import { getPackedVoice } from '@/src/sysex/banks';
 import { BANK_VOICE_COUNT } from '@/src/sysex/formats/yamaha/dx7Voice';
 import type { Inspection } from '@/src/sysex/inspection';
 import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { hasBadChecksum, hasDx7iiData } from '@/src/sysex/patchContext';
+import { formatCount } from '@/src/sysex/quantities';
 import type { BankFamily } from '@/src/sysex/summary';
 import type { Task } from '@/src/sysex/task';
 
+import { suggestCopyName } from '../createEntryCopy';
 import type { BankDraft, BankDraftVoice, Entry } from '../entities';
 import type { EntryActions } from '../Workspace';
 import { createBankDraft, createDraftVoice } from './bankDraft';
@@ -16,58 +19,90 @@ export interface VoiceReference {
   patchIndex: number;
 }
 
-export class UnpackableVoiceError extends Error {
-  readonly voiceName: string;
+export interface LoadedVoices {
+  voices: BankDraftVoice[];
+  /** For users: what was left out or is doubtful. Empty when every voice is an exact copy of verified data. */
+  warning: string;
+}
 
-  constructor(voiceName: string) {
-    super(`Voice "${voiceName}" has a value that exceeds its packed bit field`);
-    this.name = 'UnpackableVoiceError';
-    this.voiceName = voiceName;
-  }
+export interface LoadedDraft extends Pick<LoadedVoices, 'warning'> {
+  draft: BankDraft;
+}
+
+interface CopiedVoice {
+  /** Null when the voice is damaged or has a value that exceeds its packed bit field. */
+  voice: BankDraftVoice | null;
+  hasBadChecksum: boolean;
+  hasDx7iiData: boolean;
+}
+
+function copyVoice(inspection: Inspection, patchIndex: number, sourceName: string | null): CopiedVoice {
+  const patch = inspection.patches[patchIndex];
+  const packedVoice = getPackedVoice(inspection, patchIndex);
+  return {
+    voice: packedVoice && createDraftVoice(packedVoice, sourceName),
+    hasBadChecksum: hasBadChecksum(inspection, patch),
+    hasDx7iiData: hasDx7iiData(inspection, patch),
+  };
+}
+
+/** A saved bank has a valid checksum and only packed voices, so it cannot show these facts later. */
+function formatWarning(copies: readonly CopiedVoice[]): string {
+  const keptCopies = copies.filter(({ voice }) => voice !== null);
+  const skippedCount = copies.length - keptCopies.length;
+  return [
+    skippedCount > 0 && `Left out ${formatCount(skippedCount, 'damaged voice')} that a bank cannot hold.`,
+    keptCopies.some((copy) => copy.hasBadChecksum) &&
+      'The source has a bad checksum, so a voice may be damaged.',
+    keptCopies.some((copy) => copy.hasDx7iiData) && 'The extra DX7II settings are not copied.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 async function inspectEntry(source: MessageSource, entry: Entry): Promise<Inspection> {
   return inspectMessages((await source.loadMessages(entry.id)).map((message) => message.bytes));
 }
 
-/** Copies voices out of their entries, in the order of `references`. Rejects with UnpackableVoiceError. */
+/** Copies voices out of their entries, in the order of `references`. Those that cannot be packed are skipped. */
 export async function loadDraftVoices(
   source: MessageSource,
   references: readonly VoiceReference[],
   task: Task,
-): Promise<BankDraftVoice[]> {
+): Promise<LoadedVoices> {
   const inspections = new Map<string, Inspection>();
-  const voices: BankDraftVoice[] = [];
+  const copies: CopiedVoice[] = [];
   for (const { entry, patchIndex } of references) {
     const inspection = inspections.get(entry.id) ?? (await inspectEntry(source, entry));
     inspections.set(entry.id, inspection);
-    const packedVoice = getPackedVoice(inspection, patchIndex);
-    if (!packedVoice) throw new UnpackableVoiceError(inspection.patches[patchIndex].name ?? '');
-    voices.push(createDraftVoice(packedVoice, entry.name));
-    await task.reportProgress(voices.length, references.length);
+    copies.push(copyVoice(inspection, patchIndex, entry.name));
+    await task.reportProgress(copies.length, references.length);
   }
-  return voices;
+  return { voices: copies.flatMap(({ voice }) => voice ?? []), warning: formatWarning(copies) };
 }
 
 /** Returns one draft per bank of an entry, or per 32 single voices. The slot of a damaged voice stays empty. */
-export async function loadEntryDrafts(source: MessageSource, entry: Entry): Promise<BankDraft[]> {
+export async function loadEntryDrafts(source: MessageSource, entry: Entry): Promise<LoadedDraft[]> {
   const inspection = await inspectEntry(source, entry);
-  const banks: { family: BankFamily; voices: (BankDraftVoice | null)[] }[] = [];
+  const banks: { family: BankFamily; copies: CopiedVoice[] }[] = [];
   inspection.patches.forEach(({ location, slot }, patchIndex) => {
     const family = location.kind.fmVoice?.family;
     if (!family) return;
     const lastBank = banks[banks.length - 1];
-    if (lastBank?.family !== family || lastBank.voices.length === BANK_VOICE_COUNT || slot === 0) {
-      banks.push({ family, voices: [] });
+    if (lastBank?.family !== family || lastBank.copies.length === BANK_VOICE_COUNT || slot === 0) {
+      banks.push({ family, copies: [] });
     }
-    const packedVoice = getPackedVoice(inspection, patchIndex);
-    banks[banks.length - 1].voices.push(packedVoice && createDraftVoice(packedVoice, entry.name));
+    // The draft's parent is the source, so only voices that are added later name theirs.
+    banks[banks.length - 1].copies.push(copyVoice(inspection, patchIndex, null));
   });
   return banks
-    .filter(({ voices }) => voices.some((voice) => voice !== null))
-    .map(({ family, voices }) => ({
-      ...createBankDraft(family, voices),
-      name: `${entry.name} (rebuilt)`,
-      parentId: entry.id,
-    }));
+    .filter(({ copies }) => copies.some(({ voice }) => voice !== null))
+    .map(({ family, copies }) => {
+      const voices = copies.map(({ voice }) => voice);
+      const name = suggestCopyName(entry.name, 'bank');
+      return {
+        draft: { ...createBankDraft(family, voices), name, parentId: entry.id },
+        warning: formatWarning(copies),
+      };
+    });
 }

@@ -1,4 +1,4 @@
-import { alignMessages, type HashedMessage, type MessageDifference } from '@/src/sysex/diff/alignMessages';
+import { alignMessages, type MessageDifference } from '@/src/sysex/diff/alignMessages';
 import { countChangedBytes, findChangedRanges } from '@/src/sysex/diff/changedRanges';
 import type { ChangedRange } from '@/src/sysex/diff/editScript';
 import { createSubtask, type Task } from '@/src/sysex/task';
@@ -39,19 +39,13 @@ export interface Comparison {
   changes: MessageChange[];
 }
 
-const toHashedMessage = ({ sha256, bytes }: StoredMessage): HashedMessage => ({ sha: sha256, bytes });
-
 /** Lists what turns beforeMessages into afterMessages, with the patches that each change belongs to. */
 export async function compareMessages(
   beforeMessages: readonly StoredMessage[],
   afterMessages: readonly StoredMessage[],
   task: Task,
 ): Promise<Comparison> {
-  const differences = await alignMessages(
-    beforeMessages.map(toHashedMessage),
-    afterMessages.map(toHashedMessage),
-    createSubtask(task, 0, 0.2),
-  );
+  const differences = await alignMessages(beforeMessages, afterMessages, createSubtask(task, 0, 0.2));
   const beforeSide = await ComparedSide.create(beforeMessages, createSubtask(task, 0.2, 0.35));
   const afterSide = await ComparedSide.create(afterMessages, createSubtask(task, 0.35, 0.5));
   const rangeTask = createSubtask(task, 0.5, 1);

@@ -19,7 +19,7 @@ function createMessage(id, revision = 0) {
   bytes[1] = 0x7d;
   bytes[2] = revision;
   bytes[23] = 0xf7;
-  return { sha: `${id}/${revision}`, bytes };
+  return { sha256: `${id}/${revision}`, bytes };
 }
 
 const createMessages = (count, revision = 0) =>
@@ -69,7 +69,7 @@ describe('alignMessages', () => {
   });
 
   it('does not pair unrelated messages', async () => {
-    const identityRequest = { sha: 'identity', bytes: Uint8Array.of(0xf0, 0x7e, 0x7f, 0x06, 0x01, 0xf7) };
+    const identityRequest = { sha256: 'identity', bytes: Uint8Array.of(0xf0, 0x7e, 0x7f, 0x06, 0x01, 0xf7) };
     expect(await align([createMessage(0)], [identityRequest])).toEqual([createRemoved(0), createAdded(0)]);
   });
 
@@ -123,7 +123,7 @@ describe('alignMessages', () => {
             .map((difference) => difference[indexField])
             .filter((index) => index !== null);
           expect(indexes).toEqual([...new Set(indexes)].sort((first, second) => first - second));
-          return side.filter((_, index) => !indexes.includes(index)).map(({ sha }) => sha);
+          return side.filter((_, index) => !indexes.includes(index)).map(({ sha256 }) => sha256);
         };
         expect(listUnchanged(before, 'beforeIndex')).toEqual(listUnchanged(after, 'afterIndex'));
       }),

@@ -1,4 +1,4 @@
-import { ALGORITHM_LAYOUT_HEIGHT, computeAlgorithmLayout } from '../algorithmLayout';
+import { computeAlgorithmLayout } from '../algorithmLayout';
 import { describeAlgorithm, DX7_ALGORITHMS, FOUR_OPERATOR_ALGORITHMS } from '../algorithms';
 
 const listCarriers = (algorithms) => algorithms.map(({ carriers }) => carriers.join('')).join(' ');
@@ -35,14 +35,16 @@ describe.each([240, 330, 900])('computeAlgorithmLayout at width %d', (width) => 
     polylines.flatMap((points) => points.slice(1).map((end, index) => [points[index], end]));
 
   it('keeps every operator and line inside the area', () => {
-    const isInside = ({ x, y }) => x >= 1 && x <= width - 1 && y >= 1 && y <= ALGORITHM_LAYOUT_HEIGHT - 1;
-    const isBoxInside = (box) =>
-      isInside({ x: box.left, y: box.top }) && isInside({ x: box.left + box.width, y: box.top + box.height });
+    const listCorners = (box) => [
+      { x: box.left, y: box.top },
+      { x: box.left + box.width, y: box.top + box.height },
+    ];
     expect(
-      listFailures(
-        ({ algorithm, boxes, polylines }) =>
-          boxes.filter(isBoxInside).length !== algorithm.operatorCount || !polylines.flat().every(isInside),
-      ),
+      listFailures(({ algorithm, height, boxes, polylines }) => {
+        const isInside = ({ x, y }) => x >= 1 && x <= width - 1 && y >= 1 && y <= height - 1;
+        const points = [...boxes.flatMap(listCorners), ...polylines.flat()];
+        return boxes.length !== algorithm.operatorCount || !points.every(isInside);
+      }),
     ).toEqual([]);
   });
 

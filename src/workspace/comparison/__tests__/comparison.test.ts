@@ -8,6 +8,7 @@ import { BLOCKING_TASK } from '@/src/sysex/task';
 
 import { writeChangeReport } from '../changeReport';
 import { compareMessages } from '../compareMessages';
+import { groupRangesByPatch } from '../rangeGroups';
 import { compareSources, createEntrySnapshot, getEntrySource, getSnapshotSource } from '../sources';
 
 const computeSha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
@@ -69,6 +70,24 @@ describe('compareMessages', () => {
       },
     ]);
   });
+});
+
+it('groups ranges so that each changed voice is named once', async () => {
+  // The device byte, voice 1 twice, its boundary with voice 2, voice 2, voice 4 and the checksum.
+  const changedOffsets = [2, 10, 20, 133, 134, 140, 400, 4102];
+  const after = buildDx7Bank().map((byte, offset) => (changedOffsets.includes(offset) ? byte ^ 1 : byte));
+  const { changes } = await compareBytes([buildDx7Bank()], [after]);
+  const groups = groupRangesByPatch(changes[0].ranges).map(({ afterPatches, ranges }) => ({
+    slots: afterPatches.map(({ slot }) => slot),
+    offsets: ranges.map(({ afterOffset }) => afterOffset),
+  }));
+  expect(groups).toEqual([
+    { slots: [], offsets: [2] },
+    { slots: ['1'], offsets: [10, 20] },
+    { slots: ['2'], offsets: [133, 140] },
+    { slots: ['4'], offsets: [400] },
+    { slots: [], offsets: [4102] },
+  ]);
 });
 
 describe('snapshots', () => {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/common/AppText';
-import { Banner } from '@/src/components/common/Banner';
-import { Button } from '@/src/components/common/Button';
-import { Card } from '@/src/components/common/Card';
-import { ProgressBar } from '@/src/components/common/ProgressBar';
+import { AppText } from './AppText';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Card } from './Card';
+import { ProgressBar } from './ProgressBar';
 import type { PendingTaskValue } from '@/src/hooks/useTaskValue';
 import { colors } from '@/src/theme/colors';
 import { layoutStyles, sizes } from '@/src/theme/layout';
