@@ -4,7 +4,7 @@ import type { PendingUndo } from '@/src/workspace/Workspace';
 
 export interface Toast {
   message: string;
-  kind?: 'success' | 'error';
+  kind?: 'success' | 'warning' | 'error';
   action?: { label: string; onPress(): void };
   /** Called when the toast expires, is dismissed or is replaced; after action.onPress if that was pressed. */
   onClose?(): void;

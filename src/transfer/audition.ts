@@ -2,6 +2,7 @@ import type { AppLifecycle } from '@/src/midi/AppLifecycle';
 import type { Clock } from '@/src/midi/Clock';
 import type { MidiTransport } from '@/src/midi/MidiTransport';
 
+import { PROGRAM_CHANGE_STATUS } from './itemContent';
 import { SEND_TIMEOUT_MS } from './runner/MessageSender';
 import { applyTimeout, Waiter } from './runner/Waiter';
 
@@ -12,7 +13,6 @@ export const CHORD_INTERVALS = [0, 4, 7];
 const NOTE_OFF = 0x80;
 const NOTE_ON = 0x90;
 const CONTROL_CHANGE = 0xb0;
-const PROGRAM_CHANGE = 0xc0;
 const ALL_NOTES_OFF_CONTROLLER = 123;
 const NOTE_VELOCITY = 100;
 const RELEASE_VELOCITY = 64;
@@ -63,7 +63,7 @@ export function buildAuditionMessages(channel: number, action: AuditionAction): 
   };
   switch (action.type) {
     case 'program':
-      return { startMessages: [createMessage(PROGRAM_CHANGE, action.program)], releaseMessages: [] };
+      return { startMessages: [createMessage(PROGRAM_CHANGE_STATUS, action.program)], releaseMessages: [] };
     case 'allNotesOff':
       return {
         startMessages: [createMessage(CONTROL_CHANGE, ALL_NOTES_OFF_CONTROLLER, 0)],

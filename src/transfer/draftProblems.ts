@@ -3,6 +3,7 @@ import type { MessageWarning } from '@/src/sysex/inspection';
 import { formatByteCount, formatCount, formatInteger } from '@/src/sysex/quantities';
 
 import type { DraftItem } from './draft';
+import { listOverwriteWarnings } from './overwrites';
 
 export const NO_DESTINATION_TEXT = 'Choose a destination.';
 
@@ -73,7 +74,7 @@ function findProgramChangeWarning({ steps, name }: DraftItem): string | null {
   if (stepIndex < 0) return null;
   return steps[stepIndex - 1]?.effect.kind === 'edit-buffer'
     ? `“${name}” goes to the edit buffer, and the Program Change after it discards that unsaved edit.`
-    : 'A Program Change discards an unsaved edit on the instrument. Store that sound first if you want to keep it.';
+    : 'A Program Change discards an unsaved edit on the instrument. Store it first to keep it.';
 }
 
 function removeDuplicates(texts: readonly (string | null)[]): string[] {
@@ -88,12 +89,13 @@ export function listBlockers(items: readonly DraftItem[], capabilities: MidiCapa
 }
 
 export function listWarnings(items: readonly DraftItem[], capabilities: MidiCapabilities): string[] {
-  return removeDuplicates(
-    items.flatMap((item) => [
+  return removeDuplicates([
+    ...listOverwriteWarnings(items),
+    ...items.flatMap((item) => [
       item.warning,
       describeMessageWarnings(item, (warning) => warning.code !== 'framing'),
       ...listPacingWarnings(item, capabilities),
       findProgramChangeWarning(item),
     ]),
-  );
+  ]);
 }

@@ -6,11 +6,13 @@ import { convertToEditBuffer } from '@/src/sysex/patchOperations';
 import { getMaxReplyMessageLength } from '@/src/sysex/requests';
 import { convertForVolca } from '@/src/sysex/volca';
 
+import { describeAddressing } from './addressing';
+import { listPatchWrites, type PatchWrite } from './overwrites';
 import type { ProgramChangeReviewStep, ReplyExpectation, ReviewItem, ReviewStep } from './reviewRequest';
 import { programChangeSchema, type ItemSource, type SendOptions } from './types';
 
-const PROGRAM_CHANGE_STATUS = 0xc0;
-const FIRST_UNIVERSAL_ID = 0x7d;
+export const PROGRAM_CHANGE_STATUS = 0xc0;
+export const NO_TRANSFORMATIONS: SendOptions = { deviceChannel: null, toEditBuffer: false, forVolca: false };
 
 /** A step with its final bytes. Nothing in it depends on the destination's pacing. */
 export interface ContentStep {
@@ -18,6 +20,7 @@ export interface ContentStep {
   bytes: Uint8Array;
   label: string;
   effect: MessageEffect;
+  patchWrites: readonly PatchWrite[];
   /** How bytes differs from the stored message, for users. */
   change: string | null;
   warnings: readonly MessageWarning[];
@@ -65,31 +68,14 @@ function inspectItem(item: ReviewItem): Inspection {
   return inspection;
 }
 
-/** Returns the message that identifies the instrument. A file may also hold others, such as a General MIDI reset. */
-function findPrimaryMessage({ patches, messages }: Inspection): InspectedMessage | undefined {
-  if (patches.length > 0) return messages[patches[0].messageIndex];
-  const recognized = messages.filter((message) => message.format);
-  return recognized.find((message) => message.bytes[1] < FIRST_UNIVERSAL_ID) ?? recognized.at(0);
-}
-
-/** Models that share a format share this name, and with it their remembered choices. */
 export function getItemModel(item: ReviewItem): string | null {
-  return findPrimaryMessage(inspectItem(item))?.format?.model ?? null;
-}
-
-/** Lists the messages to which a device channel applies. */
-function listAddressedMessages(inspection: Inspection): InspectedMessage[] {
-  const manufacturerId = findPrimaryMessage(inspection)?.manufacturerId;
-  return inspection.messages.filter(
-    (message) => message.deviceChannelCount > 0 && message.manufacturerId === manufacturerId,
-  );
+  return item.model ?? describeAddressing(inspectItem(item)).model;
 }
 
 function getOptionSupport(item: ReviewItem, stored: Inspection, sent: Inspection): OptionSupport {
   if (item.hasFixedBytes) return { deviceChannelCount: 0, toEditBuffer: false, forVolca: false };
-  const channelCounts = new Set(listAddressedMessages(sent).map((message) => message.deviceChannelCount));
   return {
-    deviceChannelCount: channelCounts.size > 0 ? Math.min(...channelCounts) : 0,
+    deviceChannelCount: describeAddressing(sent).channelCount,
     toEditBuffer:
       typeof item.source?.patchIndex !== 'number' &&
       stored.patches.length === 1 &&
@@ -112,26 +98,17 @@ function transformMessage(
   message: InspectedMessage,
   { deviceChannel, forVolca }: SendOptions,
   isAddressed: boolean,
-): Pick<ContentStep, 'bytes' | 'change'> {
+): Pick<ContentStep, 'bytes' | 'change'> & { sentChannel: number | null } {
   if (forVolca && message.isVolcaCompatible)
-    return { bytes: convertForVolca(message.bytes), change: 'for volca fm' };
+    return { bytes: convertForVolca(message.bytes), change: 'for volca fm', sentChannel: 1 };
   if (deviceChannel === null || !isAddressed || deviceChannel === message.deviceChannel) {
-    return { bytes: message.bytes, change: null };
+    return { bytes: message.bytes, change: null, sentChannel: message.deviceChannel };
   }
   return {
     bytes: setDeviceChannel(message.bytes, deviceChannel),
     change: `channel ${message.deviceChannel ?? 'all'} → ${deviceChannel}`,
+    sentChannel: deviceChannel,
   };
-}
-
-/** Returns, for each message, whether it is safe to send it without the messages before it. */
-function findDumpStarts({ messages, dumps }: Inspection): boolean[] {
-  let followsBankSelection = false;
-  return messages.map(({ dumpIndex, type }, messageIndex) => {
-    const selectsBank = type?.selectsBank === true;
-    followsBankSelection ||= selectsBank;
-    return dumps[dumpIndex].startIndex === messageIndex && (selectsBank || !followsBankSelection);
-  });
 }
 
 function buildProgramChangeStep(step: ProgramChangeReviewStep, itemStepIndex: number): ContentStep {
@@ -142,6 +119,7 @@ function buildProgramChangeStep(step: ProgramChangeReviewStep, itemStepIndex: nu
     bytes: Uint8Array.of(PROGRAM_CHANGE_STATUS | (channel - 1), program),
     label: `Program Change ${program}`,
     effect: { kind: 'edit-buffer', slotLabels: [], patchNoun: null, description },
+    patchWrites: [],
     change: null,
     warnings: [],
     formatGap: step.gap,
@@ -155,29 +133,32 @@ function buildProgramChangeStep(step: ProgramChangeReviewStep, itemStepIndex: nu
 function buildContentSteps(
   steps: readonly ReviewStep[],
   inspection: Inspection,
-  options: SendOptions | null,
+  options: SendOptions,
 ): ContentStep[] {
-  const dumpStarts = findDumpStarts(inspection);
-  const addressedMessages = new Set(listAddressedMessages(inspection));
+  const addressedMessages = new Set(describeAddressing(inspection).messages);
   let messageCount = 0;
+  let bankSelection: InspectedMessage | null = null;
   return steps.map((step, itemStepIndex) => {
     if (step.kind === 'program-change') return buildProgramChangeStep(step, itemStepIndex);
     const messageIndex = messageCount++;
     const message = inspection.messages[messageIndex];
     const patchName = message.patchIndexes.length === 1 && inspection.patches[message.patchIndexes[0]].name;
+    const { bytes, change, sentChannel } = transformMessage(message, options, addressedMessages.has(message));
+    if (message.type?.selectsBank) bankSelection = message;
+    const needsBankSelection = bankSelection !== null && bankSelection !== message;
     return {
       kind: step.kind,
-      ...(options
-        ? transformMessage(message, options, addressedMessages.has(message))
-        : { bytes: step.bytes, change: null }),
+      bytes,
+      change,
       label: step.label ?? (patchName ? `${message.label} · ${patchName}` : message.label),
       effect: step.effect ?? message.effect,
+      patchWrites: listPatchWrites(inspection, messageIndex, sentChannel, bankSelection),
       warnings: message.warnings,
       formatGap: step.gap ?? message.gap,
       pauseAfterMs: step.pauseAfterMs ?? null,
       reply: step.reply ? { maxMessageBytes: getMaxReplyMessageLength(step.reply), ...step.reply } : null,
       itemStepIndex,
-      startsDump: dumpStarts[messageIndex],
+      startsDump: inspection.dumps[message.dumpIndex].startIndex === messageIndex && !needsBankSelection,
     };
   });
 }
@@ -226,11 +207,11 @@ export function buildItemContent(item: ReviewItem, requested: SendOptions): Item
     options,
     // The two forms have different steps, so the skipped ones would no longer be those already sent.
     optionSupport: { ...optionSupport, toEditBuffer: optionSupport.toEditBuffer && skippedStepCount === 0 },
-    storedChannels: [
-      ...new Set(listAddressedMessages(sent).flatMap((message) => message.deviceChannel ?? [])),
-    ],
+    storedChannels: describeAddressing(sent).storedChannels,
     skippedStepCount,
-    steps: buildContentSteps(steps, sent, item.hasFixedBytes ? null : options).slice(skippedStepCount),
+    steps: buildContentSteps(steps, sent, item.hasFixedBytes ? NO_TRANSFORMATIONS : options).slice(
+      skippedStepCount,
+    ),
     blocker,
     warning,
   };

@@ -59,8 +59,11 @@ export function arePacingSettingsEqual(first: PacingSettings, second: PacingSett
   );
 }
 
+/** A preset describes the cable, so it matches whatever the gap is. */
 export function findPacingPreset(settings: PacingSettings): PacingPreset | undefined {
-  return PACING_PRESETS.find((preset) => arePacingSettingsEqual(preset.settings, settings));
+  return PACING_PRESETS.find((preset) =>
+    arePacingSettingsEqual(preset.settings, { ...settings, gapMs: null }),
+  );
 }
 
 export function findPacingProfile(

@@ -42,6 +42,20 @@ export function isFrozenPlan(plan: TransferPlan): boolean {
   return frozenPlans.has(plan);
 }
 
+export async function computeMessageShas(
+  steps: readonly DraftStep[],
+  crypto: CryptoService,
+  task: Task,
+): Promise<string[]> {
+  const shas: string[] = [];
+  while (shas.length < steps.length) {
+    const batch = steps.slice(shas.length, shas.length + HASH_BATCH_SIZE);
+    shas.push(...(await Promise.all(batch.map((step) => crypto.computeSha256(step.bytes)))));
+    await task.reportProgress(shas.length, steps.length);
+  }
+  return shas;
+}
+
 /** Copies and hashes the bytes of a draft that has no blocker. */
 export async function freezeTransferPlan(
   draft: TransferDraft,
@@ -69,20 +83,19 @@ export async function freezeTransferPlan(
     });
   });
 
-  async function freezeStep(step: DraftStep): Promise<PlanStep> {
-    const bytes = new Uint8Array(step.bytes);
+  const copiedSteps = draft.items.flatMap((item) =>
+    item.steps.map((step) => ({ ...step, bytes: new Uint8Array(step.bytes) })),
+  );
+  const messageShas = await computeMessageShas(copiedSteps, crypto, task);
+  const steps = copiedSteps.map((step, stepIndex): PlanStep => {
     const { destinationId } = items[step.itemIndex];
-    const messageSha = await crypto.computeSha256(bytes);
-    return Object.freeze({ ...step, bytes, destinationId, messageSha, length: bytes.length });
-  }
-
-  const draftSteps = draft.items.flatMap((item) => item.steps);
-  const steps: PlanStep[] = [];
-  while (steps.length < draftSteps.length) {
-    const batch = draftSteps.slice(steps.length, steps.length + HASH_BATCH_SIZE);
-    steps.push(...(await Promise.all(batch.map(freezeStep))));
-    await task.reportProgress(steps.length, draftSteps.length);
-  }
+    return Object.freeze({
+      ...step,
+      destinationId,
+      messageSha: messageShas[stepIndex],
+      length: step.bytes.length,
+    });
+  });
 
   const plan: TransferPlan = Object.freeze({
     id: crypto.createUuid(),

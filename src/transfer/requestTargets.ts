@@ -52,14 +52,24 @@ export function findInstrumentByPortName(portName: string): Instrument | null {
   return match;
 }
 
+/** Some requests, such as Yamaha's universal bulk request, name only a manufacturer. Their instrument decides. */
+function getPresetModel(preset: RequestPreset): string | undefined {
+  const steps = buildPresetSteps(preset, { channel: 1, slotIndex: 0 });
+  const requestModel = getItemModel({ name: preset.label, steps });
+  const instruments = listInstruments();
+  const instrument =
+    instruments.find(({ format }) => format.model === requestModel) ??
+    instruments.find(({ requests }) => requests.includes(preset));
+  return instrument?.format.model;
+}
+
 /** Returns the latest destination and channel that Review remembers for the model that preset addresses. */
 export function findPresetChoice(
   choices: readonly SendChoice[],
   preset: RequestPreset,
   destinationId?: string | null,
 ): SendChoice | undefined {
-  const steps = buildPresetSteps(preset, { channel: 1, slotIndex: 0 });
-  return findSendChoice(choices, getItemModel({ name: preset.label, steps }), destinationId);
+  return findSendChoice(choices, getPresetModel(preset) ?? null, destinationId);
 }
 
 /** Returns the channel last used for the preset's model on destinationId, in sends or requests, or its default. */
@@ -81,6 +91,7 @@ export function buildRequestItem(
 ): ReviewItem {
   return {
     name,
+    model: getPresetModel(preset),
     steps,
     destinationId,
     hasFixedBytes: true,

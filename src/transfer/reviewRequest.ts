@@ -44,6 +44,8 @@ export type ReviewStep = SysexReviewStep | ProgramChangeReviewStep;
 /** Consecutive steps for one destination, which Review shows as one group. */
 export interface ReviewItem {
   name: string;
+  /** The model whose choices are remembered. Default: the model that is recognised in steps. */
+  model?: string;
   steps: readonly ReviewStep[];
   /** A port key. Without one, Review proposes the destination last used for the model. */
   destinationId?: string | null;

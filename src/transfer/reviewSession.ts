@@ -8,10 +8,11 @@ import type { Task } from '@/src/sysex/task';
 import type { CryptoService } from './CryptoService';
 import { buildTransferDraft, type ItemSelection, type TransferDraft } from './draft';
 import { getItemModel } from './itemContent';
-import { freezeTransferPlan, type TransferPlan, type TransferState } from './plan';
+import { computeMessageShas, freezeTransferPlan, type TransferPlan, type TransferState } from './plan';
+import { proposeDestinationId } from './proposeDestinationId';
 import type { ReviewRequest } from './reviewRequest';
 import type { TransferRunner } from './runner/transferRunner';
-import { findLastDestinationId, findSendChoice, getChoiceKey, recordSendChoices } from './sendChoices';
+import { findSendChoice, getChoiceKey, recordSendChoices } from './sendChoices';
 import type { PacingProfile, Receipt, SendChoice, SendOptions } from './types';
 
 export interface ReviewSettings {
@@ -37,6 +38,8 @@ export interface ReviewState {
   draft: TransferDraft | null;
   /** Null while state is `draft`. */
   plan: TransferPlan | null;
+  /** The hash of each step of draft, also while it is blocked. Empty until they are computed. */
+  messageShas: readonly string[];
   receipt: Receipt | null;
   /** In 0..1 while a large plan is being built. */
   buildProgress: number | null;
@@ -63,6 +66,7 @@ export function createReviewSession(request: ReviewRequest, dependencies: Review
     state: 'draft',
     draft: null,
     plan: null,
+    messageShas: [],
     receipt: null,
     buildProgress: null,
     buildError: null,
@@ -77,21 +81,20 @@ export function createReviewSession(request: ReviewRequest, dependencies: Review
   );
   let currentTask: ReturnType<ReviewDependencies['createTask']> | null = null;
 
-  function proposeDestinationId(model: string | null): string | null {
-    if (request.requiresChosenDestinations) return null;
-    const { destinations } = directory.store.getState();
-    const onlyDestinationId = destinations.length === 1 ? destinations[0].key : null;
-    return findLastDestinationId(settings.getSendChoices(), model) ?? onlyDestinationId;
-  }
-
   function resolveSelection(itemIndex: number): ItemSelection {
     const item = request.items[itemIndex];
     const model = getItemModel(item);
+    const choices = settings.getSendChoices();
     // A proposal is kept, so that unplugging the port blocks the review instead of moving it to another port.
-    const destinationId = (destinationIds[itemIndex] ??= proposeDestinationId(model));
-    const choice = item.hasFixedBytes
-      ? undefined
-      : findSendChoice(settings.getSendChoices(), model, destinationId);
+    if (!request.requiresChosenDestinations) {
+      destinationIds[itemIndex] ??= proposeDestinationId(
+        model,
+        choices,
+        directory.store.getState().destinations,
+      );
+    }
+    const destinationId = destinationIds[itemIndex];
+    const choice = item.hasFixedBytes ? undefined : findSendChoice(choices, model, destinationId);
     const isChannelExplicit = explicitChannelKeys.has(getChoiceKey(item.destinationId ?? null, model));
     const options = {
       deviceChannel: isChannelExplicit ? null : (choice?.deviceChannel ?? null),
@@ -126,10 +129,15 @@ export function createReviewSession(request: ReviewRequest, dependencies: Review
         profiles: settings.getProfiles(),
       };
       const draft = await buildTransferDraft(request, resolveSelection, environment, task);
-      publishState({ draft, buildProgress: null });
-      if (draft.blockers.length > 0) return;
+      publishState({ draft, messageShas: [], buildProgress: null });
+      if (draft.blockers.length > 0) {
+        const steps = draft.items.flatMap((item) => item.steps);
+        const messageShas = await computeMessageShas(steps, dependencies.crypto, task);
+        return publishState({ messageShas, buildProgress: null });
+      }
       const plan = await freezeTransferPlan(draft, dependencies, task);
-      publishState({ state: 'frozen', plan, buildProgress: null });
+      const messageShas = plan.steps.map((step) => step.messageSha);
+      publishState({ state: 'frozen', plan, messageShas, buildProgress: null });
     } catch (buildError) {
       publishState({ buildError, buildProgress: null });
     }
@@ -138,11 +146,11 @@ export function createReviewSession(request: ReviewRequest, dependencies: Review
   function rememberChoices({ items }: TransferDraft): void {
     if (request.isDiagnostic) return;
     // The channel of a set item belongs to that item. That of a request is the instrument's own.
-    const chosenItems = items.filter(
-      (item, index) =>
-        editedOptions.has(index) ||
-        (request.items[index].hasFixedBytes && item.options.deviceChannel !== null),
-    );
+    const chosenItems = items.filter((item, index) => {
+      if (request.items[index].hasFixedBytes) return item.options.deviceChannel !== null;
+      const edited = editedOptions.get(index) ?? {};
+      return 'deviceChannel' in edited || 'forVolca' in edited;
+    });
     settings.saveSendChoices(recordSendChoices(settings.getSendChoices(), items, new Set(chosenItems)));
   }
 

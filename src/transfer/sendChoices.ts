@@ -19,11 +19,6 @@ export function findSendChoice(
   );
 }
 
-/** Returns the destination last used for model or, without one, for anything. It may be disconnected. */
-export function findLastDestinationId(choices: readonly SendChoice[], model: string | null): string | null {
-  return (findSendChoice(choices, model) ?? choices.at(0))?.destinationId ?? null;
-}
-
 /**
  * Returns choices with the destinations of a confirmed transfer first. Options are recorded only for the items in
  * chosenItems, and not when items for one destination and model disagree: those address different instruments.

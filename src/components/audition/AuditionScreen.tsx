@@ -22,7 +22,6 @@ import { playHaptic } from '@/src/services/haptics';
 import { formatHexBytes } from '@/src/sysex/hex';
 import { buildAuditionMessages } from '@/src/transfer/audition';
 import { describeTransportError } from '@/src/transfer/runner/stopReasons';
-import { findLastDestinationId } from '@/src/transfer/sendChoices';
 
 import { describeAction, getFormAction, getMaximumNote, INITIAL_AUDITION_FORM } from './auditionForm';
 
@@ -45,7 +44,7 @@ export function AuditionScreen(): ReactElement {
   const workspace = useWorkspace();
   const destinationId = useWorkspaceState(
     ({ preferences }) =>
-      preferences.lastDestinationId ?? findLastDestinationId(preferences.sendChoices, null),
+      preferences.lastDestinationId ?? preferences.sendChoices.at(0)?.destinationId ?? null,
   );
 
   const resolution = destinationId ? resolveDestination(destinationId, destinations) : null;

@@ -16,7 +16,12 @@ interface CardBandProps {
 export function CardBand({ title, accessory, action }: CardBandProps): ReactElement {
   return (
     <View style={[styles.band, action && styles.bandWithAction]}>
-      <AppText variant="band" role="heading" aria-level={2} style={styles.bandTitle}>
+      <AppText
+        variant="band"
+        role="heading"
+        aria-level={2}
+        style={[styles.bandTitle, action && styles.bandTitleWithAction]}
+      >
         {title}
       </AppText>
       {typeof accessory === 'string' ? <AppText variant="detail">{accessory}</AppText> : accessory}
@@ -88,6 +93,7 @@ const styles = StyleSheet.create({
   },
   bandWithAction: { paddingRight: spacing.tight },
   bandTitle: { flexShrink: 1, paddingVertical: spacing.small },
+  bandTitleWithAction: { flexGrow: 1, flexBasis: 100 },
   body: { padding: spacing.card, gap: spacing.gap },
   separator: { borderTopWidth: 1, borderTopColor: colors.border },
   segment: { backgroundColor: colors.card, overflow: 'hidden' },

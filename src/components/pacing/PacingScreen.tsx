@@ -10,9 +10,22 @@ import { Screen } from '@/src/components/common/Screen';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { usePorts } from '@/src/context/ports';
 import { useWorkspaceState } from '@/src/context/workspace';
+import { formatInteger } from '@/src/sysex/quantities';
+import { findPacingPreset, findPacingProfile, type PacingSettings } from '@/src/transfer/pacing';
 
-import { describeProfile } from './pacingLabels';
 import { useEditProfile } from './useEditProfile';
+
+function describeProfile(settings: PacingSettings): string {
+  const { gapMs, chunkBytes, bytesPerSecond } = settings;
+  return [
+    findPacingPreset(settings)?.label ?? 'Custom',
+    bytesPerSecond === null ? 'no speed limit' : `${formatInteger(bytesPerSecond)} B/s`,
+    chunkBytes !== null && `chunks of ${formatInteger(chunkBytes)} B`,
+    gapMs !== null && `gap ${formatInteger(gapMs)} ms`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 export function PacingScreen(): ReactElement {
   const { status, destinations } = usePorts();
@@ -24,7 +37,7 @@ export function PacingScreen(): ReactElement {
     .filter((name) => !connectedNames.includes(name));
 
   function renderDestination(name: string): ReactElement {
-    const profile = profiles.find(({ destinationName }) => destinationName === name);
+    const profile = findPacingProfile(profiles, name);
     return (
       <Row key={name} title={name} onPress={() => editProfile(name)}>
         <AppText variant="detail" tone={profile ? 'accent' : 'secondary'}>

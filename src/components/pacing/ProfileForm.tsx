@@ -16,6 +16,7 @@ import { formatInteger } from '@/src/sysex/quantities';
 import {
   DEFAULT_CHUNK_BYTES,
   DIN_BYTES_PER_SECOND,
+  findPacingPreset,
   PACING_PRESETS,
   resolvePacing,
   STANDARD_PACING,
@@ -28,8 +29,6 @@ import {
   MIN_BYTES_PER_SECOND,
   MIN_CHUNK_BYTES,
 } from '@/src/transfer/types';
-
-import { findCablePreset } from './pacingLabels';
 
 const INITIAL_GAP_MS = 500;
 
@@ -76,7 +75,7 @@ export function ProfileForm({ savedSettings, onSubmit }: ProfileFormProps): Reac
                 role="radio"
                 title={preset.label}
                 detail={preset.description}
-                checked={preset === findCablePreset(settings)}
+                checked={preset === findPacingPreset(settings)}
                 onChange={() => changeSettings({ ...preset.settings, gapMs })}
               />
             ))}

@@ -1,7 +1,7 @@
 import { openSheet } from '@/src/components/overlays/openSheet';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
-import type { PacingSettings } from '@/src/transfer/pacing';
+import { findPacingProfile, type PacingSettings } from '@/src/transfer/pacing';
 
 import { ProfileForm } from './ProfileForm';
 
@@ -9,9 +9,7 @@ import { ProfileForm } from './ProfileForm';
 export function useEditProfile(): (destinationName: string) => Promise<void> {
   const workspace = useWorkspace();
   return async (destinationName) => {
-    const profile = workspace.store
-      .getState()
-      .profiles.find((stored) => stored.destinationName === destinationName);
+    const profile = findPacingProfile(workspace.store.getState().profiles, destinationName);
     const settings = await openSheet<PacingSettings | null>({
       title: `Pacing for ${destinationName}`,
       layout: 'list',

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button, type ButtonAction } from '@/src/components/common/Button';
-import { Card, CardBand } from '@/src/components/common/Card';
+import { CardBand } from '@/src/components/common/Card';
 import { formatDateTime } from '@/src/components/common/dates';
-import { FactRow } from '@/src/components/common/FactRow';
 import { Screen } from '@/src/components/common/Screen';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import type { HeaderAction } from '@/src/components/navigation/headerActions';
@@ -32,7 +32,6 @@ import {
 function StepLines({ step }: { step: ReceiptStep }): ReactElement {
   return (
     <>
-      <AppText>{step.label}</AppText>
       <StatusLabel {...getStepStatus(step)} />
       <AppText variant="monoDetail">
         {formatByteCount(step.length)} · {describeGaps([step])}
@@ -44,22 +43,18 @@ function StepLines({ step }: { step: ReceiptStep }): ReactElement {
   );
 }
 
-function ItemLines({ item }: { item: ReceiptItemWithSteps }): ReactElement {
-  const options = describeOptions(item.options);
+function SummaryLines({ item }: { item: ReceiptItemWithSteps }): ReactElement {
   return (
     <>
-      <AppText variant="title">{item.name}</AppText>
-      {options.length > 0 && <AppText variant="detail">{options.join(' · ')}</AppText>}
-      {item.steps.length === 1 ? (
-        <StepLines step={item.steps[0]} />
-      ) : (
-        <>
-          <StatusLabel {...getItemStatus(item.steps)} />
-          <AppText variant="monoDetail">{describeGaps(item.steps)}</AppText>
-        </>
-      )}
+      <StatusLabel {...getItemStatus(item.steps)} />
+      <AppText variant="monoDetail">{describeGaps(item.steps)}</AppText>
     </>
   );
+}
+
+function OptionsLine({ item }: { item: ReceiptItemWithSteps }): ReactElement | null {
+  const options = describeOptions(item.options);
+  return options.length > 0 ? <AppText variant="detail">{options.join(' · ')}</AppText> : null;
 }
 
 export interface ReceiptScreenActions {
@@ -101,6 +96,13 @@ export function ReceiptScreen({
         items={groupReceiptSteps(receipt)}
         header={
           <>
+            <View>
+              <AppText variant="heading">{receipt.title}</AppText>
+              <AppText variant="detail">
+                {formatDateTime(receipt.startedAt)}
+                {receipt.acceptedStepCount !== null && ` · ${formatDuration(durationMs)}`}
+              </AppText>
+            </View>
             <Banner
               kind={tone}
               title={label}
@@ -110,17 +112,9 @@ export function ReceiptScreen({
             <ReadBackCard receipt={receipt} />
           </>
         }
-        footer={
-          <Card title="Transfer">
-            <FactRow label="Name" value={receipt.title} />
-            <FactRow label="Started" value={formatDateTime(receipt.startedAt)} />
-            {receipt.acceptedStepCount !== null && (
-              <FactRow label="Duration" value={formatDuration(durationMs)} />
-            )}
-          </Card>
-        }
         renderDestination={(item) => <CardBand title={`To ${item.steps[0].destinationName}`} />}
-        renderItem={(item) => <ItemLines item={item} />}
+        renderSummary={(item) => <SummaryLines item={item} />}
+        renderOptions={(item) => <OptionsLine item={item} />}
         renderStep={(step) => <StepLines step={step} />}
       />
     </Screen>

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/src/components/common/EmptyState';
-import { LoadingState } from '@/src/components/common/LoadingState';
+import { LoadedContent } from '@/src/components/common/LoadedContent';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
@@ -31,17 +30,10 @@ export function StoredReceiptScreen({
     );
   }
   return (
-    <Screen title="Receipt" leftAction={actions.leftAction}>
-      {receipt.status === 'loading' ? (
-        <LoadingState label="Loading the receipt…" />
-      ) : (
-        <EmptyState
-          icon="error"
-          title="This receipt could not be read"
-          message="Its details are not available in storage."
-          actions={[{ label: 'Try again', onPress: receipt.retry }]}
-        />
-      )}
+    <Screen title="Receipt" leftAction={actions.leftAction} scroll={false}>
+      <LoadedContent subject="receipt" content={receipt}>
+        {() => null}
+      </LoadedContent>
     </Screen>
   );
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Chip } from '@/src/components/common/Chip';
 import { pickOption, type Option } from '@/src/components/overlays/pickOption';
-import { spacing } from '@/src/theme/layout';
 import type { DraftItem } from '@/src/transfer/draft';
 import { describeOptions } from '@/src/transfer/summaries';
 import type { SendOptions } from '@/src/transfer/types';
@@ -53,7 +51,7 @@ export function ItemOptions({ item, onChange }: ItemOptionsProps): ReactElement 
   }
 
   return (
-    <View style={styles.options}>
+    <>
       {fixedOptions.length > 0 && <AppText variant="detail">{fixedOptions.join(' · ')}</AppText>}
       {canChooseChannel && (
         <Chip
@@ -65,10 +63,6 @@ export function ItemOptions({ item, onChange }: ItemOptionsProps): ReactElement 
       )}
       {renderCheckbox('toEditBuffer', 'Edit buffer only')}
       {renderCheckbox('forVolca', 'For volca fm')}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
-});

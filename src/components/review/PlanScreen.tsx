@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
 import { Screen } from '@/src/components/common/Screen';
@@ -13,7 +14,7 @@ import type { ReviewSession, ReviewState } from '@/src/transfer/reviewSession';
 
 import { DestinationBand } from './DestinationBand';
 import { ItemOptions } from './ItemOptions';
-import { PlanItemLines, PlanStepLines } from './PlanLines';
+import { PlanStepLines, PlanSummaryLines } from './PlanLines';
 import { ProblemBanner } from './ProblemBanner';
 import { SysexWarning } from './SysexWarning';
 import { TransferList } from './TransferList';
@@ -32,7 +33,7 @@ function listTotals({ items, stepCount, byteCount, durationMs }: TransferDraft):
   ];
 }
 
-interface PlanScreenProps extends Pick<ReviewState, 'plan' | 'buildProgress'> {
+interface PlanScreenProps extends Pick<ReviewState, 'plan' | 'messageShas' | 'buildProgress'> {
   session: ReviewSession;
   draft: TransferDraft;
   onConfirm(planId: string): void;
@@ -42,6 +43,7 @@ export function PlanScreen({
   session,
   draft,
   plan,
+  messageShas,
   buildProgress,
   onConfirm,
 }: PlanScreenProps): ReactElement {
@@ -81,6 +83,7 @@ export function PlanScreen({
         items={draft.items}
         header={
           <>
+            {draft.title !== draft.items[0]?.name && <AppText variant="heading">{draft.title}</AppText>}
             <ValueStrip values={listTotals(draft)} />
             <MidiAccessBanner />
             {isOtherTransferRunning && (
@@ -98,15 +101,11 @@ export function PlanScreen({
         renderDestination={(item) => (
           <DestinationBand item={item} onChange={(id) => replaceDestination(item.destinationId, id)} />
         )}
-        renderItem={(item, { itemIndex, stepIndex }) => (
-          <>
-            <PlanItemLines item={item} firstSha={plan?.steps[stepIndex]?.messageSha} />
-            <ItemOptions item={item} onChange={(options) => session.setOptions(itemIndex, options)} />
-          </>
+        renderSummary={(item) => <PlanSummaryLines steps={item.steps} />}
+        renderOptions={(item, itemIndex) => (
+          <ItemOptions item={item} onChange={(options) => session.setOptions(itemIndex, options)} />
         )}
-        renderStep={(step, { stepIndex }) => (
-          <PlanStepLines step={step} sha={plan?.steps[stepIndex]?.messageSha} />
-        )}
+        renderStep={(step, stepIndex) => <PlanStepLines step={step} sha={messageShas.at(stepIndex)} />}
       />
     </Screen>
   );

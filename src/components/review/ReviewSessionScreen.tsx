@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import { describeReceipt } from '@/src/components/receipts/receiptLabels';
-import { showToast } from '@/src/context/toast';
+import { describeReceipt, OUTCOME_LABELS } from '@/src/components/receipts/receiptLabels';
+import { dismissToast, showToast } from '@/src/context/toast';
 import { announceMessage } from '@/src/services/announce';
 import { playHaptic } from '@/src/services/haptics';
 import type { ReviewSession } from '@/src/transfer/reviewSession';
@@ -23,7 +23,7 @@ function reportOutcome(receipt: Receipt, isReviewVisible: boolean): void {
   if (isReviewVisible) return announceMessage(message);
   showToast({
     message,
-    kind: receipt.outcome === 'completed' ? 'success' : 'error',
+    kind: OUTCOME_LABELS[receipt.outcome].tone,
     action: {
       label: 'Receipt',
       onPress: () => router.navigate({ pathname: '/review', params: { resultId: receipt.id } }),
@@ -38,7 +38,7 @@ interface ReviewSessionScreenProps {
 
 /** Shows the plan, and after Confirm its progress. */
 export function ReviewSessionScreen({ session, onReceipt }: ReviewSessionScreenProps): ReactElement {
-  const { state, draft, plan, receipt, buildProgress, buildError } = useStore(session.store);
+  const { state, draft, plan, messageShas, receipt, buildProgress, buildError } = useStore(session.store);
   const navigation = useNavigation();
   const wasLeftRunningRef = useRef(false);
   const handleReceipt = useEffectEvent((finished: Receipt) => {
@@ -58,7 +58,7 @@ export function ReviewSessionScreen({ session, onReceipt }: ReviewSessionScreenP
   );
   // A swipe or the system's Back button does not end a transfer. A browser's history cannot be held back.
   usePreventRemove(state === 'running' && Platform.OS !== 'web', () =>
-    showToast({ message: 'A transfer is running. Cancel it to leave.' }),
+    showToast({ kind: 'warning', message: 'A transfer is running. Cancel it to leave.' }),
   );
   // As an effect, this runs after the removal of the screen is allowed again.
   useEffect(() => {
@@ -68,6 +68,8 @@ export function ReviewSessionScreen({ session, onReceipt }: ReviewSessionScreenP
   function confirmPlan(planId: string): void {
     const pendingReceipt = session.confirm(planId);
     if (!pendingReceipt) return;
+    // An earlier success toast would read as the result of this transfer.
+    dismissToast();
     playHaptic('confirm');
     announceMessage(`Sending ${session.request.title}`);
     void pendingReceipt.then((finished) => {
@@ -83,6 +85,7 @@ export function ReviewSessionScreen({ session, onReceipt }: ReviewSessionScreenP
       session={session}
       draft={draft}
       plan={plan}
+      messageShas={messageShas}
       buildProgress={buildProgress}
       onConfirm={confirmPlan}
     />

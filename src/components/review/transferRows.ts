@@ -1,5 +1,5 @@
-/** An item of at most this many steps lists them without being expanded. */
-const MAX_INLINE_STEP_COUNT = 3;
+/** A transfer of at most this many steps lists all of them. A longer one collapses each item to one row. */
+const MAX_INLINE_STEP_COUNT = 4;
 
 interface GroupedItem {
   destinationId: string | null;
@@ -8,7 +8,8 @@ interface GroupedItem {
 
 /** One row of a plan or a receipt. Consecutive items for one destination share a card. */
 export interface TransferRow {
-  type: 'destination' | 'item' | 'toggle' | 'step' | 'pacing';
+  /** `summary` is the row of an item whose steps can be expanded. An `item` row also shows an only step. */
+  type: 'destination' | 'item' | 'summary' | 'step' | 'pacing';
   itemIndex: number;
   /** Index in the whole transfer of the row's step, or of its item's first step. */
   stepIndex: number;
@@ -18,19 +19,18 @@ export interface TransferRow {
 
 export function listTransferRows(
   items: readonly GroupedItem[],
-  expandedIndexes: readonly number[],
+  expandedIndexes: ReadonlySet<number>,
 ): TransferRow[] {
+  const isLong = items.reduce((sum, item) => sum + item.steps.length, 0) > MAX_INLINE_STEP_COUNT;
   const rows: TransferRow[] = [];
   let firstStepIndex = 0;
   items.forEach(({ destinationId, steps }, itemIndex) => {
     const addRow = (type: TransferRow['type'], indexInItem = 0): void => {
       rows.push({ type, itemIndex, indexInItem, stepIndex: firstStepIndex + indexInItem });
     };
-    const isCollapsible = steps.length > MAX_INLINE_STEP_COUNT;
     if (items[itemIndex - 1]?.destinationId !== destinationId) addRow('destination');
-    addRow('item');
-    if (isCollapsible) addRow('toggle');
-    if (isCollapsible ? expandedIndexes.includes(itemIndex) : steps.length > 1) {
+    addRow(isLong && steps.length > 1 ? 'summary' : 'item');
+    if (steps.length > 1 && (!isLong || expandedIndexes.has(itemIndex))) {
       steps.forEach((_, indexInItem) => addRow('step', indexInItem));
     }
     if (items[itemIndex + 1]?.destinationId !== destinationId) addRow('pacing');

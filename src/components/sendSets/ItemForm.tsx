@@ -2,90 +2,24 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ActionBar } from '@/src/components/common/ActionBar';
-import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { ScreenScroll } from '@/src/components/common/ScreenScroll';
 import { Stepper } from '@/src/components/common/Stepper';
-import { OptionalSetting } from '@/src/components/forms/OptionalSetting';
 import { usePickDestination } from '@/src/components/ports/usePickPort';
 import { usePorts } from '@/src/context/ports';
 import { useWorkspaceState } from '@/src/context/workspace';
-import { useDeviceChannelRange } from '@/src/hooks/useDeviceChannelRange';
 import { useSendSet } from '@/src/hooks/useSendSet';
 import { layoutStyles } from '@/src/theme/layout';
-import type { SendSetItem } from '@/src/workspace/entities';
 
+import { ItemOptionsCard } from './ItemOptionsCard';
 import { describeDestination, resolveItems } from './sendSetItems';
 import { useItemActions } from './useItemActions';
 
 /** In a longer set, the position can also be typed. */
 const MAX_STEPWISE_ITEM_COUNT = 10;
-
-function ItemOptions({
-  item,
-  onChange,
-}: {
-  item: SendSetItem;
-  onChange(changes: Partial<SendSetItem>): void;
-}): ReactElement {
-  const channelRange = useDeviceChannelRange(item.entryId);
-  const hasNoChannel = channelRange?.channelCount === 0;
-  const channel = item.deviceChannel ?? channelRange?.storedChannel ?? 1;
-  return (
-    <Card title="Options">
-      <OptionalSetting
-        title="Set the device channel"
-        detail={
-          hasNoChannel
-            ? 'This entry has no device channel.'
-            : 'For an instrument that receives SysEx on another channel. The entry stays unchanged.'
-        }
-        value={item.deviceChannel}
-        initialValue={channel}
-        disabled={hasNoChannel && item.deviceChannel === null}
-        onChange={(deviceChannel) => onChange({ deviceChannel })}
-        renderFields={(value) => (
-          <Stepper
-            label="Device channel"
-            value={value}
-            minimum={1}
-            maximum={channelRange?.channelCount || 16}
-            onChange={(deviceChannel) => onChange({ deviceChannel })}
-          />
-        )}
-      />
-      <OptionalSetting
-        title="Follow with a program change"
-        detail="Selects a sound once the entry has been sent."
-        value={item.programChange}
-        initialValue={{ channel: channel <= 16 ? channel : 1, program: 0 }}
-        onChange={(programChange) => onChange({ programChange })}
-        renderFields={(value) => (
-          <>
-            <Stepper
-              label="MIDI channel"
-              value={value.channel}
-              minimum={1}
-              maximum={16}
-              onChange={(midiChannel) => onChange({ programChange: { ...value, channel: midiChannel } })}
-            />
-            <Stepper
-              label="Program number"
-              value={value.program}
-              minimum={0}
-              maximum={127}
-              onChange={(program) => onChange({ programChange: { ...value, program } })}
-            />
-            <AppText variant="detail">Most instruments number this sound {value.program + 1}.</AppText>
-          </>
-        )}
-      />
-    </Card>
-  );
-}
 
 interface ItemFormProps {
   setId: string;
@@ -132,7 +66,11 @@ export function ItemForm({ setId, itemId, onClose }: ItemFormProps): ReactElemen
           />
         </Card>
         {resolvedItem.entry && (
-          <ItemOptions item={item} onChange={(changes) => updateItem(itemId, changes)} />
+          <ItemOptionsCard
+            item={item}
+            destinationId={item.destinationId ?? sendSet.defaultDestinationId}
+            onChange={(changes) => updateItem(itemId, changes)}
+          />
         )}
         {itemCount > 1 && (
           <Card padded title="Order" accessory={`${itemIndex + 1} of ${itemCount}`}>

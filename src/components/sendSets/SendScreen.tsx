@@ -89,12 +89,12 @@ export function SendScreen(): ReactElement {
       footer={<Button grow variant="primary" label="New send set" onPress={createSet} />}
     >
       <ScreenList
-        header={
+        footer={
           <Card>
             <Row
               icon="note"
               title="Audition"
-              detail="Test a destination with a note or a program change"
+              detail="Test a destination with a note"
               onPress={() => router.navigate('/audition')}
             />
             <Row

@@ -6,8 +6,8 @@ import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { listInstruments } from '@/src/sysex/instruments';
 
+import { buildRequestItem, getRememberedChannel } from '../requestTargets';
 import { buildPresetSteps } from '../reviewRequest';
-import { findSendChoice } from '../sendChoices';
 import { summarizeEffects } from '../summaries';
 import {
   buildMessage,
@@ -70,7 +70,7 @@ describe('freezing', () => {
 describe('blockers and warnings', () => {
   test.each([
     ['F0 7D 01', 'does not end with F7'],
-    ['F0 7D 9C F7', 'cannot be above 7F'],
+    ['F0 7D 9C F7', 'must be 7F or lower'],
   ])('invalid framing blocks: %s', async (hex, expectedText) => {
     await expectBlocker(await harness.addEntry([buildMessage(5), parseHex(hex)]), expectedText, DX7);
   });
@@ -78,6 +78,13 @@ describe('blockers and warnings', () => {
   test('a message above the limit of the platform blocks', async () => {
     harness = await createTransferHarness({ capabilities: { maxMessageBytes: 4096 } });
     await expectBlocker(await harness.addEntry([buildDx7Bank()]), 'over 4,096 B', DX7);
+  });
+
+  test('a blocked review has the hashes of its messages', async () => {
+    const { state, messageShas } = await harness.review(await harness.addEntry([buildDx7Voice()]));
+
+    expect(state).toBe('draft');
+    expect(messageShas).toEqual([createHash('sha256').update(buildDx7Voice()).digest('hex')]);
   });
 
   test('a deleted entry blocks its set', async () => {
@@ -158,6 +165,17 @@ describe('destinations', () => {
     await expectBlocker(await createSet([dx7Entry]), 'Choose a destination');
   });
 
+  test('a new model gets the last interface, but not a port named after another instrument', async () => {
+    harness.transport.addDevice({ name: 'USB MIDI' });
+    const dx7Entry = await harness.addEntry([buildDx7Voice()]);
+    const fourOpEntry = await harness.addEntry(buildFourOpVoice());
+
+    await harness.send(dx7Entry, DX7);
+    await expectBlocker(fourOpEntry, 'Choose a destination');
+    await harness.send(dx7Entry, 'USB MIDI');
+    expect((await harness.review(fourOpEntry)).plan.items[0].port.name).toBe('USB MIDI');
+  });
+
   test('the only connected port is proposed, and is not replaced by the next one', async () => {
     harness.transport.devices.slice(1).forEach((device) => device.unplug());
     const { session, plan } = await harness.review(await harness.addEntry([buildDx7Voice()]));
@@ -181,10 +199,17 @@ describe('options', () => {
     await harness.send({ ...entry, patchIndex: 4 });
     await harness.send(await createSet([await harness.addEntry(buildFourOpVoice())], TX81Z));
     const { sendChoices } = harness.workspace.store.getState().preferences;
-    const channel = findSendChoice(sendChoices, tx81z.format.model, harness.getKey(TX81Z)).deviceChannel;
-    const steps = buildPresetSteps(tx81z.requests[0], { channel, slotIndex: 0 });
-    await harness.send({ title: 'Request', items: [{ name: 'Request', steps, hasFixedBytes: true }] });
+    const destinationId = harness.getKey(TX81Z);
+    const channels = tx81z.requests.map((preset) => getRememberedChannel(sendChoices, preset, destinationId));
+    const steps = buildPresetSteps(tx81z.requests[0], { channel: channels[0], slotIndex: 0 });
+    const target = { instrument: tx81z, destinationId, channel: channels[0] };
+    await harness.send({
+      title: 'Request',
+      items: [buildRequestItem(target, tx81z.requests[0], 'Request', steps)],
+    });
 
+    expect(new Set(channels)).toEqual(new Set([2]));
+    expect(harness.workspace.store.getState().preferences.sendChoices).toEqual(sendChoices);
     expect(harness.getWireMessages(TX81Z).map((bytes) => bytes.subarray(0, 3))).toEqual([
       ...Array(5).fill(parseHex('F0 43 01')),
       parseHex('F0 43 21'),
@@ -225,6 +250,15 @@ describe('options', () => {
 
     expect(harness.getWireMessages(REFACE_DX)).toEqual(buildRefaceDxVoice());
     expect((await harness.review(entry)).plan.items[0].options.toEditBuffer).toBe(false);
+  });
+
+  test('choosing the edit buffer for a set item does not make its channel that of the destination', async () => {
+    const entry = await harness.addEntry(buildRefaceDxVoice({ slotIndex: 9 }));
+    const set = await createSet([{ ...entry, deviceChannel: 5 }], REFACE_DX);
+
+    await harness.send(set, undefined, { toEditBuffer: true });
+
+    expect((await harness.review(entry)).plan.items[0].options.deviceChannel).toBeNull();
   });
 
   test('trying a patch sends that voice alone and creates no entry', async () => {

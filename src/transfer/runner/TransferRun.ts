@@ -263,7 +263,7 @@ export class TransferRun {
     const isLate = isPlanDone && stopReason.outcome === 'cancelled';
     return {
       outcome: stopReason.outcome,
-      error: isLate ? `${stopReason.text} ${reasons.LATE_CANCEL_TEXT}` : stopReason.text,
+      error: isLate ? reasons.LATE_CANCEL_TEXT : stopReason.text,
     };
   }
 }

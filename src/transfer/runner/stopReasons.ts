@@ -10,7 +10,7 @@ export const CANCELLED_BY_USER: StopReason = { outcome: 'cancelled', text: 'You 
 
 export const CANCELLED_IN_BACKGROUND: StopReason = {
   outcome: 'cancelled',
-  text: 'Sevenbit left the screen, which cancels a transfer.',
+  text: 'Sevenbit left the screen, so it stopped sending. Keep it in front during a transfer.',
 };
 
 export const MARKER_NOT_STORED: StopReason = {
@@ -28,7 +28,7 @@ export const UNEXPECTED_ERROR: StopReason = {
   text: 'An unexpected error stopped the transfer.',
 };
 
-export const LATE_CANCEL_TEXT = 'The last message was already on its way, so everything was sent.';
+export const LATE_CANCEL_TEXT = 'It was too late to stop, so everything was sent.';
 
 const PORT_ERROR_TEXTS: Record<MidiErrorCode, (portName: string) => string> = {
   disconnected: (portName) => `${portName} was disconnected. Check the cable.`,
