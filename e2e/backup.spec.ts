@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
-import type { AppDriver, TestFile } from './support/AppDriver';
+import { setBackupVersion } from '@/dev/fixtures/backupVersion';
+import type { AppDriver } from './support/AppDriver';
 import { exportBackup, importBackup, openBackupScreen } from './support/backup';
 import { expect, test } from './support/test';
 
@@ -11,10 +12,6 @@ async function expectEntryNames(app: AppDriver, names: string[]) {
   await app.openTabRoot('Library');
   await expect(app.page.getByTestId('entry-row').filter({ visible: true })).toHaveCount(names.length);
   for (const name of names) await expect(app.getEntryRow(name)).toBeVisible();
-}
-
-function editText({ name, bytes }: TestFile, edit: (text: string) => string): TestFile {
-  return { name, bytes: Buffer.from(edit(Buffer.from(bytes).toString())) };
 }
 
 function readStorage(page: Page) {
@@ -66,10 +63,8 @@ test('Merge adds the entries of a backup and keeps the others', async ({ app, pa
 
   await importBackup(app, { name: 'bank.syx', bytes: FRIDAY_BANK });
   await expect(app.getText('This file is not a Sevenbit backup')).toBeVisible();
-  await importBackup(
-    app,
-    editText(backup, (text) => text.replace('"version":1', '"version":2')),
-  );
+  const newerText = setBackupVersion(Buffer.from(backup.bytes).toString(), 2);
+  await importBackup(app, { name: backup.name, bytes: Buffer.from(newerText) });
   await expect(app.getText('This backup needs a newer Sevenbit')).toBeVisible();
 
   await importBackup(app, backup);

@@ -25,6 +25,8 @@ export interface WorkspaceState extends WorkspaceData {
   readonly entriesById: ReadonlyMap<string, Entry>;
   /** Set while status is `failed`. */
   readonly openFailure: { cause: OpenFailureCause; detail: string } | null;
+  /** Whether a change is waiting to be stored or is being stored. */
+  readonly isSaving: boolean;
   /** The cause of the last failed write, while the state has changes that are not stored. */
   readonly writeError: string | null;
   /** Set after an unreadable value was copied to a recovery file. */

@@ -4,6 +4,7 @@ import { EMPTY_WORKSPACE_DATA, type ContentReference, type Entry, type Workspace
 import { CacheStore } from './storage/CacheStore';
 import { ContentStore, PACK_STORE_NAMES } from './storage/ContentStore';
 import { DataStore } from './storage/DataStore';
+import { applyDeletions } from './storage/deletions';
 import { getErrorMessage } from './storage/errors';
 import { collectLiveHashes } from './storage/liveHashes';
 import { recoverEntries } from './storage/recoverEntries';
@@ -31,6 +32,7 @@ export class WorkspaceCore {
     status: 'loading',
     entriesById: new Map(),
     openFailure: null,
+    isSaving: false,
     writeError: null,
     recoveryNotice: null,
     previousWorkspace: null,
@@ -46,6 +48,7 @@ export class WorkspaceCore {
   private runningCleanup: Promise<unknown> = Promise.resolve();
   private cancelCleanupTimer: (() => void) | null = null;
   private resetCount = 0;
+  private pendingSaveCount = 0;
 
   constructor(dependencies: WorkspaceDependencies) {
     const onReset = (): void => {
@@ -114,10 +117,11 @@ export class WorkspaceCore {
 
   /** Resolves to whether the state is stored. After a failure it frees what it can and tries once more. */
   saveState(): Promise<boolean> {
+    if (this.pendingSaveCount++ === 0) this.setState({ isSaving: true });
     return this.queue.enqueue(async () => {
       try {
         await this.commitState().catch(async () => {
-          await Promise.allSettled([this.runCleanup(() => true), this.caches.removeCaches()]);
+          await this.reclaimSpace();
           await this.commitState();
         });
         this.scheduleCleanup();
@@ -125,6 +129,8 @@ export class WorkspaceCore {
       } catch (error) {
         this.setState({ writeError: getErrorMessage(error) });
         return false;
+      } finally {
+        if (--this.pendingSaveCount === 0) this.setState({ isSaving: false });
       }
     });
   }
@@ -139,6 +145,8 @@ export class WorkspaceCore {
         { ...data, runningMarker: this.getState().runningMarker },
         this.getTimestamp(),
       );
+      // A change made during the commit belongs to the replaced workspace. Its saveState call is queued.
+      this.data.updatePreviousData(this.getState());
       const { entries, sendSets, profiles, snapshots, receipts, bankDraft, preferences } = data;
       const previousWorkspace = this.data.getPreviousInfo();
       this.setState({
@@ -155,21 +163,22 @@ export class WorkspaceCore {
     });
   }
 
-  discardPreviousData(): Promise<void> {
-    return this.queue.enqueue(async () => {
+  async discardPreviousData(): Promise<void> {
+    await this.queue.enqueue(async () => {
       await this.data.discardPreviousData();
       this.setState({ previousWorkspace: null });
-      this.scheduleCleanup();
     });
+    // The freed space may be what an unsaved change needs.
+    await this.saveState();
   }
 
-  /** Gives way to commits and to users of content, and then runs again later. A failure leaves keys for next time. */
+  /** Gives way to commits and to users of content, and then runs again later. */
   async cleanUp(): Promise<void> {
     this.cancelCleanupTimer?.();
     if (this.store.getState().status !== 'ready') return;
     const shouldStop = (): boolean => this.contentUserCount > 0 || this.queue.pendingCount > 1;
     await this.queue.enqueue(async () => {
-      await this.runCleanup(shouldStop).catch(() => undefined);
+      await this.runCleanup(shouldStop);
       if (shouldStop()) this.scheduleCleanup();
     });
   }
@@ -190,18 +199,27 @@ export class WorkspaceCore {
     if (this.store.getState().writeError !== null) this.setState({ writeError: null });
   }
 
+  private async reclaimSpace(): Promise<void> {
+    const reducedData = applyDeletions(this.data.getCommittedData(), this.getState());
+    await this.caches.removeCaches().catch(() => undefined);
+    await this.runCleanup(() => true);
+    if (reducedData) await this.data.commitData(reducedData);
+    await this.runCleanup(() => this.contentUserCount > 0);
+  }
+
+  /** Never rejects: a failure leaves keys for the next cleanup. */
   private async runCleanup(shouldStop: () => boolean): Promise<void> {
     if (this.contentUserCount > 0) return;
-    const cleanup = this.removeUnreferenced(shouldStop);
-    this.runningCleanup = cleanup.catch(() => undefined);
-    await cleanup;
+    this.runningCleanup = this.removeUnreferenced(shouldStop).catch(() => undefined);
+    await this.runningCleanup;
   }
 
   private async removeUnreferenced(shouldStop: () => boolean): Promise<void> {
     if (this.data.isRecoveryPending) await this.commitState();
     if (!(await this.data.isCommitKnown())) return;
-    const previousData = await this.data.loadPreviousData();
-    const workspaces = [this.getState(), this.data.getCommittedData(), previousData ?? EMPTY_WORKSPACE_DATA];
+    const previous = await this.data.loadPrevious();
+    const workspaces = [this.getState(), this.data.getCommittedData()];
+    if (previous) workspaces.push(previous.data, previous.stored.data);
     const live = await collectLiveHashes(this.content, workspaces, [...this.pins].flat());
 
     if (this.data.isRecoveryPending) {
@@ -214,7 +232,11 @@ export class WorkspaceCore {
       if (recovered.length > 0) this.setState({ entries: [...this.getState().entries, ...recovered] });
       this.addToRecoveryNotice(recovered.length);
       this.data.isRecoveryPending = this.resetCount !== resetCount;
-      await this.commitState();
+      await this.commitState().catch((error: unknown) => {
+        // No commit may clear the flag without storing the recovered entries.
+        this.data.isRecoveryPending = true;
+        throw error;
+      });
       return this.removeUnreferenced(shouldStop);
     }
 

@@ -6,6 +6,8 @@ export const MAX_NAME_LENGTH = 80;
 /** Bounds the length of one backup line, so that every stored message can be restored. */
 export const MAX_STORED_MESSAGE_BYTES = 48 * 1024 * 1024;
 
+export const RECOVERED_TAG = 'recovered';
+
 export const ENTRY_ORIGINS = ['import', 'capture', 'edit', 'bank', 'repair', 'sample', 'recovery'] as const;
 export type EntryOrigin = (typeof ENTRY_ORIGINS)[number];
 

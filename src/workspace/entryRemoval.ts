@@ -74,10 +74,34 @@ export async function removeEntries(core: WorkspaceCore, entryIds: readonly stri
   return commitRemoval(core, { entries: core.getState().entries.filter(({ id }) => !ids.has(id)) });
 }
 
+/** Resolves to the copy whose message list each kept entry must take over, because its own was lost. */
+async function findListDonors(
+  core: WorkspaceCore,
+  merges: readonly DuplicateMerge[],
+): Promise<Map<string, Entry>> {
+  const { entriesById } = core.getState();
+  const donorsByKeptId = new Map<string, Entry>();
+  for (const { keptId, removedIds } of merges) {
+    const kept = entriesById.get(keptId);
+    if (typeof kept?.messageList !== 'string') continue;
+    const copies = removedIds
+      .flatMap((id) => entriesById.get(id) ?? [])
+      .filter(({ messageList }) => messageList !== kept.messageList);
+    if (copies.length === 0) continue;
+    const [keptList, ...lists] = await core.withContent(() =>
+      core.content.loadMessageLists([kept, ...copies]),
+    );
+    const donor = copies.find((_, index) => lists[index]);
+    if (!keptList && donor) donorsByKeptId.set(keptId, donor);
+  }
+  return donorsByKeptId;
+}
+
 export async function removeDuplicates(
   core: WorkspaceCore,
   merges: readonly DuplicateMerge[],
 ): Promise<PendingUndo> {
+  const donorsByKeptId = await findListDonors(core, merges);
   const { entries, entriesById, sendSets } = core.getState();
   const updatedAt = core.getTimestamp();
   const keptIds = new Set(merges.map(({ keptId }) => keptId));
@@ -91,7 +115,14 @@ export async function removeDuplicates(
       .flatMap((id) => entriesById.get(id) ?? [])
       .filter(({ id, contentHash }) => !keptIds.has(id) && contentHash === kept.contentHash);
     for (const { id } of removed) keptIdsByRemovedId.set(id, keptId);
-    keptEntriesById.set(keptId, applyEntryChanges(kept, combineAnnotations([kept, ...removed]), updatedAt));
+    const merged = applyEntryChanges(kept, combineAnnotations([kept, ...removed]), updatedAt);
+    const donor = removed.find(({ id }) => id === donorsByKeptId.get(keptId)?.id);
+    keptEntriesById.set(
+      keptId,
+      donor
+        ? { ...merged, messageList: donor.messageList, originalFileName: donor.originalFileName }
+        : merged,
+    );
   }
 
   const remainingEntries = entries

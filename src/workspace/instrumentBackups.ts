@@ -44,11 +44,12 @@ function addBackupEntry(workspace: Workspace, backup: InstrumentBackup, date: Da
   });
 }
 
-/** Deletes entry unless the user has edited it or added it to a send set. */
+/** Deletes entry unless the user has edited it or added it to a send set, or its successor is not stored. */
 async function deleteUnusedEntry(workspace: Workspace, { id, createdAt, updatedAt }: Entry): Promise<void> {
-  const { sendSets } = workspace.store.getState();
+  const { sendSets, writeError } = workspace.store.getState();
   const isInSendSet = sendSets.some(({ items }) => items.some(({ entryId }) => entryId === id));
-  if (updatedAt === createdAt && !isInSendSet) (await workspace.deleteEntries([id])).release();
+  if (updatedAt === createdAt && !isInSendSet && writeError === null)
+    (await workspace.deleteEntries([id])).release();
 }
 
 /**

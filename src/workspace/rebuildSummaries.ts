@@ -6,6 +6,7 @@ import type { Task } from '@/src/sysex/task';
 
 import type { Entry } from './entities';
 import { applyEntryChanges } from './entryFields';
+import { getPatchKeys, remapPatchIndexes } from './favouritePatches';
 import { splitIntoBatches } from './storage/batches';
 import { visitContent } from './storage/visitContent';
 import type { WorkspaceCore } from './WorkspaceCore';
@@ -14,20 +15,19 @@ import type { WorkspaceCore } from './WorkspaceCore';
 const ENTRIES_PER_COMMIT = 2000;
 const ENTRIES_PER_YIELD = 16;
 
-/** Newly recognised patches shift the indexes of the others, so each star follows its patch's name. */
 function applySummary(entry: Entry, summary: SysexSummary): Entry {
-  const listIndexes = ({ patchNames }: SysexSummary, name: string): number[] =>
-    patchNames.split('\n').flatMap((candidate, index) => (candidate === name ? index : []));
-  const movedIndexes = entry.favouritePatchIndexes.map((patchIndex) => {
-    const name = entry.summary.patchNames.split('\n')[patchIndex];
-    return listIndexes(summary, name)[listIndexes(entry.summary, name).indexOf(patchIndex)] ?? patchIndex;
-  });
-  const favouritePatchIndexes = movedIndexes.filter((patchIndex) => patchIndex < summary.patchCount);
+  const patchKeys = getPatchKeys(entry.summary, entry.favouritePatchIndexes);
+  const favouritePatchIndexes = remapPatchIndexes(summary, entry.favouritePatchIndexes, patchKeys);
   return {
     ...applyEntryChanges(entry, { favouritePatchIndexes }, entry.updatedAt),
     summary,
     recognizerVersion: RECOGNIZER_VERSION,
   };
+}
+
+/** After a replacement of the workspace, an id alone can name other messages. */
+function getContentKey({ id, contentHash }: Entry): string {
+  return `${id} ${contentHash}`;
 }
 
 /** Recomputes the summaries that another RECOGNIZER_VERSION produced, while the workspace stays usable. */
@@ -40,21 +40,21 @@ async function rebuildSummaries(core: WorkspaceCore): Promise<void> {
     .getState()
     .entries.filter((entry) => entry.recognizerVersion !== RECOGNIZER_VERSION);
   for (const batch of splitIntoBatches(staleEntries, { maxSize: ENTRIES_PER_COMMIT, getSize: () => 1 })) {
-    const summariesById = new Map<string, SysexSummary>();
+    const summaries = new Map<string, SysexSummary>();
     await core.withContent(() =>
       visitContent(
         core.content,
         batch,
-        ({ id }, { base64Texts }) => {
-          summariesById.set(id, summarizeMessages(base64Texts.map(toByteArray)));
+        (entry, { base64Texts }) => {
+          summaries.set(getContentKey(entry), summarizeMessages(base64Texts.map(toByteArray)));
         },
         task,
       ),
     );
-    if (summariesById.size === 0) continue;
+    if (summaries.size === 0) continue;
     await core.updateData(({ entries }) => ({
       entries: entries.map((entry) => {
-        const summary = entry.recognizerVersion !== RECOGNIZER_VERSION && summariesById.get(entry.id);
+        const summary = entry.recognizerVersion !== RECOGNIZER_VERSION && summaries.get(getContentKey(entry));
         return summary ? applySummary(entry, summary) : entry;
       }),
     }));

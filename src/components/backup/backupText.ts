@@ -1,6 +1,6 @@
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import type { BackupProblem, BackupRefusalCause } from '@/src/workspace/backup/types';
-import { RECOVERED_TAG } from '@/src/workspace/storage/recoverEntries';
+import { RECOVERED_TAG } from '@/src/workspace/entities';
 
 export const BACKUP_SECURITY_NOTE =
   'Backups are not encrypted: anyone with the file can read it. The checksum detects accidental damage. It does not authenticate the file or prove who made it.';
@@ -29,6 +29,8 @@ export function describeProblem(problem: BackupProblem): { title: string; detail
         title: 'End of the file',
         detail: 'The checksum is missing, so the file may have been cut short.',
       };
+    case 'changed_version':
+      return { title: 'Version number', detail: 'It was changed. Everything else is intact.' };
     case 'missing_messages':
       return {
         title: problem.name,

@@ -8,14 +8,14 @@ import { showToast } from '@/src/context/toast';
 import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
 import { formatCount } from '@/src/sysex/quantities';
 import { spacing } from '@/src/theme/layout';
-import { RECOVERED_TAG } from '@/src/workspace/storage/recoverEntries';
+import { RECOVERED_TAG } from '@/src/workspace/entities';
 
 function describeRecovery(recoveredEntryCount: number): string {
   const recovered =
     recoveredEntryCount > 0
       ? ` ${formatCount(recoveredEntryCount, 'entry')} came back with the tag “${RECOVERED_TAG}”.`
       : '';
-  return `Settings has a copy of that part.${recovered} If anything is missing, merge a backup.`;
+  return `Everything readable was kept.${recovered} If anything is missing, merge a backup in Settings.`;
 }
 
 /** Reports a failed write or a recovery at the top of the focused screen. */
@@ -49,7 +49,7 @@ export function StorageBanner(): ReactElement | null {
         <Banner
           kind="error"
           title="Your latest changes are not saved"
-          message="Storage may be full. Keep Sevenbit open until Retry works, or export a backup."
+          message="Storage may be full. Keep Sevenbit open, free some space and retry, or export a backup."
           actions={[
             { label: 'Retry', onPress: retryWrite },
             { label: 'Export', onPress: exportBackup },

@@ -37,13 +37,13 @@ export function WorkspaceGate({ children }: { children: ReactNode }): ReactEleme
   const workspace = useWorkspace();
   const isReady = useWorkspaceState(({ status }) => status === 'ready');
   const failure = useWorkspaceState(({ openFailure }) => openFailure);
-  const hasUnsavedChanges = useWorkspaceState(({ writeError }) => writeError !== null);
 
   useEffect(() => {
     void workspace.open();
+    return workspace.store.subscribe(({ isSaving, writeError }) =>
+      setUnloadGuard('workspace', isSaving || writeError !== null),
+    );
   }, [workspace]);
-
-  useEffect(() => setUnloadGuard('workspace', hasUnsavedChanges), [hasUnsavedChanges]);
 
   if (isReady) return <>{children}</>;
   return (

@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
+import { setBackupVersion } from '@/dev/fixtures/backupVersion';
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { exportBackupBytes } from '@/dev/fixtures/workspace';
 import { createCountingCrypto } from '@/dev/nodeCrypto';
@@ -31,7 +32,7 @@ async function restoreBackup(content: Uint8Array | string) {
   return { preview, restored: await dumpWorkspace(restarted) };
 }
 
-test('a change of any one byte gives the checksum warning, unless it raises the version', async () => {
+test('a change of any one byte gives the checksum warning', async () => {
   const { workspace } = await openMemoryWorkspace();
   await workspace.addEntries(buildNoiseEntries(1));
   const bytes = await exportBackupBytes(workspace);
@@ -46,7 +47,30 @@ test('a change of any one byte gives the checksum warning, unless it raises the 
       if (result !== 'warning') otherResults.push(`${result} at ${byteOffset}`);
     }
   }
-  expect(otherResults).toEqual([`newer_version at ${'{"format":"workspace","version":'.length}`]);
+  expect(otherResults).toEqual([]);
+});
+
+test('a corrupted version digit is listed, and everything is restored', async () => {
+  const { preview, restored } = await restoreBackup(text.replace('"version":1', '"version":3'));
+  expect(preview).toMatchObject({ isChecksumValid: false, problems: [{ kind: 'changed_version' }] });
+  expect(restored).toEqual(intact);
+});
+
+test('merging a damaged backup twice adds its recovered entry once', async () => {
+  const preview = await previewBackupBytes(text.replace('"name":"Rack capture"', '"name"?"Rack capture"'));
+  const { workspace } = await openMemoryWorkspace();
+  expect(await workspace.mergeBackup(preview)).toEqual({ addedEntryCount: 4 });
+  expect(await workspace.mergeBackup(preview)).toEqual({ addedEntryCount: 0 });
+});
+
+test('derived fields of another recogniser cost nothing, and stars follow their patches', async () => {
+  const { restored } = await restoreBackup(
+    text
+      .replace('"favouritePatchIndexes":[0,31]', '"favouritePatchIndexes":[4,35]')
+      .replace('"model":"DX7","recognition"', '"model":7,"certainty"'),
+  );
+  expect(text).toContain('"favouritePatchIndexes":[0,31]');
+  expect(restored).toEqual(intact);
 });
 
 test('a changed message is listed and left out, and the other messages of its entry are restored', async () => {
@@ -142,7 +166,7 @@ test.each(['sort', 'reverse'] as const)(
 );
 
 test.each<[string, string, () => Uint8Array | string]>([
-  ['a newer version', 'newer_version', () => text.replace('"version":1', '"version":2')],
+  ['a newer version', 'newer_version', () => setBackupVersion(text, 2)],
   ['a newer version with another layout', 'newer_version', () => '{"format":"workspace","version":12}'],
   ['an empty file', 'not_backup', () => ''],
   ['other JSON', 'not_backup', () => '{"format":"report","version":7}'],

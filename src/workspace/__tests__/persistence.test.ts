@@ -227,6 +227,37 @@ describe('full storage', () => {
     expect(workspace.store.getState().writeError).toBeNull();
   });
 
+  test('deleting an older entry makes room, also inside a shared pack, once its Undo has ended', async () => {
+    const { workspace, storage } = await openMemoryWorkspace();
+    const [old] = await workspace.addEntries([
+      ...buildNoiseEntries(1, 100, 90_000),
+      ...buildNoiseEntries(1, 101),
+    ]);
+    storage.capacity = storage.getStoredLength() + 10_000;
+    await workspace.addEntries(buildNoiseEntries(1, 200, 80_000));
+    const pendingUndo = await workspace.deleteEntries([old.id]);
+    expect(workspace.store.getState().writeError).toMatch('quota');
+    pendingUndo.release();
+    await workspace.cleanUp();
+    expect(workspace.store.getState().writeError).toBeNull();
+    const { entries } = await dumpWorkspace((await restartWorkspace(storage)).workspace);
+    expect(entries.map(({ name }) => name)).toEqual(['Noise 101', 'Noise 200']);
+  });
+
+  test('a removed duplicate stays stored while the kept copy is not', async () => {
+    const { workspace, storage } = await openMemoryWorkspace();
+    const [old, other] = await workspace.addEntries(buildNoiseEntries(2));
+    storage.capacity = storage.getStoredLength() + 10_000;
+    const [copy] = await workspace.addEntries([
+      ...buildNoiseEntries(1),
+      ...buildNoiseEntries(1, 200, 80_000),
+    ]);
+    (await workspace.mergeDuplicates([{ keptId: copy.id, removedIds: [old.id] }])).release();
+    await workspace.deleteEntries([other.id]);
+    const { entries } = await dumpWorkspace((await restartWorkspace(storage)).workspace);
+    expect(entries.map(({ id }) => id)).toEqual([old.id]);
+  });
+
   test('the space of caches and deleted entries is reclaimed for a write that needs it', async () => {
     const { workspace, storage } = await openMemoryWorkspace();
     const [old] = await workspace.addEntries(buildNoiseEntries(1, 100, 90_000));

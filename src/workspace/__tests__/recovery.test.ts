@@ -22,6 +22,8 @@ function changeCharacter(value: string, index = value.length - 10) {
   return value.slice(0, index) + (value[index] === '0' ? '1' : '0') + value.slice(index + 1);
 }
 
+const replaceValue = () => 'unreadable';
+
 const CORRUPTIONS: Record<string, (value: string) => string | null> = {
   'one changed character': (value) => changeCharacter(value),
   truncation: (value) => value.slice(0, value.length >> 1),
@@ -103,7 +105,9 @@ test.each(Object.keys(CORRUPTIONS))(
 );
 
 test('the messages of an unreadable shard become recovered entries, grouped as before', async () => {
-  const { workspace } = await openMemoryWorkspace({ storage: corruptValue(intactValues, /^entries/) });
+  const { workspace } = await openMemoryWorkspace({
+    storage: corruptValue(intactValues, /^entries/, replaceValue),
+  });
   const { entries } = await dumpWorkspace(workspace);
   expect(workspace.store.getState().recoveryNotice).toEqual({ recoveredEntryCount: 4 });
   expect(entries).toEqual(
@@ -117,7 +121,7 @@ test('the messages of an unreadable shard become recovered entries, grouped as b
 });
 
 test('an interruption at any storage call of a recovery loses no message', async () => {
-  const { values } = corruptValue(intactValues, /^entries/);
+  const { values } = corruptValue(intactValues, /^entries/, replaceValue);
   const reference = new FaultyStorage(values);
   await openMemoryWorkspace({ storage: reference });
   for (let callIndex = 0; callIndex < reference.callCount; callIndex++) {
@@ -131,7 +135,7 @@ test('an interruption at any storage call of a recovery loses no message', async
 });
 
 test('nothing is written or removed until the recovery file exists', async () => {
-  const storage = corruptValue(intactValues, /^sendSets/);
+  const storage = corruptValue(intactValues, /^sendSets/, replaceValue);
   const valuesBefore = new Map(storage.values);
   const recoveryFiles = Object.assign(new MemoryRecoveryFiles(), { isWriteFailing: true });
   const { workspace } = await openMemoryWorkspace({ storage, recoveryFiles });
@@ -165,8 +169,9 @@ test('damage in the previous workspace turns its messages into recovered entries
   const { workspace, storage } = await openMemoryWorkspace({ storage: new MemoryStorage(intactValues) });
   const emptyBackup = await exportBackupBytes((await openMemoryWorkspace()).workspace);
   await workspace.replaceWithBackup(await previewBackupBytes(emptyBackup));
-  const restarted = (await openMemoryWorkspace({ storage: corruptValue(storage.values, /^entries/) }))
-    .workspace;
+  const restarted = (
+    await openMemoryWorkspace({ storage: corruptValue(storage.values, /^entries/, replaceValue) })
+  ).workspace;
   await restarted.cleanUp();
   expect(listEntryNames(restarted)).toEqual(Array(4).fill(expect.stringMatching(/^Recovered/)));
 });
@@ -217,4 +222,16 @@ describe('an unreadable pack', () => {
     expect(entries.slice(0, -1)).toEqual(intact.entries);
     expect(entries[4].messages[0].bytes).toBe(intact.entries[0].messages[0].bytes);
   });
+});
+
+test('removing the intact copy of an entry that lost its message list repairs that entry', async () => {
+  const storage = corruptValue(intactValues, /^messageLists\/\d+$/, replaceValue);
+  const { workspace } = await openMemoryWorkspace({ storage });
+  const { id, messages } = intact.entries[1];
+  const expected = messages.map(({ bytes }) => Uint8Array.from(Buffer.from(bytes, 'base64')));
+  const copy = await workspace.addEntry(buildNewEntry('Copy', ...expected));
+  await expect(workspace.loadMessages(id)).rejects.toThrow(MissingContentError);
+  (await workspace.mergeDuplicates([{ keptId: id, removedIds: [copy.id] }])).release();
+  await workspace.cleanUp();
+  expect((await workspace.loadMessages(id)).map(({ bytes }) => bytes)).toEqual(expected);
 });

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { ManualClock } from '@/dev/clocks/ManualClock';
 import { parseHex } from '@/dev/fixtures/bytes';
 import { MemoryStorage } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
@@ -13,7 +14,14 @@ const readFixture = (name: string) => readFileSync(path.join(__dirname, 'fixture
 const backup = JSON.parse(readFixture('backup.json'), (key, value) => (key === 'type' ? undefined : value));
 
 async function expectFixtureContent(workspace: Workspace) {
-  const resolveMessages = ({ messageIds, model, recognition, originalFile, ...fields }) => ({
+  const resolveMessages = ({
+    messageIds,
+    model,
+    recognition,
+    favouritePatchKeys,
+    originalFile,
+    ...fields
+  }) => ({
     ...fields,
     messages: messageIds.map((id) => backup.messages.find((message) => message.id === id)),
   });
@@ -45,6 +53,16 @@ test('version 1 storage opens, with its running marker and its previous workspac
   await workspace.restorePreviousWorkspace();
   const [message] = await workspace.loadMessages(findEntry(workspace, 'Set aside').id);
   expect(message.bytes).toEqual(parseHex('F0 7D 05 F7'));
+});
+
+test('version 1 storage gives entries with every current field, as a restore builds them', async () => {
+  const storage = new MemoryStorage(Object.entries(JSON.parse(readFixture('storage.json'))));
+  const clock = new ManualClock();
+  const { workspace } = await openMemoryWorkspace({ storage, clock });
+  await clock.runUntilIdle();
+  const restored = (await openMemoryWorkspace()).workspace;
+  await restored.replaceWithBackup(await previewBackupBytes(readFixture('backup.json')));
+  expect(workspace.store.getState().entries).toEqual(restored.store.getState().entries);
 });
 
 test('a version 1 backup restores', async () => {

@@ -22,19 +22,26 @@ export function createBackupActions(core: WorkspaceCore): BackupActions {
       const addedEntryCount = await core.withContent(async () => {
         const data = await readBackupData(core, preview, task);
         const current = core.getState();
-        const merged = mergeWorkspaces(current, data, core);
+        // An entry without a readable record gets a new id on each read, so only its content identifies it.
+        const contentHashes = new Set(current.entries.map(({ contentHash }) => contentHash));
+        const entries = data.entries.filter(
+          ({ contentHash }, index) => preview.plan.entries[index].record || !contentHashes.has(contentHash),
+        );
+        const merged = mergeWorkspaces(current, { ...data, entries }, core);
         core.setState(merged);
         return merged.entries.length - current.entries.length;
       });
       await core.saveState();
+      // The backup may have supplied the messages that an earlier rebuild lacked.
+      startSummaryRebuild(core);
       return { addedEntryCount };
     },
 
     async restorePreviousWorkspace() {
       await core.replaceData(async () => {
-        const data = await core.data.loadPreviousData();
-        if (!data) throw new Error('No previous workspace is stored');
-        return data;
+        const previous = await core.data.loadPrevious();
+        if (!previous) throw new Error('No previous workspace is stored');
+        return previous.data;
       });
       startSummaryRebuild(core);
     },

@@ -49,8 +49,10 @@ const recordSchema = z.discriminatedUnion('type', [
     favourite: z.boolean(),
     favouritePatchIndexes: createListSchema(z.int().check(z.gte(0))),
     messageIds: z.array(z.string()),
-    model: nullableStringSchema,
-    recognition: z.string(),
+    // These three fields are derived from the messages, so no value of theirs costs the record.
+    favouritePatchKeys: z.catch(z.array(z.nullable(z.readonly(z.tuple([z.string(), z.int()])))), []),
+    model: z.catch(nullableStringSchema, null),
+    recognition: z.catch(z.string(), 'unverified'),
     origin: z.enum(ENTRY_ORIGINS),
     parentId: nullableStringSchema,
     createdAt: timestampSchema,

@@ -1,6 +1,7 @@
 import { createSubtask, type Task } from '@/src/sysex/task';
+import { getPatchKeys } from '@/src/workspace/favouritePatches';
 import { loadReceiptDetails } from '@/src/workspace/receiptActions';
-import { deriveMessageId } from '@/src/workspace/storage/messageList';
+import { deriveMessageId, type MessageList } from '@/src/workspace/storage/messageList';
 import { getContentSize, visitStoredMessages, type ContentOwner } from '@/src/workspace/storage/visitContent';
 import type { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
 
@@ -11,10 +12,10 @@ import type { BackupExport } from './types';
 /** The share of the progress bar that the entry records take. */
 const ENTRY_PROGRESS_SHARE = 0.1;
 
-function listMessageIds(owner: ContentOwner): string[] {
-  return Array.from({ length: getContentSize(owner).messageCount }, (_, index) =>
-    deriveMessageId(owner.id, index),
-  );
+/** list takes precedence over the count in an entry's summary, which may be due for a rebuild. */
+function listMessageIds(owner: ContentOwner, list: MessageList | null = null): string[] {
+  const length = list?.messages.length ?? getContentSize(owner).messageCount;
+  return Array.from({ length }, (_, index) => deriveMessageId(owner.id, index));
 }
 
 /** Exports the in-memory state, which includes the changes that a failed write did not store. */
@@ -28,19 +29,19 @@ export async function exportBackup(
   const createdAt = core.getTimestamp();
   const header = { format: 'workspace', version: BACKUP_VERSION, appVersion, createdAt } as const;
   const writer = new BackupWriter(header, core.dependencies.crypto, writeChunk);
-  const originalFiles = (await core.content.loadMessageLists(entries)).map(
-    (list) => list?.originalFile ?? null,
-  );
+  const lists = await core.content.loadMessageLists(entries);
+  const originalFiles = lists.map((list) => list?.originalFile ?? null);
 
   await writer.writeSection('entries', async (writeRecord) => {
     for (const [index, entry] of entries.entries()) {
       const { summary, contentHash, messageList, recognizerVersion, originalFileName, ...fields } = entry;
       await writeRecord({
         ...fields,
+        favouritePatchKeys: getPatchKeys(summary, entry.favouritePatchIndexes),
         model: summary.model,
         recognition: summary.recognition,
         originalFile: originalFiles[index],
-        messageIds: listMessageIds(entry),
+        messageIds: listMessageIds(entry, lists[index]),
       });
       await task.reportProgress(index * ENTRY_PROGRESS_SHARE, entries.length);
     }

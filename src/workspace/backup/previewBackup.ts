@@ -3,7 +3,7 @@ import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
 import type { CryptoService } from '@/src/transfer/CryptoService';
 import { MAX_RECEIPT_COUNT } from '@/src/transfer/types';
 
-import { identifyBackup } from './identifyBackup';
+import { createNewerVersionError, identifyBackup } from './identifyBackup';
 import { MAX_LISTED_PROBLEM_COUNT, scanBackup, type BackupScan } from './scanBackup';
 import type { BackupPreview, BackupProblem, PlannedMessage, PlannedOwner, RestorePlan } from './types';
 
@@ -80,19 +80,21 @@ export async function previewBackup(
   crypto: CryptoService,
   task: Task = BLOCKING_TASK,
 ): Promise<BackupPreview> {
-  const source = await identifyBackup(file);
+  const { source, newerVersion } = await identifyBackup(file);
   let scan = await scanBackup(source, crypto, task, { verifiesContent: false });
   const isChecksumValid = scan.storedChecksum === scan.computedChecksum;
+  if (newerVersion !== null && !isChecksumValid) throw createNewerVersionError(newerVersion);
   // Decoding every message is needed only to locate damage. A restore verifies each one in any case.
   if (!isChecksumValid) scan = await scanBackup(source, crypto, task, { verifiesContent: true });
   const problems: BackupProblem[] = scan.storedChecksum === null ? [{ kind: 'missing_checksum' }] : [];
+  if (newerVersion !== null) problems.push({ kind: 'changed_version' });
   const plan = planRestore(scan, isChecksumValid, problems);
   const problemCount = problems.length + scan.unreadableLineCount;
   for (const lineNumber of scan.unreadableLineNumbers) problems.push({ kind: 'unreadable_line', lineNumber });
   return {
     ...source,
     header: scan.header,
-    isChecksumValid,
+    isChecksumValid: isChecksumValid && newerVersion === null,
     messageCount: scan.messages.length,
     problems: problems.slice(0, MAX_LISTED_PROBLEM_COUNT),
     problemCount,

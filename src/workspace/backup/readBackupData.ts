@@ -11,6 +11,7 @@ import {
   type WorkspaceData,
 } from '@/src/workspace/entities';
 import { buildEntry } from '@/src/workspace/entryFields';
+import { remapPatchIndexes } from '@/src/workspace/favouritePatches';
 import { addReceiptDetails } from '@/src/workspace/receiptActions';
 import { buildSnapshot } from '@/src/workspace/recordActions';
 import type { MessageRecord } from '@/src/workspace/storage/messageList';
@@ -66,6 +67,11 @@ export async function readBackupData(
       const fields = record
         ? {
             ...record,
+            favouritePatchIndexes: remapPatchIndexes(
+              summary,
+              record.favouritePatchIndexes,
+              record.favouritePatchKeys,
+            ),
             importNotes: [...record.importNotes, ...listLossNotes(messages.length, record.messageIds.length)],
           }
         : describeRecoveredEntry(summary);

@@ -18,6 +18,8 @@ export class BackupRefusedError extends Error {
 export type BackupProblem =
   | { kind: 'unreadable_line'; lineNumber: number }
   | { kind: 'missing_checksum' }
+  /** The version digit is the only changed byte. */
+  | { kind: 'changed_version' }
   /** The record is restored with its remaining messages, or omitted if missingCount equals totalCount. */
   | { kind: 'missing_messages'; name: string; missingCount: number; totalCount: number }
   | { kind: 'missing_original_file'; name: string }

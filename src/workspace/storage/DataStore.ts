@@ -10,10 +10,18 @@ import {
   listValues,
   planStoredData,
   readStoredData,
+  type StoredData,
 } from './storedData';
 import type { KeyValuePair, ValueStore } from './ValueStore';
 
 const VALUES_PER_YIELD = 8;
+
+/** The workspace that a replacement set aside. data differs from stored.data until the next commit. */
+interface PreviousWorkspace {
+  replacedAt: string;
+  stored: StoredData;
+  data: WorkspaceData;
+}
 
 /**
  * Loads and commits WorkspaceData. A changed shard or document gets a new key, and takes effect when the
@@ -24,7 +32,8 @@ export class DataStore {
   isRecoveryPending = false;
   private manifest = EMPTY_MANIFEST;
   private committed = EMPTY_STORED_DATA;
-  private previousData: WorkspaceData | null = null;
+  /** Null without a previous workspace, and undefined until it is loaded. */
+  private previous: PreviousWorkspace | null | undefined;
   /** Set while the stored manifest may differ from this.manifest: it was unreadable, or a commit rejected. */
   private isManifestUncertain = false;
   private nextKeyNumber = 0;
@@ -40,8 +49,10 @@ export class DataStore {
     return this.committed.data;
   }
 
-  getPreviousInfo(): Manifest['previous'] {
-    return this.manifest.previous;
+  getPreviousInfo(): { replacedAt: string; entryCount: number } | null {
+    if (!this.manifest.previous) return null;
+    const { replacedAt, entryCount } = this.manifest.previous;
+    return { replacedAt, entryCount: this.previous?.data.entries.length ?? entryCount };
   }
 
   /** Copies unreadable values to recovery files, and writes nothing to storage. */
@@ -50,65 +61,52 @@ export class DataStore {
     const manifests = await Promise.all(texts.map((text) => decodeManifest(text ?? '', this.crypto)));
     const storedManifest = manifests[0] ?? manifests[1];
     const manifest = storedManifest ?? (await this.inferManifest());
-    const { stored } = await readStoredData(this.values, manifest.keys);
+    const stored = await this.readData(manifest.keys);
 
-    const loadedKeys = new Set(listValues(stored).map(({ key }) => key));
     const isFirstLaunch = manifest.keys.length === 0 && texts.every((text) => text === null);
-    const resetKeys = [
-      ...MANIFEST_KEYS.filter((_, index) => !manifests[index] && !isFirstLaunch),
-      ...manifest.keys.filter((key) => !loadedKeys.has(key)),
-    ];
-    this.isRecoveryPending = manifest.isRecoveryPending;
-    await this.resetValues(resetKeys);
+    const unreadableKeys = MANIFEST_KEYS.filter((_, index) => !manifests[index] && !isFirstLaunch);
+    for (const key of unreadableKeys) await this.values.copyToRecoveryFile(key);
     this.manifest = manifest;
     this.committed = stored;
     this.nextKeyNumber = manifest.nextKeyNumber;
-    this.isManifestUncertain = resetKeys.length > 0;
+    this.isRecoveryPending = manifest.isRecoveryPending;
+    this.isManifestUncertain = unreadableKeys.length > 0;
+    if (stored.salvagedNames?.size || this.isManifestUncertain) this.onReset();
     if (storedManifest || isFirstLaunch) return stored.data;
     // An inferred manifest also lists superseded shards. The last version of each entry wins.
     const entriesById = new Map(stored.data.entries.map((entry) => [entry.id, entry]));
     return { ...stored.data, entries: [...entriesById.values()] };
   }
 
-  /** Resolves to the data that the last replacement set aside, or null. */
-  async loadPreviousData(): Promise<WorkspaceData | null> {
+  /** Resolves to the workspace that the last replacement set aside, or null. */
+  async loadPrevious(): Promise<PreviousWorkspace | null> {
     const { previous } = this.manifest;
-    if (previous && !this.previousData) {
-      const { stored, unreadableKeys } = await readStoredData(this.values, previous.keys);
-      await this.resetValues(unreadableKeys);
-      if (unreadableKeys.length > 0) {
-        const keys = listValues(stored).map(({ key }) => key);
-        this.manifest = {
-          ...this.manifest,
-          previous: { ...previous, keys, entryCount: stored.data.entries.length },
-        };
-        this.isManifestUncertain = true;
-      }
-      this.previousData = stored.data;
+    if (previous && !this.previous) {
+      const stored = await this.readData(previous.keys);
+      this.previous = { replacedAt: previous.replacedAt, stored, data: stored.data };
+      if (stored.salvagedNames?.size) this.onReset();
     }
-    return this.previousData;
+    return this.previous ?? null;
   }
 
   /** Stores data atomically. It writes nothing if data equals the committed data. */
   commitData(data: WorkspaceData): Promise<void> {
-    return this.writeCommit(data, this.manifest.previous);
+    return this.writeCommit(data, this.previous);
   }
 
   /** Stores data atomically, and keeps the committed data as the previous workspace. */
-  async commitReplacement(data: WorkspaceData, replacedAt: string): Promise<void> {
-    const replacedData = this.committed.data;
-    await this.writeCommit(data, {
-      replacedAt,
-      entryCount: replacedData.entries.length,
-      keys: this.manifest.keys,
-    });
-    this.previousData = replacedData;
+  commitReplacement(data: WorkspaceData, replacedAt: string): Promise<void> {
+    return this.writeCommit(data, { replacedAt, stored: this.committed, data: this.committed.data });
+  }
+
+  /** Changes the workspace that commitReplacement has set aside. The next commit stores it. */
+  updatePreviousData(data: WorkspaceData): void {
+    this.previous &&= { ...this.previous, data };
   }
 
   /** Writes only the manifest, so it also works when storage has no room for the unsaved state. */
-  async discardPreviousData(): Promise<void> {
-    if (this.manifest.previous) await this.writeCommit(this.committed.data, null);
-    this.previousData = null;
+  discardPreviousData(): Promise<void> {
+    return this.writeCommit(this.committed.data, null);
   }
 
   /** Resolves to false if a commit took effect although its call rejected. Cleanup is unsafe until the next one. */
@@ -131,9 +129,8 @@ export class DataStore {
     return sizedValues.reduce((length, value) => length + (value?.length ?? 0), 0);
   }
 
-  private async resetValues(keys: readonly string[]): Promise<void> {
-    for (const key of keys) await this.values.copyToRecoveryFile(key);
-    if (keys.length > 0) this.onReset();
+  private readData(keys: readonly string[]): Promise<StoredData> {
+    return readStoredData(this.values, keys, this.clock.getDate().toISOString());
   }
 
   private async inferManifest(): Promise<Manifest> {
@@ -144,19 +141,30 @@ export class DataStore {
     return { ...EMPTY_MANIFEST, keys, nextKeyNumber: getKeyNumber(keys[keys.length - 1]) + 1 };
   }
 
-  private async writeCommit(data: WorkspaceData, previous: Manifest['previous']): Promise<void> {
+  private async writeCommit(data: WorkspaceData, previous: DataStore['previous']): Promise<void> {
     const newValues: KeyValuePair[] = [];
-    const stored = await planStoredData(data, this.committed, async (name, text) => {
+    const addValue = async (name: string, text: string): Promise<string> => {
       const key = `${name}/${this.nextKeyNumber++}`;
       newValues.push([key, text]);
       if (newValues.length % VALUES_PER_YIELD === 0) await this.clock.yieldToEventLoop();
       return key;
-    });
+    };
+    const listKeys = (stored: StoredData): string[] => listValues(stored).map(({ key }) => key);
+    const stored = await planStoredData(data, this.committed, addValue);
+    const nextPrevious = previous && {
+      ...previous,
+      stored: await planStoredData(previous.data, previous.stored, addValue),
+    };
+    const previousInfo = nextPrevious && {
+      replacedAt: nextPrevious.replacedAt,
+      entryCount: nextPrevious.data.entries.length,
+      keys: listKeys(nextPrevious.stored),
+    };
     const manifest: Manifest = {
       nextKeyNumber: this.nextKeyNumber,
       isRecoveryPending: this.isRecoveryPending,
-      keys: listValues(stored).map(({ key }) => key),
-      previous,
+      keys: listKeys(stored),
+      previous: previousInfo === undefined ? this.manifest.previous : previousInfo,
     };
     if (this.isManifestUncertain || JSON.stringify(manifest) !== JSON.stringify(this.manifest)) {
       const manifestText = await encodeManifest(manifest, this.crypto);
@@ -169,5 +177,6 @@ export class DataStore {
     }
     this.manifest = manifest;
     this.committed = stored;
+    this.previous = nextPrevious;
   }
 }

@@ -142,8 +142,10 @@ export class PackStore {
     for (const batch of splitIntoBatches(rewrittenPacks, limits)) {
       if (shouldStop()) return;
       const records = await this.readRecords(batch.flatMap((pack) => this.filterLive(pack, liveHashes)));
-      await this.writePacks([...records]);
-      await this.removePacks(batch);
+      await this.writeQueue.enqueue(async () => {
+        await this.writePacks([...records]);
+        await this.removePacks(batch);
+      });
     }
   }
 

@@ -20,7 +20,7 @@ export interface ValueStoreDependencies {
 }
 
 /** Returns the key of the value that storageKey holds a part of. */
-export function getValueKey(storageKey: string): string {
+function getValueKey(storageKey: string): string {
   return storageKey.split(PART_SEPARATOR, 1)[0];
 }
 

@@ -10,8 +10,6 @@ export const STORAGE_VERSION = 1;
 /** Both keys hold the same text, so that one unreadable value cannot hide all the others. */
 export const MANIFEST_KEYS = ['manifest', 'manifest-copy'];
 
-const versionSchema = z.object({ version: z.int() });
-
 const manifestSchema = z.object({
   /** The number that the next written shard or document gets in its key. */
   nextKeyNumber: z.int(),
@@ -24,9 +22,9 @@ const manifestSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 const envelopeSchema = z.object({
-  version: z.literal(STORAGE_VERSION),
-  content: z.unknown(),
-  checksum: z.string(),
+  version: z.int(),
+  content: z.optional(z.unknown()),
+  checksum: z.optional(z.unknown()),
 });
 
 export const EMPTY_MANIFEST: Manifest = {
@@ -36,22 +34,31 @@ export const EMPTY_MANIFEST: Manifest = {
   previous: null,
 };
 
+function computeChecksum(content: unknown, crypto: CryptoService): Promise<string> {
+  return computeTextSha256(crypto, JSON.stringify({ version: STORAGE_VERSION, content }));
+}
+
 export async function encodeManifest(content: Manifest, crypto: CryptoService): Promise<string> {
-  const checksum = await computeTextSha256(crypto, JSON.stringify(content));
-  return JSON.stringify({ version: STORAGE_VERSION, content, checksum });
+  return JSON.stringify({
+    version: STORAGE_VERSION,
+    content,
+    checksum: await computeChecksum(content, crypto),
+  });
 }
 
 /** Resolves to null for unreadable text, and rejects with StorageAccessError for a newer version. */
 export async function decodeManifest(text: string, crypto: CryptoService): Promise<Manifest | null> {
-  const version = parseJson(versionSchema, text)?.version ?? 0;
-  if (version > STORAGE_VERSION) {
+  const envelope = parseJson(envelopeSchema, text);
+  if (!envelope) return null;
+  const { version, content, checksum } = envelope;
+  // The checksum covers the version, so a match proves that any other value of that field is damage.
+  const isWrittenByThisVersion = checksum === (await computeChecksum(content, crypto));
+  if (version > STORAGE_VERSION && !isWrittenByThisVersion) {
     throw new StorageAccessError(
       'newer_version',
       `Storage version must be at most ${STORAGE_VERSION}, found ${version}`,
     );
   }
-  const envelope = parseJson(envelopeSchema, text);
-  if (!envelope?.content) return null;
-  if ((await computeTextSha256(crypto, JSON.stringify(envelope.content))) !== envelope.checksum) return null;
-  return manifestSchema.safeParse(envelope.content).data ?? null;
+  if (version !== STORAGE_VERSION || !isWrittenByThisVersion) return null;
+  return manifestSchema.safeParse(content).data ?? null;
 }

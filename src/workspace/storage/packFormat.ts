@@ -13,7 +13,7 @@ export const packIndexSchema = z.object({
   hashes: z.string(),
 });
 
-export function getRecordLength([, text]: PackRecord): number {
+function getRecordLength([, text]: PackRecord): number {
   return SHA256_HEX_LENGTH + text.length + 2;
 }
 

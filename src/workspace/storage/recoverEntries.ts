@@ -4,14 +4,12 @@ import { inspectMessages } from '@/src/sysex/inspectMessages';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { summarizeMessages } from '@/src/sysex/summarizeMessages';
 import type { SysexSummary } from '@/src/sysex/summary';
-import type { Entry } from '@/src/workspace/entities';
+import { RECOVERED_TAG, type Entry } from '@/src/workspace/entities';
 import { buildEntry } from '@/src/workspace/entryFields';
 
 import type { ContentStore } from './ContentStore';
 import type { LiveHashes } from './liveHashes';
 import { decodeMessageList, decodeMetadata, type MessageList } from './messageList';
-
-export const RECOVERED_TAG = 'recovered';
 
 export function describeRecoveredEntry(summary: SysexSummary): Pick<Entry, 'name' | 'origin' | 'tags'> {
   const [firstPatchName] = summary.patchNames.split('\n', 1);

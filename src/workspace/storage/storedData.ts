@@ -1,34 +1,12 @@
-import * as z from 'zod/mini';
-
-import { pacingProfileSchema } from '@/src/transfer/types';
 import { EMPTY_WORKSPACE_DATA, type Entry, type WorkspaceData } from '@/src/workspace/entities';
-import {
-  bankDraftSchema,
-  preferencesSchema,
-  sendSetSchema,
-  snapshotSchema,
-  storedReceiptSchema,
-} from '@/src/workspace/schemas';
 
+import { DOCUMENT_FORMATS, type DocumentName } from './documentFormats';
 import { planShards, type Shard } from './entryShards';
-import { parseJson } from './parseJson';
-import { decodeShard } from './shardFormat';
+import { decodeShard, salvageShard } from './shardFormat';
 import type { ValueStore } from './ValueStore';
 
 const SHARD_NAME = 'entries';
-
-type DocumentName = Exclude<keyof WorkspaceData, typeof SHARD_NAME>;
-
-const DOCUMENT_SCHEMAS: { [Name in DocumentName]: z.ZodMiniType<WorkspaceData[Name]> } = {
-  sendSets: z.array(sendSetSchema),
-  profiles: z.array(pacingProfileSchema),
-  snapshots: z.array(snapshotSchema),
-  receipts: z.array(storedReceiptSchema),
-  runningMarker: z.nullable(storedReceiptSchema),
-  bankDraft: z.nullable(bankDraftSchema),
-  preferences: preferencesSchema,
-};
-const DOCUMENT_NAMES = Object.keys(DOCUMENT_SCHEMAS) as DocumentName[];
+const DOCUMENT_NAMES = Object.keys(DOCUMENT_FORMATS) as DocumentName[];
 const DATA_KEY_PATTERN = new RegExp(`^(${[SHARD_NAME, ...DOCUMENT_NAMES].join('|')})/\\d+$`);
 
 /** WorkspaceData together with the keys that hold it. */
@@ -36,6 +14,8 @@ export interface StoredData {
   readonly data: WorkspaceData;
   readonly shards: readonly Shard[];
   readonly documents: ReadonlyMap<DocumentName, { key: string; length: number }>;
+  /** The fields of data that were salvaged from unreadable values. The next commit writes them. */
+  readonly salvagedNames?: ReadonlySet<keyof WorkspaceData>;
 }
 
 export const EMPTY_STORED_DATA: StoredData = { data: EMPTY_WORKSPACE_DATA, shards: [], documents: new Map() };
@@ -53,37 +33,43 @@ export function listValues(stored: StoredData): { key: string; length: number }[
   return [...stored.documents.values(), ...stored.shards];
 }
 
-/** An unreadable value is left out. Of two documents with one name, the later key wins. */
+/**
+ * An unreadable value is copied to a recovery file, and its intact records are salvaged. Of two documents with
+ * one name, the later key wins.
+ */
 export async function readStoredData(
   values: ValueStore,
   keys: readonly string[],
-): Promise<{ stored: StoredData; unreadableKeys: string[] }> {
+  recoveredAt: string,
+): Promise<StoredData> {
   const texts = await values.readValues(keys);
   const entries: Entry[] = [];
   let data: WorkspaceData = { ...EMPTY_WORKSPACE_DATA, entries };
   const shards: Shard[] = [];
   const documents = new Map(EMPTY_STORED_DATA.documents);
-  const unreadableKeys: string[] = [];
-  keys.forEach((key, index) => {
+  const salvagedNames = new Set<keyof WorkspaceData>();
+  for (const [index, key] of keys.entries()) {
     const text = texts[index];
+    const length = text?.length ?? 0;
     const name = key.split('/')[0] as keyof WorkspaceData;
-    if (text === null) {
-      unreadableKeys.push(key);
-    } else if (name === SHARD_NAME) {
-      const shard = { key, entries: decodeShard(text), length: text.length };
-      shards.push(shard);
-      entries.push(...shard.entries);
-    } else {
-      const value = parseJson<unknown>(DOCUMENT_SCHEMAS[name], text);
-      if (value === undefined) {
-        unreadableKeys.push(key);
-      } else {
-        data = { ...data, [name]: value };
-        documents.set(name, { key, length: text.length });
-      }
+    if (name === SHARD_NAME) {
+      const decoded = text === null ? undefined : decodeShard(text);
+      if (decoded) shards.push({ key, entries: decoded, length });
+      else salvagedNames.add(name);
+      entries.push(...(decoded ?? salvageShard(await values.copyToRecoveryFile(key), recoveredAt)));
+      continue;
     }
-  });
-  return { stored: { data, shards, documents }, unreadableKeys };
+    let value = text === null ? undefined : DOCUMENT_FORMATS[name].decodeDocument(text);
+    if (value === undefined) {
+      const rawText = await values.copyToRecoveryFile(key);
+      value = DOCUMENT_FORMATS[name].salvageDocument?.(rawText) ?? data[name];
+      salvagedNames.add(name);
+    } else {
+      documents.set(name, { key, length });
+    }
+    data = { ...data, [name]: value };
+  }
+  return { data, shards, documents, salvagedNames };
 }
 
 /** Compares data with stored by identity. addValue receives each changed value and returns its new key. */
@@ -92,15 +78,15 @@ export async function planStoredData(
   stored: StoredData,
   addValue: (name: string, text: string) => Promise<string>,
 ): Promise<StoredData> {
+  const isChanged = (name: keyof WorkspaceData): boolean =>
+    data[name] !== stored.data[name] || stored.salvagedNames?.has(name) === true;
   const documents = new Map(stored.documents);
-  for (const name of DOCUMENT_NAMES) {
-    if (data[name] === stored.data[name]) continue;
-    const text = JSON.stringify(data[name]);
+  for (const name of DOCUMENT_NAMES.filter(isChanged)) {
+    const text = DOCUMENT_FORMATS[name].encodeDocument(data[name]);
     documents.set(name, { key: await addValue(name, text), length: text.length });
   }
-  const shards =
-    data.entries === stored.data.entries
-      ? stored.shards
-      : await planShards(data.entries, stored.shards, (text) => addValue(SHARD_NAME, text));
+  const shards = isChanged(SHARD_NAME)
+    ? await planShards(data.entries, stored.shards, (text) => addValue(SHARD_NAME, text))
+    : stored.shards;
   return { data, shards, documents };
 }
