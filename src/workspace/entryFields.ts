@@ -57,6 +57,15 @@ export function applyEntryChanges(
   return JSON.stringify(fields) === JSON.stringify(current) ? entry : { ...entry, ...fields, updatedAt };
 }
 
+export function hasAnnotations({
+  notes,
+  tags,
+  favourite,
+  favouritePatchIndexes,
+}: EditableEntryFields): boolean {
+  return notes !== '' || tags.length > 0 || favourite || favouritePatchIndexes.length > 0;
+}
+
 /** Combines the tags, notes and stars of entries that have the same messages. */
 export function combineAnnotations(
   entries: readonly EditableEntryFields[],

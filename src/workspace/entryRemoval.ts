@@ -1,5 +1,5 @@
 import type { Entry, SendSet, SendSetItem } from './entities';
-import { applyEntryChanges, combineAnnotations } from './entryFields';
+import { applyEntryChanges, combineAnnotations, hasAnnotations } from './entryFields';
 import type { DuplicateMerge, PendingUndo, WorkspaceState } from './Workspace';
 import type { WorkspaceCore } from './WorkspaceCore';
 
@@ -115,7 +115,9 @@ export async function removeDuplicates(
       .flatMap((id) => entriesById.get(id) ?? [])
       .filter(({ id, contentHash }) => !keptIds.has(id) && contentHash === kept.contentHash);
     for (const { id } of removed) keptIdsByRemovedId.set(id, keptId);
-    const merged = applyEntryChanges(kept, combineAnnotations([kept, ...removed]), updatedAt);
+    const merged = removed.some(hasAnnotations)
+      ? applyEntryChanges(kept, combineAnnotations([kept, ...removed]), updatedAt)
+      : kept;
     const donor = removed.find(({ id }) => id === donorsByKeptId.get(keptId)?.id);
     keptEntriesById.set(
       keptId,

@@ -23,22 +23,19 @@ export function LoadedContent<T>({
 }: LoadedContentProps<T>): ReactNode {
   if (content.status === 'ready') return children(content.value);
   if (content.status === 'loading') return <LoadingState label={`Opening the ${subject}`} />;
+  const isDamaged = content.error instanceof MissingContentError;
   return (
     <ScreenScroll>
-      {content.error instanceof MissingContentError ? (
-        <EmptyState
-          icon="error"
-          title={`This ${subject} was damaged on this device`}
-          message="To get it back, open Backup in Settings and merge a backup that has it."
-        />
-      ) : (
-        <EmptyState
-          icon="error"
-          title={`This ${subject} could not be read`}
-          message="Nothing was changed. If trying again does not help, restart Sevenbit."
-          actions={[{ label: 'Try again', onPress: content.retry }]}
-        />
-      )}
+      <EmptyState
+        icon="error"
+        title={isDamaged ? `This ${subject} is damaged` : `This ${subject} could not be read`}
+        message={
+          isDamaged
+            ? 'To get it back, open Backup in Settings and merge a backup that has it.'
+            : 'Nothing was changed. If trying again does not help, restart Sevenbit.'
+        }
+        actions={[{ label: 'Try again', onPress: content.retry }]}
+      />
       {errorFooter}
     </ScreenScroll>
   );

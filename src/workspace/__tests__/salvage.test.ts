@@ -1,11 +1,18 @@
 import { ManualClock } from '@/dev/clocks/ManualClock';
+import { exportBackupBytes } from '@/dev/fixtures/workspace';
 import { MemoryStorage } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace, type MemoryDependencies } from '@/dev/openMemoryWorkspace';
 import { encodeRecord } from '@/src/workspace/storage/recordFormat';
 import { encodeShard, salvageShard } from '@/src/workspace/storage/shardFormat';
 import { ValueStore } from '@/src/workspace/storage/ValueStore';
 
-import { dumpWorkspace, listEntryNames, openPopulatedWorkspace, restartWorkspace } from './support';
+import {
+  dumpWorkspace,
+  listEntryNames,
+  openPopulatedWorkspace,
+  previewBackupBytes,
+  restartWorkspace,
+} from './support';
 
 function findKey({ values }: MemoryStorage, name: string) {
   return [...values.keys()].find((key) => key.split('/')[0] === name)!;
@@ -49,6 +56,19 @@ test.each(['WARM PAD', '"messageCount":2'])('damage to the derived text %s costs
   await openMemoryWorkspace({ storage, clock });
   await clock.runUntilIdle();
   expect((await restartWorkspace(storage)).workspace.store.getState()).toEqual(workspace.store.getState());
+});
+
+test('merging a backup repairs entries that lost both their summaries and their messages', async () => {
+  const { workspace, storage } = await openPopulatedWorkspace();
+  const preview = await previewBackupBytes(await exportBackupBytes(workspace));
+  corruptText(storage, 'entries', 'WARM PAD', '?');
+  storage.values.set('messages/0', 'unreadable');
+  const clock = new ManualClock();
+  const damaged = (await openMemoryWorkspace({ storage, clock })).workspace;
+  await clock.runUntilIdle();
+  await damaged.mergeBackup(preview);
+  await clock.runUntilIdle();
+  expect(damaged.store.getState().entries).toEqual(workspace.store.getState().entries);
 });
 
 test('an entry with a damaged template keeps its id, name and messages', async () => {
