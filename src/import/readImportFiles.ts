@@ -1,5 +1,7 @@
-import { summarizeCheckedMessages } from '@/src/sysex/summarizeMessages';
+import { summarizeInSteps } from '@/src/sysex/summarizeMessages';
+import type { SysexSummary } from '@/src/sysex/summary';
 import type { Task } from '@/src/sysex/task';
+import { type ReportFraction, runWithProgress, scaleSteps, type Steps } from '@/src/sysex/steps';
 
 import { createMemoryFile, readFileRange } from './fileAccess';
 import { readFileContentInSteps } from './fileContent';
@@ -7,14 +9,10 @@ import { splitExtension } from './fileNames';
 import { ImportError } from './ImportError';
 import { MAX_FILE_BYTES, MAX_ZIP_DEPTH, MAX_ZIP_EXPANDED_BYTES, MAX_ZIP_MEMBERS } from './limits';
 import { isZip } from './signatures';
-import type { Steps } from './steps';
-import type { ImportErrorCode, ImportFile, ImportResult } from './types';
+import type { FileContent, ImportErrorCode, ImportFile, ImportResult } from './types';
 import { MemberCache } from './zip/MemberCache';
 import { readZipDirectory, type ZipMember } from './zip/zipDirectory';
 import { ZipExtractor, type ZipTotals } from './zip/ZipExtractor';
-
-/** Receives the completed fraction, 0 to 1, of one file. */
-type ReportFraction = (fraction: number) => Promise<void> | void;
 
 interface ReadContext {
   results: ImportResult[];
@@ -27,17 +25,6 @@ interface ReadContext {
 const SIGNATURE_BYTES = 8;
 /** Errors that refuse the outermost zip. Any other error skips one member. */
 const WHOLE_ZIP_ERRORS: readonly ImportErrorCode[] = ['too_many_members', 'zip_too_large'];
-
-async function runWithProgress<Result>(
-  steps: Steps<Result>,
-  reportFraction: ReportFraction,
-): Promise<Result> {
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-    await reportFraction(step.value);
-  }
-}
 
 async function readZip(file: ImportFile, zipPath: string, context: ReadContext): Promise<void> {
   const { results, totals, depth } = context;
@@ -94,6 +81,11 @@ async function readZip(file: ImportFile, zipPath: string, context: ReadContext):
   }
 }
 
+function* analyzeFile(bytes: Uint8Array): Steps<[FileContent, SysexSummary]> {
+  const content = yield* scaleSteps(readFileContentInSteps(bytes), 0, 0.5);
+  return [content, yield* scaleSteps(summarizeInSteps(content.messages), 0.5, 1)];
+}
+
 async function readFileBytes(
   bytes: Uint8Array,
   fileName: string,
@@ -101,8 +93,7 @@ async function readFileBytes(
   context: ReadContext,
 ): Promise<void> {
   if (isZip(bytes)) return readZip(createMemoryFile(fileName, bytes), path ?? fileName, context);
-  const content = await runWithProgress(readFileContentInSteps(bytes), context.reportFraction);
-  const summary = summarizeCheckedMessages(content.messages);
+  const [content, summary] = await runWithProgress(analyzeFile(bytes), context.reportFraction);
   context.results.push({
     error: null,
     name: splitExtension(fileName).baseName,

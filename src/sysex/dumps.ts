@@ -114,7 +114,7 @@ export function getMessageLabel({ bytes, type }: RecognizedMessage): string {
   return type ? resolveValue(type.label, bytes) : UNKNOWN_MESSAGE_LABEL;
 }
 
-function outlineDump(messages: Messages, startIndex: number): DumpOutline {
+export function outlineDump(messages: Messages, startIndex: number): DumpOutline {
   const message = messages[startIndex];
   const patchSeries: PatchSeries[] = [];
   const customDump = message.format?.groupDump?.(messages, startIndex);
@@ -128,26 +128,19 @@ function outlineDump(messages: Messages, startIndex: number): DumpOutline {
   return { label: getMessageLabel(message), startIndex, messageCount: 1, missingBlocks: [], patchSeries };
 }
 
-/** Partitions messages into dumps, in order. */
-export function outlineDumps(messages: Messages): DumpOutline[] {
-  const outlines: DumpOutline[] = [];
-  for (let index = 0; index < messages.length; index += outlines[outlines.length - 1].messageCount) {
-    outlines.push(outlineDump(messages, index));
-  }
-  return outlines;
-}
-
-function expandOutline({ patchSeries, ...outline }: DumpOutline): Dump {
+/** Returns the dump that starts at `startIndex`, with the patches that can be listed. */
+export function groupDump(messages: Messages, startIndex: number): Dump {
+  const { patchSeries, ...outline } = outlineDump(messages, startIndex);
   return { ...outline, patches: expandSeries(patchSeries) };
 }
 
-/** Returns the dump that starts at `startIndex`, with the patches that can be listed. */
-export function groupDump(messages: Messages, startIndex: number): Dump {
-  return expandOutline(outlineDump(messages, startIndex));
-}
-
+/** Partitions messages into dumps, in order. */
 export function groupDumps(messages: Messages): Dump[] {
-  return outlineDumps(messages).map(expandOutline);
+  const dumps: Dump[] = [];
+  for (let index = 0; index < messages.length; index += dumps[dumps.length - 1].messageCount) {
+    dumps.push(groupDump(messages, index));
+  }
+  return dumps;
 }
 
 /** Recognises and groups messages in time slices, and calls `visit` on each dump in order. */

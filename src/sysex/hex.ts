@@ -17,6 +17,11 @@ export function formatHexOffset(byteOffset: number, digitCount = 4): string {
   return byteOffset.toString(16).toUpperCase().padStart(digitCount, '0');
 }
 
+/** Formats a byte offset for a sentence, where "1006" alone would read as decimal: "0x1006". */
+export function formatByteOffset(byteOffset: number): string {
+  return `0x${formatHexOffset(byteOffset)}`;
+}
+
 /** Parses an offset in the given radix; "0x1B", "$1B" and "1Bh" are always hexadecimal. Returns null otherwise. */
 export function parseOffset(text: string, radix: 10 | 16): number | null {
   const match = /^(0x|\$)?([0-9a-f]+)(h)?$/i.exec(text.trim().replace(/,(?=\d{3})/g, ''));

@@ -7,8 +7,9 @@ import {
   type RecognizedMessage,
 } from './descriptor';
 import { getDeviceChannel, getDeviceChannelCount } from './deviceChannel';
-import { getMessageLabel, outlineDumps, type DumpOutline } from './dumps';
+import { getMessageLabel, outlineDump, type DumpOutline } from './dumps';
 import { describeEffect } from './effects';
+import { formatByteOffset } from './hex';
 import type {
   ChecksumCheck,
   InspectedDump,
@@ -22,6 +23,7 @@ import { getPatchCapabilities } from './patchCapabilities';
 import { formatPatchSlot, getPatchMessageIndex, getSoundType, readPatchName } from './patchData';
 import { expandSeries, readSeriesNames } from './patchSeries';
 import { getEffectKind, getModel, getRecognition, getTypeLengths, recognizeMessage } from './registry';
+import { isStepEnd, runSteps, type Steps } from './steps';
 
 const UNKNOWN_FORMAT_GAP: Gap = { ms: 100, source: 'suggested' };
 
@@ -29,7 +31,7 @@ function describeChecksumLayout(message: RecognizedMessage, checks: readonly Che
   const label = getChecksumLayout(message)?.algorithm.label ?? null;
   if (checks.length === 0) return label;
   if (checks.length > 1) return `${label}, ${checks.length} blocks`;
-  return `${label}, bytes ${checks[0].start}–${checks[0].end - 1}`;
+  return `${label}, bytes ${formatByteOffset(checks[0].start)}–${formatByteOffset(checks[0].end - 1)}`;
 }
 
 function readFormatByte({ bytes, format, type }: RecognizedMessage): number | null {
@@ -127,12 +129,19 @@ function appendPatches(
   }
 }
 
-/** Reports everything that is known about an entry's messages. It accepts any bytes and never throws. */
-export function inspectMessages(messageBytes: readonly Uint8Array[]): Inspection {
-  const recognized = messageBytes.map(recognizeMessage);
+/** Like inspectMessages, for a caller that pauses between steps. */
+export function* inspectInSteps(messageBytes: readonly Uint8Array[]): Steps<Inspection> {
+  const recognized: RecognizedMessage[] = [];
+  for (const bytes of messageBytes) {
+    if (isStepEnd(recognized.length)) yield 0;
+    recognized.push(recognizeMessage(bytes));
+  }
   const messages: InspectedMessage[] = [];
   const patches: InspectedPatch[] = [];
-  const dumps = outlineDumps(recognized).map((outline, dumpIndex): InspectedDump => {
+  const dumps: InspectedDump[] = [];
+  for (let dumpIndex = 0; messages.length < recognized.length; dumpIndex++) {
+    if (isStepEnd(dumpIndex)) yield messages.length / recognized.length;
+    const outline = outlineDump(recognized, messages.length);
     const { label, startIndex, messageCount, missingBlocks, effect } = outline;
     const firstPatchIndex = patches.length;
     appendPatches(patches, recognized, outline, dumpIndex);
@@ -151,7 +160,12 @@ export function inspectMessages(messageBytes: readonly Uint8Array[]): Inspection
         }),
       );
     });
-    return dump;
-  });
+    dumps.push(dump);
+  }
   return { messages, dumps, patches };
+}
+
+/** Reports everything that is known about an entry's messages. It accepts any bytes and never throws. */
+export function inspectMessages(messageBytes: readonly Uint8Array[]): Inspection {
+  return runSteps(inspectInSteps(messageBytes));
 }

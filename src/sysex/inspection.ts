@@ -45,7 +45,7 @@ export interface InspectedMessage extends RecognizedMessage {
   expectedLengths: readonly number[];
   /** A message with invalid framing is not verified: its result is `unknown` or `none`. */
   checksum: ChecksumResult;
-  /** For users: "Yamaha, bytes 6–4101". Null without a known layout. */
+  /** For users: "Yamaha, bytes 0x0006–0x1005". Null without a known layout. */
   checksumLayout: string | null;
   checksumChecks: readonly ChecksumCheck[];
   warnings: readonly MessageWarning[];

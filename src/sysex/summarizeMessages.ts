@@ -1,16 +1,12 @@
 import { getChecksumResult, verifyChecksums } from './checksums';
 import type { RecognizedMessage } from './descriptor';
-import { outlineDumps } from './dumps';
+import { outlineDump } from './dumps';
+import { getFramingProblem } from './framing/framingProblem';
 import { findByteCountMismatch, hasWrongLength } from './lengthChecks';
 import { formatPatchSlot, getPatchMessageIndex } from './patchData';
 import { expandSeries, readSeriesNames, type PatchSeries } from './patchSeries';
-import {
-  getModel,
-  getRecognition,
-  recognizeCheckedMessage,
-  recognizeMessage,
-  type CheckedMessage,
-} from './registry';
+import { getModel, getRecognition, recognizeCheckedMessage, type CheckedMessage } from './registry';
+import { isStepEnd, runSteps, scaleSteps, type Steps } from './steps';
 import type { ChecksumResult, SysexSummary, VoiceRun } from './summary';
 
 /** Increment it whenever a summary or a sound fingerprint of the same bytes can change: stored ones are rebuilt. */
@@ -50,22 +46,35 @@ function listVoiceRuns(patchSeries: readonly PatchSeries[]): VoiceRun[] {
   return runs;
 }
 
-/** Returns null when the labels are 1, 2, 3 and so on. */
-function joinSlotLabels(patchSeries: readonly PatchSeries[]): string | null {
+/** The common case, one bank or one edit buffer, whose labels need not be computed. */
+function hasDefaultSlots(patchSeries: readonly PatchSeries[]): boolean {
   const first = patchSeries.length === 1 ? patchSeries[0].first : null;
-  if (first && !first.slotIndex && !first.kind.formatSlot) return null;
-  const labels = expandSeries(patchSeries).map(formatPatchSlot);
+  return first !== null && !first.slotIndex && !first.kind.formatSlot;
+}
+
+/** Returns null when the labels are 1, 2, 3 and so on. */
+function* joinSlotLabels(patchSeries: readonly PatchSeries[]): Steps<string | null> {
+  const labels: string[] = [];
+  for (const [index, series] of patchSeries.entries()) {
+    if (isStepEnd(index)) yield index / patchSeries.length;
+    for (const patch of expandSeries([series])) labels.push(formatPatchSlot(patch, labels.length));
+  }
   return labels.every((label, index) => label === String(index + 1)) ? null : labels.join('\n');
 }
 
-function buildSummary(messages: readonly RecognizedMessage[]): SysexSummary {
+/** Like summarizeMessages, for a caller that pauses between steps and has already checked the framing. */
+export function* summarizeInSteps(checkedMessages: readonly CheckedMessage[]): Steps<SysexSummary> {
+  const messages: RecognizedMessage[] = [];
   let byteCount = 0;
   let partialCount = 0;
   let badChecksumCount = 0;
   let warningCount = 0;
   let checksum: ChecksumResult = 'none';
   let hasUnknownLayout = false;
-  for (const message of messages) {
+  for (let index = 0; index < checkedMessages.length; index++) {
+    if (isStepEnd(index)) yield index / checkedMessages.length / 3;
+    const message = recognizeCheckedMessage(checkedMessages[index]);
+    messages.push(message);
     const result = getChecksumResult(message, verifyChecksums(message));
     byteCount += message.bytes.length;
     if (!message.isWellFramed) partialCount++;
@@ -76,10 +85,15 @@ function buildSummary(messages: readonly RecognizedMessage[]): SysexSummary {
   }
   const patchSeries: PatchSeries[] = [];
   let patchCount = 0;
-  for (const outline of outlineDumps(messages)) {
+  const nameLists: string[] = [];
+  for (let index = 0, dumpIndex = 0; index < messages.length; dumpIndex++) {
+    if (isStepEnd(dumpIndex)) yield (1 + index / messages.length) / 3;
+    const outline = outlineDump(messages, index);
+    index += outline.messageCount;
     if (outline.missingBlocks.length > 0) warningCount++;
     for (const series of outline.patchSeries) {
       patchSeries.push(series);
+      nameLists.push(readSeriesNames(messages, series));
       patchCount += series.count;
     }
   }
@@ -102,18 +116,19 @@ function buildSummary(messages: readonly RecognizedMessage[]): SysexSummary {
       firstPatch && patchSeries.every(({ first }) => first.kind.noun === firstPatch.kind.noun)
         ? firstPatch.kind.noun
         : 'patch',
-    patchNames: patchSeries.map((series) => readSeriesNames(messages, series)).join('\n'),
-    slotLabels: joinSlotLabels(patchSeries),
+    patchNames: nameLists.join('\n'),
+    slotLabels: hasDefaultSlots(patchSeries)
+      ? null
+      : yield* scaleSteps(joinSlotLabels(patchSeries), 2 / 3, 1),
     voiceRuns: listVoiceRuns(patchSeries),
   };
 }
 
 /** Derives the facts that the library stores for an entry. The model is that of the first patch. */
 export function summarizeMessages(messageBytes: readonly Uint8Array[]): SysexSummary {
-  return buildSummary(messageBytes.map(recognizeMessage));
-}
-
-/** Like summarizeMessages, for a caller whose parser has already scanned the bytes for their framing. */
-export function summarizeCheckedMessages(messages: readonly CheckedMessage[]): SysexSummary {
-  return buildSummary(messages.map(recognizeCheckedMessage));
+  return runSteps(
+    summarizeInSteps(
+      messageBytes.map((bytes) => ({ bytes, isWellFramed: getFramingProblem(bytes) === null })),
+    ),
+  );
 }

@@ -1,8 +1,12 @@
-import { useEntryMessages } from '@/src/context/workspace';
-import type { AsyncValue } from '@/src/hooks/useAsyncValue';
+import { useServices } from '@/src/context/services';
+import { useEntry, useWorkspace } from '@/src/context/workspace';
+import { type AsyncValue, useAsyncValue } from '@/src/hooks/useAsyncValue';
+import { createTask } from '@/src/services/createTask';
 import type { Inspection } from '@/src/sysex/inspection';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectInSteps } from '@/src/sysex/inspectMessages';
 import { listRepairs } from '@/src/sysex/repairs';
+import { runWithProgress } from '@/src/sysex/steps';
+import type { Task } from '@/src/sysex/task';
 import type { Message } from '@/src/workspace/entities';
 
 export interface EntryContent {
@@ -12,18 +16,23 @@ export interface EntryContent {
   repairLabel: string | null;
 }
 
-function analyzeMessages(messages: Message[]): EntryContent {
-  const messageBytes = messages.map(({ bytes }) => bytes);
-  const inspection = inspectMessages(messageBytes);
-  const warningCodes = new Set(
-    inspection.messages.flatMap(({ warnings }) => warnings.map(({ code }) => code)),
+async function analyzeMessages(messages: Message[], task: Task): Promise<EntryContent> {
+  const steps = inspectInSteps(messages.map(({ bytes }) => bytes));
+  const inspection = await runWithProgress(steps, (fraction) => task.reportProgress(fraction, 1));
+  const repairableMessage = inspection.messages.find(
+    ({ bytes, warnings }) => warnings.length > 0 && listRepairs([bytes]).length > 0,
   );
-  const canRepair = warningCodes.size > 0 && listRepairs(messageBytes).length > 0;
-  const repairLabel = warningCodes.has('checksum') ? 'Repair checksum' : 'Repair';
-  return { messages, inspection, repairLabel: canRepair ? repairLabel : null };
+  if (!repairableMessage) return { messages, inspection, repairLabel: null };
+  const repairLabel = repairableMessage.checksum === 'invalid' ? 'Repair checksum' : 'Repair';
+  return { messages, inspection, repairLabel };
 }
 
+/** Loads an entry's messages and inspects them in time slices. */
 export function useEntryContent(entryId: string): AsyncValue<EntryContent> {
-  const messages = useEntryMessages(entryId);
-  return messages.status === 'ready' ? { status: 'ready', value: analyzeMessages(messages.value) } : messages;
+  const { clock } = useServices();
+  const workspace = useWorkspace();
+  const contentHash = useEntry(entryId)?.contentHash;
+  return useAsyncValue(`${entryId} ${contentHash}`, async () =>
+    analyzeMessages(await workspace.loadMessages(entryId), createTask(clock)),
+  );
 }

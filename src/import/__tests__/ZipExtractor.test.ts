@@ -1,6 +1,7 @@
 import { deflateRawSync } from 'node:zlib';
 
-import { runSteps } from '../steps';
+import { runSteps } from '@/src/sysex/steps';
+
 import { ZipExtractor } from '../zip/ZipExtractor';
 
 const MEBIBYTE = 2 ** 20;

@@ -182,3 +182,14 @@ test('progress rises within a zip, and cancellation stops it', async () => {
   );
   expect(fractions).toEqual([0, 0.25, 0.5]);
 });
+
+test('one large file is read in many steps, and no step boundary splits a damaged message', async () => {
+  const damagedBank = BANK.map((byte, offset) => (offset === 4000 ? 0xf7 : byte));
+  const fractions = [];
+  const task = { reportProgress: (fraction) => void fractions.push(fraction) };
+  const [{ summary }] = await readFile('a.syx', joinMessages(Array(200).fill(damagedBank)), task);
+  expect(summary).toMatchObject({ messageCount: 200, byteCount: 200 * 4104, patchCount: 6400 });
+  const increments = [...fractions.slice(1), 1].map((fraction, index) => fraction - fractions[index]);
+  expect(Math.min(...increments)).toBeGreaterThanOrEqual(0);
+  expect(Math.max(...increments)).toBeLessThan(0.05);
+});

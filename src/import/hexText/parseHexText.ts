@@ -1,9 +1,9 @@
 import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
 import { findStatusByte, MAX_DATA_BYTE, SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
+import type { Steps } from '@/src/sysex/steps';
 
 import { ImportError } from '../ImportError';
 import { MAX_FILE_BYTES } from '../limits';
-import type { Steps } from '../steps';
 import { DumpRowReader } from './DumpRowReader';
 import { LinePrefixReader } from './LinePrefixReader';
 import {

@@ -1,7 +1,7 @@
 import { SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
+import { runSteps } from '@/src/sysex/steps';
 
 import { ImportError } from '../ImportError';
-import { runSteps } from '../steps';
 import { parseHexText } from './parseHexText';
 import { quoteToken } from './tokens';
 

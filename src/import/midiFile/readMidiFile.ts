@@ -1,4 +1,5 @@
 import { formatCount } from '@/src/sysex/quantities';
+import { isStepEnd, scaleSteps, type Steps } from '@/src/sysex/steps';
 
 import { ContentBuilder } from '../ContentBuilder';
 import { createDataView } from '../fileAccess';
@@ -6,7 +7,6 @@ import { ImportError } from '../ImportError';
 import { MAX_FILE_MESSAGES } from '../limits';
 import { splitMessages } from '../raw/splitMessages';
 import { findSignature, hasSignature } from '../signatures';
-import type { Steps } from '../steps';
 import type { FileContent } from '../types';
 import { HEADER_SIGNATURE, TRACK_SIGNATURE } from './constants';
 import { readTrack, type Track } from './readTrack';
@@ -99,7 +99,7 @@ export function* readMidiFile(bytes: Uint8Array, headerOffset: number): Steps<Fi
   const [format, declaredTrackCount, division] = [8, 10, 12].map((offset) =>
     view.getUint16(headerOffset + offset),
   );
-  const tracks = yield* readTracks(bytes, view, headerOffset);
+  const tracks = yield* scaleSteps(readTracks(bytes, view, headerOffset), 0, 0.5);
   const events = mergeTracks(tracks, format, division);
 
   const isDamaged = tracks.length < declaredTrackCount || tracks.some((track) => track.isDamaged);
@@ -120,10 +120,12 @@ export function* readMidiFile(bytes: Uint8Array, headerOffset: number): Steps<Fi
     builder.addNote('The MIDI file is damaged or cut short, so messages may be missing.');
     builder.keepOriginal();
   }
-  events.forEach((event, eventIndex) => {
+  for (const [eventIndex, event] of events.entries()) {
+    const fraction = (1 + eventIndex / events.length) / 2;
+    if (isStepEnd(eventIndex)) yield fraction;
     const nextEvent = events[eventIndex + 1];
     const pauseAfterMs = nextEvent ? Math.max(0, Math.round(nextEvent.startMs - event.endMs)) : null;
-    const messages = splitMessages(event.bytes);
+    const messages = yield* scaleSteps(splitMessages(event.bytes), fraction, fraction);
     let messageByteCount = 0;
     messages.forEach((message, messageIndex) => {
       builder.addMessage(
@@ -136,6 +138,6 @@ export function* readMidiFile(bytes: Uint8Array, headerOffset: number): Steps<Fi
       builder.addNote('Skipped stray bytes between messages.');
       builder.keepOriginal();
     }
-  });
+  }
   return builder.buildContent();
 }

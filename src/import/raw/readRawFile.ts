@@ -1,5 +1,6 @@
 import { SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { formatCount } from '@/src/sysex/quantities';
+import type { Steps } from '@/src/sysex/steps';
 
 import { ContentBuilder } from '../ContentBuilder';
 import type { FileContent } from '../types';
@@ -34,9 +35,9 @@ function noteSkippedBytes(builder: ContentBuilder, fileBytes: Uint8Array, messag
 }
 
 /** Reads binary SysEx, with or without a wrapper, and DX7 voices without a frame. */
-export function readRawFile(fileBytes: Uint8Array): FileContent {
+export function* readRawFile(fileBytes: Uint8Array): Steps<FileContent> {
   const builder = new ContentBuilder(fileBytes);
-  let messages = splitMessages(fileBytes);
+  let messages = yield* splitMessages(fileBytes);
   if (!isCleanFile(fileBytes, messages)) {
     const candidates = messages.map((message) => builder.restoreFrame(message));
     messages = selectMessages(fileBytes, candidates);

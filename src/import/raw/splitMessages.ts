@@ -1,4 +1,5 @@
 import { createSysexParser, type FramedMessage } from '@/src/sysex/framing/sysexParser';
+import type { Steps } from '@/src/sysex/steps';
 
 import { ImportError } from '../ImportError';
 import { MAX_FILE_MESSAGES } from '../limits';
@@ -13,8 +14,10 @@ export interface LocatedMessage extends FramedMessage {
   isWellFramed: boolean;
 }
 
+const BYTES_PER_STEP = 16_384;
+
 /** Tokenizes bytes that are complete: a raw file, or the joined packets of a MIDI file event. */
-export function splitMessages(fileBytes: Uint8Array): LocatedMessage[] {
+export function* splitMessages(fileBytes: Uint8Array): Steps<LocatedMessage[]> {
   const messages: LocatedMessage[] = [];
   let verbatimEndOffset: number | null = null;
   const parser = createSysexParser({
@@ -27,7 +30,11 @@ export function splitMessages(fileBytes: Uint8Array): LocatedMessage[] {
       messages.push({ bytes, termination, startOffset, endOffset, realTimeByteCount, isWellFramed });
     },
   });
-  parser.pushBytes(fileBytes);
+  let offset = 0;
+  while (offset < fileBytes.length) {
+    if (offset > 0) yield offset / fileBytes.length;
+    offset = parser.pushRange(fileBytes, offset, offset + BYTES_PER_STEP);
+  }
   parser.flush('file');
   return messages;
 }

@@ -1,12 +1,12 @@
 import { Inflate, inflateSync } from 'fflate';
 
 import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
+import type { Steps } from '@/src/sysex/steps';
 
 import { readFileRange } from '../fileAccess';
 import { ImportError } from '../ImportError';
 import { MAX_FILE_BYTES, MAX_ZIP_EXPANDED_BYTES, MEBIBYTE } from '../limits';
 import { hasSignature } from '../signatures';
-import type { Steps } from '../steps';
 import type { ImportFile } from '../types';
 import { computeCrc32 } from './crc32';
 import type { ZipMember } from './zipDirectory';

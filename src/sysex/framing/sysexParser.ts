@@ -30,6 +30,7 @@ export class SysexParser {
   private readonly pending = new ByteBuffer();
   private pendingStartOffset = 0;
   private streamOffset = 0;
+  private hasSysexBytes = false;
 
   constructor(options: SysexParserOptions) {
     this.options = options;
@@ -37,33 +38,43 @@ export class SysexParser {
 
   /** Returns whether any byte belonged to a SysEx message. Only then may an inactivity timer restart. */
   pushBytes(bytes: Uint8Array): boolean {
-    let hasSysexBytes = false;
-    let offset = 0;
+    this.hasSysexBytes = false;
+    this.pushRange(bytes, 0, bytes.length);
+    return this.hasSysexBytes;
+  }
+
+  /**
+   * Performs part of a push, with lookahead over all of bytes: from startOffset to minEndOffset or further.
+   * Returns the startOffset of the next call, which is bytes.length when the push is complete.
+   */
+  pushRange(bytes: Uint8Array, startOffset: number, minEndOffset: number): number {
+    let offset = startOffset;
     while (offset < bytes.length) {
+      if (offset >= minEndOffset) return offset;
       if (this.pending.length === 0) {
         if (bytes[offset] !== SYSEX_START) offset = bytes.indexOf(SYSEX_START, offset);
         if (offset < 0) break;
         offset = this.startMessage(bytes, offset);
-        hasSysexBytes = true;
+        this.hasSysexBytes = true;
         continue;
       }
       const statusOffset = findStatusByte(bytes, offset, bytes.length);
       if (statusOffset > offset) {
         this.pending.appendBytes(bytes.subarray(offset, statusOffset));
         offset = statusOffset;
-        hasSysexBytes = true;
+        this.hasSysexBytes = true;
       } else if (bytes[offset] >= MIN_REAL_TIME_STATUS) {
         offset++;
       } else if (bytes[offset] === SYSEX_END) {
         this.pending.appendByte(SYSEX_END);
         this.emitPending('f7', ++offset);
-        hasSysexBytes = true;
+        this.hasSysexBytes = true;
       } else {
         this.emitPending('status-interrupt', offset);
       }
     }
     this.streamOffset += bytes.length;
-    return hasSysexBytes;
+    return bytes.length;
   }
 
   /** Emits the unfinished message, if there is one, as a partial message. */

@@ -19,7 +19,7 @@ test('a bank reports every Inspector field', () => {
     formatByte: 0x09,
     deviceChannel: 6,
     checksum: 'valid',
-    checksumLayout: 'Yamaha, bytes 6–4101',
+    checksumLayout: 'Yamaha, bytes 0x0006–0x1005',
     isVolcaCompatible: true,
     effect: { kind: 'stored', description: 'Replaces stored voices 1–32' },
     gap: { ms: 500, source: 'suggested' },
