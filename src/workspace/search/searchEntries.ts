@@ -1,5 +1,6 @@
 import type { Task } from '@/src/sysex/task';
 import type { Entry } from '../entities';
+import { findModels } from './modelKeywords';
 import { normalizeSearchText, parseQueryWords } from './searchText';
 
 // Entries and their lists are immutable, so object identity is a valid cache key.
@@ -37,8 +38,9 @@ export async function prepareSearchTexts(entries: readonly Entry[], task: Task):
 }
 
 /**
- * Returns the entries that contain every word of query. With `relevance`, entries that have the whole query
- * in their name come first, then those that have it in any one field; each group keeps the order of entries.
+ * Returns the entries for which every word of query is in their text or names their model. With `relevance`,
+ * entries that have the whole query in their name come first, then those that have it in any one field; each
+ * group keeps the order of entries.
  */
 export function searchEntries(
   entries: readonly Entry[],
@@ -52,15 +54,21 @@ export function searchEntries(
   const texts = getSearchTexts(entries);
   const phrase = normalizeSearchText(query.trim());
   const firstWord = words[0];
+  const modelsByWord = words.map(findModels);
+  const matchesModel = (index: number, wordIndex: number): boolean =>
+    modelsByWord[wordIndex].has(entries[index].summary.model);
+  const isFirstWordModel = modelsByWord[0].size > 0;
   const nameMatches: Entry[] = [];
   const phraseMatches: Entry[] = [];
   const otherMatches: Entry[] = [];
   for (let index = 0; index < texts.length; index++) {
     const text = texts[index];
     const firstWordOffset = text.indexOf(firstWord);
-    if (firstWordOffset < 0) continue;
+    if (firstWordOffset < 0 && !(isFirstWordModel && matchesModel(index, 0))) continue;
     let wordIndex = 1;
-    while (wordIndex < wordCount && text.includes(words[wordIndex])) wordIndex++;
+    while (wordIndex < wordCount && (text.includes(words[wordIndex]) || matchesModel(index, wordIndex))) {
+      wordIndex++;
+    }
     if (wordIndex < wordCount) continue;
 
     const entry = entries[index];

@@ -1,4 +1,5 @@
 import type { Entry } from '../entities';
+import { findModels } from './modelKeywords';
 import { getMetadataText, searchEntries } from './searchEntries';
 import { normalizeSearchText, parseQueryWords } from './searchText';
 
@@ -62,9 +63,12 @@ export function searchPatches(entries: readonly Entry[], query: string, limit: n
   }
 
   collectPatches((entry) => findPatchIndexes(entry, hasAllWords));
+  const modelsByWord = words.map(findModels);
   collectPatches((entry) => {
     const metadataText = normalizeSearchText(getMetadataText(entry));
-    const remainingWords = words.filter((word) => !metadataText.includes(word));
+    const remainingWords = words.filter(
+      (word, index) => !metadataText.includes(word) && !modelsByWord[index].has(entry.summary.model),
+    );
     if (remainingWords.length === words.length) return [];
     return findPatchIndexes(
       entry,

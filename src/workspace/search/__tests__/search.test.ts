@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
+import { buildFourOpBank } from '@/dev/fixtures/fourOp';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { highlightMatches } from '../highlightMatches';
 import { filterEntries, listModels, listTags, NO_FILTERS } from '../libraryFilters';
@@ -59,6 +60,18 @@ describe('searchEntries', () => {
     ['.*', []],
   ])('matches %j as literal text without case or accents', (query, expectedNames) => {
     expect(searchNames(query)).toEqual(expectedNames);
+  });
+
+  it('finds a model by its manufacturer or a compatible instrument, after the literal matches', async () => {
+    await workspace.addEntries([
+      { name: 'Rack', origin: 'import', messages: [{ bytes: buildFourOpBank() }] },
+      { name: 'TX81Z pedal', origin: 'import', messages: [{ bytes: parseHex('F0 7D 02 F7') }] },
+    ]);
+    expect(searchNames('tx81z')).toEqual(['TX81Z pedal', 'Rack']);
+    expect(searchNames('Yamaha DX-100')).toEqual(['Rack']);
+    expect(searchNames('yam gig')).toEqual(['bank 2']);
+    expect(searchNames('aha')).toEqual([]);
+    expect(listNames(searchPatches(entries, 'yamaha brass', 10))).toEqual(['WARM BRASS']);
   });
 
   it('reflects an edit', async () => {
