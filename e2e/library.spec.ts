@@ -85,7 +85,9 @@ test('swiping asks first, names the affected send set, and can be undone', async
   await expectEntryNames(app, ['Pedal', 'Étude', 'Keys']);
 });
 
-test('Select all covers the search results, for tagging and deleting', async ({ app }) => {
+test('Select all covers the search results, and Delete keeps selected entries that a search hides', async ({
+  app,
+}) => {
   await importLibrary(app);
   await searchLibrary(app, 'dx7');
   await expectEntryNames(app, ['Étude', 'Keys']);
@@ -96,8 +98,12 @@ test('Select all covers the search results, for tagging and deleting', async ({ 
   await app.pressDialogButton('Add tags');
   await expect(app.getEntryRow('Keys')).toContainText('fm');
 
+  await app.pressButton('Clear search');
+  await expectEntryNames(app, ['Pedal', 'Étude', 'Keys']);
   await app.pressButton('Select');
   await app.pressButton('Select all');
+  await searchLibrary(app, 'yamaha');
+  await expectEntryNames(app, ['Étude', 'Keys']);
   await app.chooseMenuItem('Delete', 'Actions');
   await expect(app.getDialog()).toContainText('Delete 2 entries?');
   await app.pressDialogButton('Delete');

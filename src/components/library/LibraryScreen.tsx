@@ -82,7 +82,13 @@ export function LibraryScreen({ paneEntryId }: { paneEntryId: string | undefined
             onOpen={openEntry}
             onToggleSelection={selection.toggleValue}
           />
-          {isSelecting && <SelectionActions entryIds={selectedIds} onComplete={stopSelecting} />}
+          {isSelecting && (
+            <SelectionActions
+              entryIds={selectedIds}
+              listedEntries={query.results}
+              onComplete={stopSelecting}
+            />
+          )}
         </View>
         {isWide && (
           <View style={layoutStyles.grow}>

@@ -6,15 +6,19 @@ import { openMenu } from '@/src/components/overlays/openMenu';
 import { useAddToSendSet } from '@/src/components/sendSets/useAddToSendSet';
 import { useCreateSnapshot } from '@/src/components/snapshots/useCreateSnapshot';
 import { formatCount } from '@/src/sysex/quantities';
+import type { Entry } from '@/src/workspace/entities';
 import { useDeleteEntries } from './useDeleteEntries';
 import { useTagEntries } from './useTagEntries';
 
 /** The actions for selected entries. onComplete runs after one that was not cancelled. */
 export function SelectionActions({
   entryIds,
+  listedEntries,
   onComplete,
 }: {
   entryIds: readonly string[];
+  /** The results of the current search and filters. A selection can span several searches. */
+  listedEntries: readonly Entry[];
   onComplete(): void;
 }): ReactElement {
   const addToSendSet = useAddToSendSet();
@@ -28,6 +32,9 @@ export function SelectionActions({
   }
 
   function openActions(): Promise<void> {
+    const listedIds = new Set(listedEntries.map(({ id }) => id));
+    const deletableIds = entryIds.filter((entryId) => listedIds.has(entryId));
+    const hiddenCount = entryIds.length - deletableIds.length;
     return openMenu(formatCount(entryIds.length, 'entry'), [
       {
         label: 'Take snapshot',
@@ -39,8 +46,13 @@ export function SelectionActions({
       {
         label: 'Delete',
         icon: 'delete',
+        detail:
+          hiddenCount > 0
+            ? `Keeps the ${formatCount(hiddenCount, 'entry')} that your search or filters hide`
+            : undefined,
         destructive: true,
-        onPress: () => deleteEntries(entryIds, onComplete),
+        disabled: deletableIds.length === 0,
+        onPress: () => deleteEntries(deletableIds, onComplete),
       },
     ]);
   }

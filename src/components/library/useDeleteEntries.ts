@@ -17,8 +17,10 @@ function describeAffectedSets(sendSets: readonly SendSet[], entryIds: readonly s
 /** Returns a function that asks, deletes and offers Undo. onConfirm runs before the entries disappear. */
 export function useDeleteEntries(): (entryIds: readonly string[], onConfirm?: () => void) => Promise<void> {
   const workspace = useWorkspace();
-  return async (entryIds, onConfirm) => {
+  return async (requestedIds, onConfirm) => {
     const { entriesById, sendSets } = workspace.store.getState();
+    const entryIds = requestedIds.filter((entryId) => entriesById.has(entryId));
+    if (entryIds.length === 0) return onConfirm?.();
     const subject =
       entryIds.length === 1
         ? `“${entriesById.get(entryIds[0])?.name}”`
