@@ -51,7 +51,7 @@ test('the keypad edits a byte with live errors, and the copy leaves the original
   await expect(app.getText('Name character 1')).toBeVisible();
   for (const digit of '9C') await app.pressButton(digit);
   await goToOffset(app, '0000');
-  await app.pressButton('Byte 0097 is 9C. Data bytes must be 7F or lower.');
+  await app.pressButton('Byte 0x0097 is 9C. Data bytes must be 7F or lower.');
   await expect(app.getButton('Byte 0097: 9C')).toBeInViewport();
   await app.pressButton('Undo');
   await expect(app.getText('No problems found')).toBeVisible();
@@ -73,7 +73,7 @@ test('a hardware keyboard and Paste edit the chosen message', async ({ app }) =>
   await app.pressButton('Byte 0002: 03');
   await app.page.keyboard.type('1a 2B');
   await app.page.keyboard.press('Delete');
-  await expect(app.getButton('The message must end with F7.')).toBeVisible();
+  await expect(app.getButton('The message does not end with F7.')).toBeVisible();
 
   await app.pressButton('Paste');
   await app.getDialog().getByRole('textbox').fill('05h F7h');

@@ -1,15 +1,15 @@
 import type { RecognizedMessage } from './descriptor';
 import { getFramingProblem, type FramingProblem } from './framing/framingProblem';
-import { formatHexByte, formatHexOffset } from './hex';
+import { formatByteOffset, formatHexByte, formatHexOffset } from './hex';
 import type { ChecksumCheck, MessageWarning } from './inspection';
 import { findByteCountMismatch, hasWrongLength } from './lengthChecks';
 import { getTypeLengths } from './registry';
 import { hasVolcaOperatorMask } from './volca';
 
-function describeFramingProblem(bytes: Uint8Array, { kind, byteOffset }: FramingProblem): string {
+export function describeFramingProblem(bytes: Uint8Array, { kind, byteOffset }: FramingProblem): string {
   if (kind === 'missing-f0') return 'The message does not start with F0.';
   if (kind === 'missing-f7') return 'The message does not end with F7.';
-  return `Byte ${byteOffset} is ${formatHexByte(bytes[byteOffset])}, but data bytes cannot be above 7F.`;
+  return `Byte ${formatByteOffset(byteOffset)} is ${formatHexByte(bytes[byteOffset])}. Data bytes must be 7F or lower.`;
 }
 
 function describeFailedChecks(failedChecks: readonly ChecksumCheck[], checkCount: number): string {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/src/components/common/EmptyState';
-import { LoadingState } from '@/src/components/common/LoadingState';
+import { LoadedContent } from '@/src/components/common/LoadedContent';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { useEntry, useEntryMessages } from '@/src/context/workspace';
@@ -29,17 +28,10 @@ export function EntryMessagesLoader({
   if (!entry) return <MissingScreen subject="entry" />;
   if (messages.status === 'ready') return renderScreen({ entry, messages: messages.value });
   return (
-    <Screen title={title}>
-      {messages.status === 'loading' ? (
-        <LoadingState label="Loading the bytes" />
-      ) : (
-        <EmptyState
-          icon="error"
-          title="The bytes could not be read"
-          message="Try again. If that fails, import the file again or restore a backup."
-          actions={[{ label: 'Try again', onPress: messages.retry }]}
-        />
-      )}
+    <Screen title={title} scroll={false}>
+      <LoadedContent subject="entry" content={messages}>
+        {() => null}
+      </LoadedContent>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { getKeyAction, type HardwareKeyboardProps } from './keyBindings';
 import { openGoToSheet } from './openGoToSheet';
@@ -6,7 +6,8 @@ import { openPasteBytesSheet } from './openPasteBytesSheet';
 
 /** Handles the window's key and paste events while it is mounted. */
 export function HardwareKeyboard({ columnCount, byteCount, dispatch }: HardwareKeyboardProps): null {
-  useEffect(() => {
+  // A passive effect runs after the grid is painted, and would lose a key that is pressed in between.
+  useLayoutEffect(() => {
     function handleShortcut({ key, shiftKey }: KeyboardEvent): boolean {
       const letter = key.toLowerCase();
       if (letter === 'z') dispatch({ type: shiftKey ? 'redo' : 'undo' });

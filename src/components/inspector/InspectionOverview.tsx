@@ -8,7 +8,7 @@ import type { Inspection, MessageWarning } from '@/src/sysex/inspection';
 import { formatCount, formatInteger, pluralizeNoun } from '@/src/sysex/quantities';
 import type { ChecksumResult, SysexSummary } from '@/src/sysex/summary';
 import { layoutStyles } from '@/src/theme/layout';
-import { CHECKSUM_STATUSES, RECOGNITION_LABELS } from './verificationStatus';
+import { CHECKSUM_STATUSES, findMainWarning, RECOGNITION_LABELS } from './verificationStatus';
 
 const CHECKSUM_VALUES: Record<ChecksumResult, string> = {
   valid: 'OK',
@@ -39,7 +39,11 @@ export function InspectionOverview({
   const [count, noun] =
     summary.patchCount > 0 ? [summary.patchCount, summary.patchNoun] : [summary.messageCount, 'message'];
   const warnings = inspection.messages.flatMap((message) => message.warnings);
-  const mainWarning = warnings.find(({ code }) => code === 'framing') ?? warnings.at(0);
+  const mainWarning = findMainWarning(inspection);
+  const location =
+    mainWarning && inspection.messages.length > 1
+      ? `Message ${formatInteger(mainWarning.messageIndex + 1)}: `
+      : '';
   const moreWarnings =
     warnings.length > 1 ? ` The Inspector lists ${formatCount(warnings.length - 1, 'more problem')}.` : '';
   const unverifiedCount = inspection.messages.filter(
@@ -73,7 +77,7 @@ export function InspectionOverview({
         <Banner
           kind={mainWarning.code === 'framing' ? 'error' : 'warning'}
           title={WARNING_TITLES[mainWarning.code]}
-          message={mainWarning.text + moreWarnings}
+          message={location + mainWarning.text + moreWarnings}
           actions={problemActions}
         />
       )}

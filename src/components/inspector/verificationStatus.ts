@@ -1,4 +1,5 @@
 import type { StatusLabelProps } from '@/src/components/common/StatusLabel';
+import type { Inspection, MessageWarning } from '@/src/sysex/inspection';
 import type { ChecksumResult, Recognition, SysexSummary } from '@/src/sysex/summary';
 
 export const CHECKSUM_STATUSES: Record<ChecksumResult, StatusLabelProps> = {
@@ -20,4 +21,13 @@ export function getVerificationStatus(summary: SysexSummary): StatusLabelProps {
   if (summary.badChecksumCount > 0) return CHECKSUM_STATUSES.invalid;
   if (summary.warningCount > 0) return { tone: 'warning', label: 'Length warning' };
   return CHECKSUM_STATUSES[summary.checksum];
+}
+
+/** Returns the first framing warning, which blocks sending, or else the first warning. */
+export function findMainWarning({
+  messages,
+}: Inspection): (MessageWarning & { messageIndex: number }) | null {
+  let messageIndex = messages.findIndex(({ isWellFramed }) => !isWellFramed);
+  if (messageIndex < 0) messageIndex = messages.findIndex(({ warnings }) => warnings.length > 0);
+  return messageIndex < 0 ? null : { ...messages[messageIndex].warnings[0], messageIndex };
 }

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '@/src/components/common/AppText';
 import { CardBody } from '@/src/components/common/Card';
 import { Icon } from '@/src/components/common/Icon';
+import { formatPatchTitle } from '@/src/components/patch/patchLabels';
 import { getFieldAt } from '@/src/sysex/fields';
-import { formatHexByte } from '@/src/sysex/hex';
+import { formatByteOffset, formatHexByte } from '@/src/sysex/hex';
 import type { Inspection } from '@/src/sysex/inspection';
 import { formatInteger } from '@/src/sysex/quantities';
 import type { ByteChange } from '@/src/sysex/repairs';
@@ -23,8 +24,8 @@ export function RepairChangeRow({ change, inspection }: RepairChangeRowProps): R
   const patch = inspection.patches[field?.patchIndex ?? -1];
   const location = [
     inspection.messages.length > 1 && `Message ${formatInteger(messageIndex + 1)}`,
-    `Byte ${formatInteger(byteOffset)}`,
-    patch && `${patch.slotLabel} ${patch.name ?? ''}`,
+    `Byte ${formatByteOffset(byteOffset)}`,
+    patch && formatPatchTitle(patch.slotLabel, patch.name),
   ];
   const beforeText = before === null ? 'none' : formatHexByte(before);
   return (

@@ -1,9 +1,9 @@
 import { getChecksumLayout, verifyChecksums } from '../checksums';
 import type { RecognizedMessage } from '../descriptor';
-import { type FramingProblem, listFramingProblems } from '../framing/framingProblem';
-import { formatHexByte, formatHexBytes, formatHexOffset } from '../hex';
+import { listFramingProblems } from '../framing/framingProblem';
+import { formatHexBytes } from '../hex';
 import { findByteCountMismatch, hasWrongLength } from '../lengthChecks';
-import { listMessageWarnings } from '../messageWarnings';
+import { describeFramingProblem, listMessageWarnings } from '../messageWarnings';
 import { recognizeMessage } from '../registry';
 
 export interface ByteProblem {
@@ -17,15 +17,6 @@ export interface ByteProblem {
 }
 
 export const MAX_PROBLEM_COUNT = 100;
-
-function describeFramingProblem(bytes: Uint8Array, { kind, byteOffset }: FramingProblem): ByteProblem {
-  const problem = { severity: 'error', byteOffset, correctBytes: null } as const;
-  if (kind === 'missing-f0') return { ...problem, text: 'The message must start with F0.' };
-  if (kind === 'missing-f7')
-    return { ...problem, text: 'The message must end with F7.', byteOffset: bytes.length };
-  const text = `Byte ${formatHexOffset(byteOffset)} is ${formatHexByte(bytes[byteOffset])}. Data bytes must be 7F or lower.`;
-  return { ...problem, text };
-}
 
 function listChecksumProblems(message: RecognizedMessage): ByteProblem[] {
   const isWide = getChecksumLayout(message)?.algorithm.byteLength === 2;
@@ -53,9 +44,12 @@ export function listByteProblems(bytes: Uint8Array): ByteProblem[] {
   if (bytes.length === 0) return [];
   const message = recognizeMessage(bytes);
   if (!message.isWellFramed) {
-    return listFramingProblems(bytes, MAX_PROBLEM_COUNT).map((problem) =>
-      describeFramingProblem(bytes, problem),
-    );
+    return listFramingProblems(bytes, MAX_PROBLEM_COUNT).map((problem) => ({
+      severity: 'error',
+      text: describeFramingProblem(bytes, problem),
+      byteOffset: problem.kind === 'missing-f7' ? bytes.length : problem.byteOffset,
+      correctBytes: null,
+    }));
   }
   const lengthProblems = listMessageWarnings(message, []).map(({ text, byteOffset }): ByteProblem => ({
     severity: 'warning',

@@ -85,9 +85,9 @@ test('undoing any edits restores the messages, redoing repeats them, and the inp
 test('each framing error has its byte, and a missing F7 points at the append position', () => {
   expect(listByteProblems(parseHex('43 00 9C 01')).map(({ byteOffset, text }) => [byteOffset, text])).toEqual(
     [
-      [0, 'The message must start with F0.'],
-      [2, 'Byte 0002 is 9C. Data bytes must be 7F or lower.'],
-      [4, 'The message must end with F7.'],
+      [0, 'The message does not start with F0.'],
+      [2, 'Byte 0x0002 is 9C. Data bytes must be 7F or lower.'],
+      [4, 'The message does not end with F7.'],
     ],
   );
 });
