@@ -5,6 +5,7 @@ import { FileDropZone } from '@/src/components/import/FileDropZone';
 import { BrowserSheetHost } from '@/src/components/overlays/BrowserSheetHost';
 import { TaskDialog } from '@/src/components/overlays/TaskDialog';
 import { WorkspaceGate } from '@/src/components/storage/WorkspaceGate';
+import { useDoubleClickGuard } from '@/src/hooks/useDoubleClickGuard';
 import { getSheetOptions, NAVIGATION_THEME, STACK_OPTIONS } from '@/src/theme/navigation';
 
 export { ErrorScreen as ErrorBoundary } from '@/src/components/navigation/ErrorScreen';
@@ -12,6 +13,7 @@ export { ErrorScreen as ErrorBoundary } from '@/src/components/navigation/ErrorS
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactElement {
+  useDoubleClickGuard();
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <WorkspaceGate>

@@ -1,3 +1,4 @@
+const path = require('node:path');
 const { expo } = require('../app.json');
 
 // Native projects come from the root configuration, so this one needs no plugins or icons.
@@ -8,6 +9,6 @@ module.exports = {
   scheme: expo.scheme,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: expo.userInterfaceStyle,
-  web: { ...expo.web, favicon: `../${expo.web.favicon}` },
+  web: { ...expo.web, favicon: path.resolve(__dirname, '..', expo.web.favicon) },
   experiments: { ...expo.experiments, typedRoutes: false },
 };

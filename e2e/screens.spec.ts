@@ -125,3 +125,10 @@ test('a sheet is accessible, and works by keyboard', async ({ app, page }) => {
   await page.keyboard.press('Escape');
   await expect(app.getButton('More')).toBeFocused();
 });
+
+test('a double click in a sheet does not reach the tab bar below it', async ({ app }) => {
+  await app.open();
+  await app.pressButton('More');
+  await app.getButton('Snapshots').dblclick();
+  await expect(app.getTitle()).toHaveText('Snapshots');
+});
