@@ -1,11 +1,10 @@
 import { type Dispatch, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
-import { TextField } from '@/src/components/common/TextField';
+import { HexTextField } from '@/src/components/forms/HexTextField';
 import { openSheet } from '@/src/components/overlays/openSheet';
-import { setSheetHasUnsavedInput } from '@/src/context/sheets';
 import { parsePastedBytes } from '@/src/import/hexText/parsePastedBytes';
 import type { EditorAction } from '@/src/sysex/editor/editorState';
 import { formatHexBytes } from '@/src/sysex/hex';
@@ -25,22 +24,12 @@ function PasteBytesForm({
   const { bytes, reason } = parsePastedBytes(text);
   return (
     <>
-      <TextField
+      <HexTextField
         label="Bytes to paste at the cursor"
         placeholder="43 00 09"
         value={text}
         error={text.trim() === '' ? null : reason}
-        mono
-        multiline
-        autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
-        spellCheck={false}
-        style={styles.input}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setSheetHasUnsavedInput(nextText !== '');
-        }}
+        onChangeText={setText}
       />
       {bytes && (
         <AppText variant="monoDetail">{`${formatCount(bytes.length, 'byte')}: ${formatHexBytes(bytes, PREVIEW_BYTE_COUNT)}`}</AppText>
@@ -75,7 +64,3 @@ export async function openPasteBytesSheet(
   });
   if (action) dispatch(action);
 }
-
-const styles = StyleSheet.create({
-  input: { height: 110 },
-});

@@ -1,12 +1,11 @@
 import { strToU8 } from 'fflate';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/src/components/common/Button';
 import { TextField } from '@/src/components/common/TextField';
+import { HexTextField } from '@/src/components/forms/HexTextField';
 import { openSheet } from '@/src/components/overlays/openSheet';
 import { useServices } from '@/src/context/services';
-import { setSheetHasUnsavedInput } from '@/src/context/sheets';
 import { createMemoryFile } from '@/src/import/fileAccess';
 import { readImportFiles } from '@/src/import/readImportFiles';
 import type { ImportFile } from '@/src/import/types';
@@ -36,22 +35,14 @@ function PasteForm({ onSubmit }: { onSubmit(file: ImportFile): void }): ReactEle
 
   return (
     <>
-      <TextField
+      <HexTextField
         label="SysEx bytes"
         placeholder="F0 7E 7F 09 01 F7"
         value={text}
         error={error}
-        mono
-        multiline
-        autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
-        spellCheck={false}
-        style={styles.bytesInput}
         onChangeText={(nextText) => {
           setText(nextText);
           setError(null);
-          setSheetHasUnsavedInput(nextText !== '');
         }}
       />
       <TextField
@@ -83,7 +74,3 @@ export function usePasteSheet(): () => Promise<void> {
     if (file) await startImport([file]);
   };
 }
-
-const styles = StyleSheet.create({
-  bytesInput: { height: 132 },
-});
