@@ -89,7 +89,7 @@ test('acceptance 4: Repair makes a new entry with a valid checksum and leaves th
   await app.open();
   await app.importEntry('Damaged', corruptChecksum(bank));
   await app.chooseMenuItem('Repair');
-  await expect(app.getText('Byte 4,102')).toBeVisible();
+  await expect(app.getText('Byte 0x1006')).toBeVisible();
   await app.pressButton('Save repaired copy');
 
   await expect(app.getTitle()).toHaveText('Damaged (repaired)');

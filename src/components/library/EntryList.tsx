@@ -60,7 +60,7 @@ export function EntryList({
   return (
     <View style={layoutStyles.fill}>
       <View style={styles.controls}>
-        <SearchField label="Search sounds, tags and notes" value={query.text} onChangeText={query.setText} />
+        <SearchField label="Search sounds, tags, notes" value={query.text} onChangeText={query.setText} />
         <FilterChips entries={entries} filters={filters} onChange={query.setFilters} />
         <AppText variant="detail" aria-live="polite">
           {describeResults(results, words)}

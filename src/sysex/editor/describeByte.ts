@@ -1,11 +1,11 @@
 import { getFieldAt } from '../fields';
-import { formatHexOffset } from '../hex';
+import { formatByteOffset } from '../hex';
 import type { Inspection } from '../inspection';
 
-/** Describes one byte for users: "001B · 01 BRASS · OP5 rate 1 · value 80, range 0–99". */
+/** Describes one byte for users: "0x001B · 01 BRASS · OP5 rate 1 · value 80, range 0–99". */
 export function describeByte(inspection: Inspection, messageIndex: number, byteOffset: number): string {
   const { bytes } = inspection.messages[messageIndex];
-  const offset = formatHexOffset(byteOffset);
+  const offset = formatByteOffset(byteOffset);
   if (byteOffset === bytes.length) return `${offset} · Type to add a byte at the end`;
 
   const field = getFieldAt(inspection, messageIndex, byteOffset);

@@ -105,7 +105,7 @@ test('a checksum fix is offered only where the position of the checksum is certa
 
 test('describes a byte by its patch and field', () => {
   const inspection = inspectMessages([buildDx7Bank({ names: ['A', 'BELL'] })]);
-  expect(describeByte(inspection, 0, 124 + 128)).toMatch(/^00FC · 0?2 BELL · Name character 1 · value 66$/);
+  expect(describeByte(inspection, 0, 124 + 128)).toMatch(/^0x00FC · 0?2 BELL · Name character 1 · value 66$/);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
