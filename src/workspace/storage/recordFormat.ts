@@ -8,9 +8,9 @@ export type StoredRecord = readonly string[];
 
 /** Returns the 32-bit FNV-1a hash of the UTF-16 code units of text, in hexadecimal. */
 function computeChecksum(text: string): string {
+  const { imul } = Math;
   let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++)
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  for (let index = 0; index < text.length; index++) hash = imul(hash ^ text.charCodeAt(index), 0x01000193);
   return (hash >>> 0).toString(16);
 }
 
