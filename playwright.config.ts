@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type FullConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './scripts/chromium';
 import { WEB_EXPORTS } from './scripts/runExpo';
 
@@ -9,7 +9,11 @@ const PRODUCTION_SPECS = /production\.spec\.ts/;
 // With E2E_BASE_URL, tests run against a server that is already running, such as `npm run dev`.
 const externalUrl = process.env.E2E_BASE_URL;
 
-const createWebServer = (buildCommand: string, outputDirectory: string, port: number) => ({
+const createWebServer = (
+  buildCommand: string,
+  outputDirectory: string,
+  port: number,
+): NonNullable<FullConfig['webServer']> => ({
   command: `${buildCommand} && npx serve ${outputDirectory} --single --no-clipboard --listen tcp://127.0.0.1:${port}`,
   env: { NO_UPDATE_CHECK: '1' },
   port,
