@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
-import { describeByte } from '@/src/sysex/editor/describeByte';
 import type { Inspection } from '@/src/sysex/inspection';
 import { spacing } from '@/src/theme/layout';
 import { textStyles } from '@/src/theme/typography';
+
+import { describeByte } from './describeByte';
 
 const LINE_COUNT = 2;
 

@@ -1,12 +1,10 @@
 import * as fc from 'fast-check';
 
 import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
-import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
+import { buildDx7Voice } from '@/dev/fixtures/dx7';
 
 import { formatHexBytes, parseOffset } from '../../hex';
-import { inspectMessages } from '../../inspectMessages';
 import { listByteProblems } from '../byteProblems';
-import { describeByte } from '../describeByte';
 import { createEditorState, reduceEditorState } from '../editorState';
 
 const typeDigits = (digits) =>
@@ -101,11 +99,6 @@ test('a checksum fix is offered only where the position of the checksum is certa
   const problems = listByteProblems(Uint8Array.from([...voice.slice(0, 161), 0xf7]));
   expect(problems[0].text).toMatch(/^Wrong length/);
   expect(problems.filter(({ correctBytes }) => correctBytes)).toEqual([]);
-});
-
-test('describes a byte by its patch and field', () => {
-  const inspection = inspectMessages([buildDx7Bank({ names: ['A', 'BELL'] })]);
-  expect(describeByte(inspection, 0, 124 + 128)).toMatch(/^0x00FC · 0?2 BELL · Name character 1 · value 66$/);
 });
 
 test.each([

@@ -1,6 +1,7 @@
-import { getFieldAt } from '../fields';
-import { formatByteOffset } from '../hex';
-import type { Inspection } from '../inspection';
+import { formatPatchTitle } from '@/src/components/patch/patchLabels';
+import { getFieldAt } from '@/src/sysex/fields';
+import { formatByteOffset } from '@/src/sysex/hex';
+import type { Inspection } from '@/src/sysex/inspection';
 
 /** Describes one byte for users: "0x001B · 01 BRASS · OP5 rate 1 · value 80, range 0–99". */
 export function describeByte(inspection: Inspection, messageIndex: number, byteOffset: number): string {
@@ -13,7 +14,7 @@ export function describeByte(inspection: Inspection, messageIndex: number, byteO
   const range = field?.range ? `, range ${field.range.join('–')}` : '';
   return [
     offset,
-    patch && `${patch.slotLabel} ${patch.name ?? ''}`.trim(),
+    patch && formatPatchTitle(patch.slotLabel, patch.name),
     field?.name,
     `value ${bytes[byteOffset]}${range}`,
   ]
