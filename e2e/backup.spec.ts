@@ -89,6 +89,11 @@ test('a failed write keeps the entry, exports it, and stores it on Retry', async
   const { messages } = JSON.parse(Buffer.from(backup.bytes).toString());
   expect(messages[0].bytes).toBe(Buffer.from(FRIDAY_BANK).toString('base64'));
 
+  // The export saves its date. That write must fail first, or it would store the entry before Retry does.
+  await page.waitForFunction(() => {
+    const { preferences, isSaving } = sevenbitDev.workspace.store.getState();
+    return preferences.lastBackupAt !== null && !isSaving;
+  });
   await workingPut.evaluate((put) => void (IDBObjectStore.prototype.put = put));
   await app.pressButton('Retry');
   await expect(app.getText('Your latest changes are not saved')).toHaveCount(0);
