@@ -1,7 +1,7 @@
 // Prints what the app would import from each file or zip member, as one JSON line.
 import { readImportFiles } from '@/src/import/readImportFiles';
 import type { ImportResult } from '@/src/import/types';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { BLOCKING_TASK } from '@/src/sysex/task';
 
 import { openDiskFile } from './openDiskFile';

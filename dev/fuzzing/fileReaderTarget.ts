@@ -6,8 +6,8 @@ import { createMemoryFile } from '@/src/import/fileAccess';
 import { readImportFiles } from '@/src/import/readImportFiles';
 import { listByteProblems } from '@/src/sysex/editor/byteProblems';
 import { formatHexBytes, formatHexOffset } from '@/src/sysex/hex';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { listRepairs } from '@/src/sysex/repairs';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { listRepairs } from '@/src/sysex/repair/repairs';
 import { BLOCKING_TASK } from '@/src/sysex/task';
 
 import { joinMessages, parseHex } from '../fixtures/bytes';

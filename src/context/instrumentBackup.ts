@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { setUnloadGuard } from '@/src/services/unloadGuard';
-import type { Instrument } from '@/src/sysex/instruments';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
 import { buildBackupRequest } from '@/src/transfer/instrumentBackup/backupRequest';
 import {
   loadInstrumentBackup,

@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 
 import { createTask } from '@/src/services/createTask';
 import type { Services } from '@/src/services/Services';
-import type { ReviewLibrary } from '@/src/transfer/libraryRequests';
-import type { ReviewRequest } from '@/src/transfer/reviewRequest';
-import type { ReviewDependencies } from '@/src/transfer/reviewSession';
+import type { ReviewLibrary } from '@/src/transfer/review/libraryRequests';
+import type { ReviewRequest } from '@/src/transfer/review/reviewRequest';
+import type { ReviewDependencies } from '@/src/transfer/review/reviewSession';
 import { createTransferRunner } from '@/src/transfer/runner/transferRunner';
 import { createReviewLibrary, createReviewSettings } from '@/src/workspace/reviewAdapters';
 

@@ -1,4 +1,4 @@
-import type { Instrument } from '@/src/sysex/instruments';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
 
 export interface InstrumentFeature {
   label: string;

@@ -1,4 +1,4 @@
-import type { Instrument } from '@/src/sysex/instruments';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
 import { filterByQuery } from '@/src/workspace/search/searchText';
 
 const MANUFACTURER_ALIASES = new Map([['Sequential', 'Dave Smith Instruments DSI']]);

@@ -4,7 +4,7 @@ import { useServices } from '@/src/context/services';
 import { createPipelineInput } from '@/src/data/samples/samples';
 import { announceMessage } from '@/src/services/announce';
 import { playHaptic } from '@/src/services/haptics';
-import { runPipelineCheck, type PipelineReport } from '@/src/transfer/pipelineCheck';
+import { runPipelineCheck, type PipelineReport } from '@/src/transfer/checks/pipelineCheck';
 
 interface PipelineCheck {
   /** Null before the first run. */

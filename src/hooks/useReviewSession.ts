@@ -6,8 +6,12 @@ import { findOpenRequest, getReviewDependencies, getReviewLibrary } from '@/src/
 import { createTask } from '@/src/services/createTask';
 import type { Services } from '@/src/services/Services';
 import type { Task } from '@/src/sysex/task';
-import { loadLibraryRequest, type LibraryTarget, type RequestResult } from '@/src/transfer/libraryRequests';
-import { createReviewSession, type ReviewSession } from '@/src/transfer/reviewSession';
+import {
+  loadLibraryRequest,
+  type LibraryTarget,
+  type RequestResult,
+} from '@/src/transfer/review/libraryRequests';
+import { createReviewSession, type ReviewSession } from '@/src/transfer/review/reviewSession';
 
 import { useAsyncValue, type AsyncValue } from './useAsyncValue';
 

@@ -1,5 +1,5 @@
 import { useWorkspaceState } from '@/src/context/workspace';
-import type { BankFamily } from '@/src/sysex/summary';
+import type { BankFamily } from '@/src/sysex/inspection/summary';
 import { listVoiceEntries } from '@/src/workspace/banks/searchVoices';
 import type { Entry } from '@/src/workspace/entities';
 

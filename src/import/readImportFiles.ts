@@ -1,5 +1,5 @@
-import { summarizeInSteps } from '@/src/sysex/summarizeMessages';
-import type { SysexSummary } from '@/src/sysex/summary';
+import { summarizeInSteps } from '@/src/sysex/inspection/summarizeMessages';
+import type { SysexSummary } from '@/src/sysex/inspection/summary';
 import type { Task } from '@/src/sysex/task';
 import { type ReportFraction, runWithProgress, scaleSteps, type Steps } from '@/src/sysex/steps';
 

@@ -1,5 +1,5 @@
 import type { FramedMessage } from '@/src/sysex/framing/sysexParser';
-import type { SysexSummary } from '@/src/sysex/summary';
+import type { SysexSummary } from '@/src/sysex/inspection/summary';
 
 /** A file whose content is read on demand. */
 export interface ImportFile {

@@ -2,7 +2,7 @@ import { createZipWriter } from '@/src/import/export/createZipWriter';
 import { createSafeFileName, createUniqueFileNames, splitExtension } from '@/src/import/fileNames';
 import { writeMidiFile } from '@/src/import/export/writeMidiFile';
 import { concatenateBytes } from '@/src/sysex/framing/ByteBuffer';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import type { Task } from '@/src/sysex/task';
 import { DIN_BYTES_PER_SECOND } from '@/src/transfer/pacing';
 import type { NewMessage, OriginalFile } from '@/src/workspace/entities';

@@ -4,11 +4,11 @@ import {
   type MessageType,
   type RecognizedMessage,
   type SysexFormat,
-} from './descriptor';
+} from './descriptors/descriptor';
 import { ALL_FORMATS } from './formats/allFormats';
 import { getFramingProblem } from './framing/framingProblem';
-import { compileHeaderPattern, matchesHeader, type HeaderPattern } from './headerPattern';
-import type { Recognition } from './summary';
+import { compileHeaderPattern, matchesHeader, type HeaderPattern } from './descriptors/headerPattern';
+import type { Recognition } from './inspection/summary';
 
 export interface RegisteredType {
   format: SysexFormat;

@@ -1,5 +1,5 @@
 import type { MidiCapabilities } from '@/src/midi/MidiTransport';
-import type { Gap } from '@/src/sysex/descriptor';
+import type { Gap } from '@/src/sysex/descriptors/descriptor';
 
 import { MAX_CHUNK_BYTES, type GapSource, type PacingProfile, type PortPacing } from './types';
 

@@ -3,7 +3,7 @@ import type { ConnectedPort } from '@/src/midi/portKeys';
 import type { Task } from '@/src/sysex/task';
 
 import type { CryptoService } from './CryptoService';
-import type { DraftStep, TransferDraft } from './draft';
+import type { DraftStep, TransferDraft } from './review/draft';
 import type { ReceiptItem, TransferOutcome } from './types';
 
 export type TransferState = 'draft' | 'frozen' | 'running' | TransferOutcome;

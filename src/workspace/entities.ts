@@ -1,5 +1,5 @@
 import type { Termination } from '@/src/sysex/framing/sysexParser';
-import type { SysexSummary } from '@/src/sysex/summary';
+import type { SysexSummary } from '@/src/sysex/inspection/summary';
 import type { PacingProfile, ProgramChange, ReceiptSummary, SendChoice } from '@/src/transfer/types';
 
 export const MAX_NAME_LENGTH = 80;

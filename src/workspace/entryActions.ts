@@ -1,6 +1,6 @@
 import { toByteArray } from 'base64-js';
 
-import { summarizeMessages } from '@/src/sysex/summarizeMessages';
+import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
 
 import type { Entry, NewEntry } from './entities';

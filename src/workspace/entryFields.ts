@@ -1,5 +1,5 @@
-import { RECOGNIZER_VERSION } from '@/src/sysex/summarizeMessages';
-import type { SysexSummary } from '@/src/sysex/summary';
+import { RECOGNIZER_VERSION } from '@/src/sysex/inspection/summarizeMessages';
+import type { SysexSummary } from '@/src/sysex/inspection/summary';
 
 import {
   MAX_NAME_LENGTH,

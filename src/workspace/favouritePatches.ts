@@ -1,4 +1,4 @@
-import type { SysexSummary } from '@/src/sysex/summary';
+import type { SysexSummary } from '@/src/sysex/inspection/summary';
 
 /** Identifies a patch across recognisers: its name, and the count of earlier patches with that name. */
 export type PatchKey = readonly [name: string, occurrence: number];

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import * as z from 'zod/mini';
 
-import type { Instrument } from '@/src/sysex/instruments';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
 import {
   countMissingParts,
   createInstrumentBackup,

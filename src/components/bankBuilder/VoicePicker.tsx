@@ -10,7 +10,7 @@ import { NO_PICKER_FILTER, PickerList, type PickerFilter } from '@/src/component
 import { setSheetHasUnsavedInput } from '@/src/context/sheets';
 import { useVoiceEntries } from '@/src/hooks/useVoiceEntries';
 import { formatCount } from '@/src/sysex/quantities';
-import type { BankFamily } from '@/src/sysex/summary';
+import type { BankFamily } from '@/src/sysex/inspection/summary';
 import { BANK_FAMILY_LABELS } from '@/src/workspace/banks/bankDraft';
 import {
   getVoiceKey,

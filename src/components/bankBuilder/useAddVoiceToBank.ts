@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
-import type { BankFamily } from '@/src/sysex/summary';
+import type { BankFamily } from '@/src/sysex/inspection/summary';
 import {
   addVoices,
   BANK_FAMILY_LABELS,

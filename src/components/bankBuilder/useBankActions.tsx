@@ -8,7 +8,7 @@ import { useRunTask } from '@/src/context/foregroundTask';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import { formatCount, formatInteger, formatShortList } from '@/src/sysex/quantities';
-import type { BankFamily } from '@/src/sysex/summary';
+import type { BankFamily } from '@/src/sysex/inspection/summary';
 import {
   addVoices,
   BANK_FAMILY_LABELS,

@@ -12,9 +12,9 @@ import {
   findSlowerPacing,
   type CableCheck,
   type CableTestResult,
-} from '@/src/transfer/cableTest';
+} from '@/src/transfer/checks/cableTest';
 import { resolvePacing } from '@/src/transfer/pacing';
-import { describeSpeed } from '@/src/transfer/summaries';
+import { describeSpeed } from '@/src/transfer/review/summaries';
 
 const VERDICT_BANNERS = {
   passed: { kind: 'success', title: 'The cable passed' },

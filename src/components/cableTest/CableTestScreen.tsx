@@ -11,7 +11,11 @@ import { showToast } from '@/src/context/toast';
 import { useOpenReview } from '@/src/context/transfer';
 import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
 import { findReplySources, getOnlyPortKey, getPortKeyName, resolveDestination } from '@/src/midi/portKeys';
-import { createCableTestRequest, findSlowerPacing, type CableTestResult } from '@/src/transfer/cableTest';
+import {
+  createCableTestRequest,
+  findSlowerPacing,
+  type CableTestResult,
+} from '@/src/transfer/checks/cableTest';
 import {
   arePacingSettingsEqual,
   findPacingProfile,

@@ -6,7 +6,7 @@ import { InspectionList } from '@/src/components/inspector/InspectionList';
 import { findMainWarning } from '@/src/components/inspector/verificationStatus';
 import { getPatchHref } from '@/src/components/patch/patchLabels';
 import type { AsyncValue } from '@/src/hooks/useAsyncValue';
-import type { Inspection } from '@/src/sysex/inspection';
+import type { Inspection } from '@/src/sysex/inspection/inspection';
 import type { Entry } from '@/src/workspace/entities';
 import { EntryNotes } from './EntryNotes';
 import { openRepair } from './useEntryActions';

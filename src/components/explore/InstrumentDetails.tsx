@@ -6,7 +6,7 @@ import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { INSTRUMENT_FEATURES } from '@/src/data/instrumentFeatures';
-import type { Instrument } from '@/src/sysex/instruments';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
 import { layoutStyles, sizes, spacing } from '@/src/theme/layout';
 
 export function InstrumentDetails({ instrument }: { instrument: Instrument }): ReactElement {

@@ -11,8 +11,8 @@ import { RECOGNITION_LABELS } from '@/src/components/inspector/verificationStatu
 import { listMainFeatureLabels } from '@/src/data/instrumentFeatures';
 import { searchInstruments } from '@/src/data/instrumentSearch';
 import { useToggledSet } from '@/src/hooks/useToggledSet';
-import type { Instrument } from '@/src/sysex/instruments';
-import { listInstrumentModels } from '@/src/transfer/requestTargets';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
+import { listInstrumentModels } from '@/src/transfer/requests/requestTargets';
 import { layoutStyles } from '@/src/theme/layout';
 
 import { InstrumentDetails } from './InstrumentDetails';

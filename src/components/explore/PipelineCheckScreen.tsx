@@ -10,7 +10,11 @@ import { Screen } from '@/src/components/common/Screen';
 import { StatusLabel, type StatusLabelProps } from '@/src/components/common/StatusLabel';
 import { usePipelineCheck } from '@/src/hooks/usePipelineCheck';
 import { spacing } from '@/src/theme/layout';
-import { PIPELINE_STAGES, type PipelineReport, type PipelineStage } from '@/src/transfer/pipelineCheck';
+import {
+  PIPELINE_STAGES,
+  type PipelineReport,
+  type PipelineStage,
+} from '@/src/transfer/checks/pipelineCheck';
 
 const STAGE_STATUSES: Record<PipelineStage['status'], StatusLabelProps> = {
   pending: { label: 'Not run', tone: 'secondary', icon: 'circle' },

@@ -9,8 +9,8 @@ import { formatPatchTitle } from '@/src/components/patch/patchLabels';
 import { useOpenReview } from '@/src/context/transfer';
 import { buildSampleRequest, type Sample } from '@/src/data/samples/samples';
 import { readFmVoice } from '@/src/sysex/fm/fmVoice';
-import type { Inspection } from '@/src/sysex/inspection';
-import { convertToEditBuffer } from '@/src/sysex/patchOperations';
+import type { Inspection } from '@/src/sysex/inspection/inspection';
+import { convertToEditBuffer } from '@/src/sysex/patches/patchOperations';
 
 interface SamplePatchScreenProps {
   sample: Sample;

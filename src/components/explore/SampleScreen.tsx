@@ -9,8 +9,8 @@ import { Screen } from '@/src/components/common/Screen';
 import { InspectionView } from '@/src/components/inspector/InspectionView';
 import { useOpenReview } from '@/src/context/transfer';
 import { buildSampleRequest, findSample, type Sample } from '@/src/data/samples/samples';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { summarizeMessages } from '@/src/sysex/summarizeMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 
 import { SamplePatchScreen } from './SamplePatchScreen';
 import { useCopyAction } from './useCopyAction';

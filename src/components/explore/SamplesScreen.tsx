@@ -7,7 +7,7 @@ import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { SummaryLine } from '@/src/components/inspector/SummaryLine';
 import { SAMPLES, type Sample } from '@/src/data/samples/samples';
-import { summarizeMessages } from '@/src/sysex/summarizeMessages';
+import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 
 const GROUPS: readonly { group: Sample['group']; title: string }[] = [
   { group: 'intact', title: 'Ready to send' },

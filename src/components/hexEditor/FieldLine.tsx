@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
-import type { Inspection } from '@/src/sysex/inspection';
+import type { Inspection } from '@/src/sysex/inspection/inspection';
 import { spacing } from '@/src/theme/layout';
 import { textStyles } from '@/src/theme/typography';
 

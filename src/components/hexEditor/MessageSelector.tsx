@@ -5,7 +5,7 @@ import { Button } from '@/src/components/common/Button';
 import { IconButton } from '@/src/components/common/IconButton';
 import { pickOption } from '@/src/components/overlays/pickOption';
 import type { EditorAction } from '@/src/sysex/editor/editorState';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { formatByteCount, formatInteger } from '@/src/sysex/quantities';
 import { colors } from '@/src/theme/colors';
 

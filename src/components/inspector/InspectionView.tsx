@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { InspectionList, type InspectionListProps } from './InspectionList';
 
 /** An InspectionList for callers that have no other use for the inspection. */

@@ -8,7 +8,7 @@ import { StatusLabel, type StatusLabelProps } from '@/src/components/common/Stat
 import { type FramingProblem, getFramingProblem } from '@/src/sysex/framing/framingProblem';
 import type { Termination } from '@/src/sysex/framing/sysexParser';
 import { formatHexByte, formatHexBytes } from '@/src/sysex/hex';
-import type { InspectedMessage } from '@/src/sysex/inspection';
+import type { InspectedMessage } from '@/src/sysex/inspection/inspection';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import type { Message } from '@/src/workspace/entities';
 import { CHECKSUM_STATUSES, RECOGNITION_LABELS } from './verificationStatus';

@@ -3,7 +3,7 @@ import { AppText } from '@/src/components/common/AppText';
 import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
-import type { Inspection } from '@/src/sysex/inspection';
+import type { Inspection } from '@/src/sysex/inspection/inspection';
 import { formatByteCount, formatCount, formatInteger } from '@/src/sysex/quantities';
 import { type DisplayedMessage, MessageFacts } from './MessageFacts';
 import { CHECKSUM_STATUSES } from './verificationStatus';

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/common/AppText';
 import { Icon } from '@/src/components/common/Icon';
 import { formatPatchName, formatSlotLabel } from '@/src/components/patch/patchLabels';
-import type { InspectedPatch } from '@/src/sysex/inspection';
+import type { InspectedPatch } from '@/src/sysex/inspection/inspection';
 import { colors } from '@/src/theme/colors';
 import { layoutStyles, sizes, spacing } from '@/src/theme/layout';
 

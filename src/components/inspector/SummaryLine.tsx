@@ -4,7 +4,7 @@ import { AppText } from '@/src/components/common/AppText';
 import { Badge } from '@/src/components/common/Badge';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { formatCount } from '@/src/sysex/quantities';
-import type { SysexSummary } from '@/src/sysex/summary';
+import type { SysexSummary } from '@/src/sysex/inspection/summary';
 import { layoutStyles } from '@/src/theme/layout';
 import { getModelLabel } from '@/src/workspace/search/libraryFilters';
 import { getVerificationStatus } from './verificationStatus';

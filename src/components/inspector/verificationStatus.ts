@@ -1,6 +1,6 @@
 import type { StatusLabelProps } from '@/src/components/common/StatusLabel';
-import type { Inspection, MessageWarning } from '@/src/sysex/inspection';
-import type { ChecksumResult, Recognition, SysexSummary } from '@/src/sysex/summary';
+import type { Inspection, MessageWarning } from '@/src/sysex/inspection/inspection';
+import type { ChecksumResult, Recognition, SysexSummary } from '@/src/sysex/inspection/summary';
 
 export const CHECKSUM_STATUSES: Record<ChecksumResult, StatusLabelProps> = {
   valid: { tone: 'success', label: 'Checksum OK' },

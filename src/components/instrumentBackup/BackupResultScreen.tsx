@@ -16,7 +16,7 @@ import {
   type BackupSession,
 } from '@/src/context/instrumentBackup';
 import { useEntry } from '@/src/context/workspace';
-import { findInstrument, type Instrument } from '@/src/sysex/instruments';
+import { findInstrument, type Instrument } from '@/src/sysex/instruments/instruments';
 import { formatInteger } from '@/src/sysex/quantities';
 import {
   countMissingParts,

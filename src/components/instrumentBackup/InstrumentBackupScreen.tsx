@@ -15,10 +15,10 @@ import { RequestTargetCard } from '@/src/components/requests/RequestTargetCard';
 import { StepsCard } from '@/src/components/requests/StepsCard';
 import { useRequestTarget } from '@/src/components/requests/useRequestTarget';
 import { useInstrumentBackupActions, useLatestBackupSession } from '@/src/context/instrumentBackup';
-import { findInstrument, type Instrument } from '@/src/sysex/instruments';
+import { findInstrument, type Instrument } from '@/src/sysex/instruments/instruments';
 import { formatCount } from '@/src/sysex/quantities';
 import { countMissingParts, createInstrumentBackup } from '@/src/transfer/instrumentBackup/instrumentBackup';
-import { findInstrumentByModel } from '@/src/transfer/requestTargets';
+import { findInstrumentByModel } from '@/src/transfer/requests/requestTargets';
 
 import { InstrumentPicker } from './InstrumentPicker';
 

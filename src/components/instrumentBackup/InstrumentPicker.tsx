@@ -4,8 +4,8 @@ import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { InstrumentSearchList } from '@/src/components/requests/InstrumentSearchList';
-import type { Instrument } from '@/src/sysex/instruments';
-import { listInstrumentModels } from '@/src/transfer/requestTargets';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
+import { listInstrumentModels } from '@/src/transfer/requests/requestTargets';
 
 interface InstrumentPickerProps {
   /** The instruments with this badge are also listed first. */

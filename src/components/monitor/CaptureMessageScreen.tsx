@@ -6,7 +6,7 @@ import { Screen } from '@/src/components/common/Screen';
 import { MessageFacts } from '@/src/components/inspector/MessageFacts';
 import { createCapturedMessage } from '@/src/midi/capturedMessage';
 import { describeMessageProblem, type Capture } from '@/src/midi/monitor/captures';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { formatInteger } from '@/src/sysex/quantities';
 
 export function CaptureMessageScreen({

@@ -10,7 +10,7 @@ import { InspectionView } from '@/src/components/inspector/InspectionView';
 import { useMonitor } from '@/src/context/monitor';
 import { createCapturedMessage } from '@/src/midi/capturedMessage';
 import { getCaptureTitle, type Capture } from '@/src/midi/monitor/captures';
-import { summarizeMessages } from '@/src/sysex/summarizeMessages';
+import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 
 import { CaptureActions } from './CaptureActions';
 import { CaptureMessageScreen } from './CaptureMessageScreen';

@@ -4,8 +4,8 @@ import { Card } from '@/src/components/common/Card';
 import { FactRow } from '@/src/components/common/FactRow';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { CHECKSUM_STATUSES, RECOGNITION_LABELS } from '@/src/components/inspector/verificationStatus';
-import type { InspectedPatch, Inspection } from '@/src/sysex/inspection';
-import { hasBadChecksum } from '@/src/sysex/patchContext';
+import type { InspectedPatch, Inspection } from '@/src/sysex/inspection/inspection';
+import { hasBadChecksum } from '@/src/sysex/patches/patchContext';
 
 export function PatchFactsCard({
   inspection,

@@ -1,4 +1,4 @@
-import type { InspectedPatch } from '@/src/sysex/inspection';
+import type { InspectedPatch } from '@/src/sysex/inspection/inspection';
 
 /** Returns, in the user's words, why an action is not offered for patch, or undefined when it is. */
 export function getUnavailableReason(

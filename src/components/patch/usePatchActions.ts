@@ -7,14 +7,14 @@ import { useRunTask } from '@/src/context/foregroundTask';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import { playHaptic } from '@/src/services/haptics';
-import type { InspectedPatch, Inspection } from '@/src/sysex/inspection';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import type { InspectedPatch, Inspection } from '@/src/sysex/inspection/inspection';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import {
   extractPatch,
   findPatchNameProblem,
   getMaxNameLength,
   renamePatch,
-} from '@/src/sysex/patchOperations';
+} from '@/src/sysex/patches/patchOperations';
 import { createEntryCopy } from '@/src/workspace/createEntryCopy';
 import type { Entry, Message, NewEntry } from '@/src/workspace/entities';
 

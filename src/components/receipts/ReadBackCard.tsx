@@ -12,7 +12,7 @@ import { useWorkspace } from '@/src/context/workspace';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { createTask } from '@/src/services/createTask';
 import { formatCount } from '@/src/sysex/quantities';
-import { createReadBackRequest, loadReadBackScope, type ReadBackScope } from '@/src/transfer/readBack';
+import { createReadBackRequest, loadReadBackScope, type ReadBackScope } from '@/src/transfer/checks/readBack';
 import type { ReadBackResult, Receipt } from '@/src/transfer/types';
 
 const COLLAPSED_PROBLEM_COUNT = 5;

@@ -17,7 +17,7 @@ import {
   groupReceiptSteps,
   type ReceiptItemWithSteps,
 } from '@/src/transfer/receiptSteps';
-import { describeGaps, describeOptions } from '@/src/transfer/summaries';
+import { describeGaps, describeOptions } from '@/src/transfer/review/summaries';
 import type { Receipt, ReceiptStep } from '@/src/transfer/types';
 
 import { ReadBackCard } from './ReadBackCard';

@@ -5,11 +5,11 @@ import { AppText } from '@/src/components/common/AppText';
 import { CardBody } from '@/src/components/common/Card';
 import { Icon } from '@/src/components/common/Icon';
 import { formatPatchTitle } from '@/src/components/patch/patchLabels';
-import { getFieldAt } from '@/src/sysex/fields';
+import { getFieldAt } from '@/src/sysex/inspection/fields';
 import { formatByteOffset, formatHexByte } from '@/src/sysex/hex';
-import type { Inspection } from '@/src/sysex/inspection';
+import type { Inspection } from '@/src/sysex/inspection/inspection';
 import { formatInteger } from '@/src/sysex/quantities';
-import type { ByteChange } from '@/src/sysex/repairs';
+import type { ByteChange } from '@/src/sysex/repair/repairs';
 import { layoutStyles } from '@/src/theme/layout';
 
 interface RepairChangeRowProps {

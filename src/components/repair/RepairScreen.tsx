@@ -14,10 +14,10 @@ import { useRunTask } from '@/src/context/foregroundTask';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import { playHaptic } from '@/src/services/haptics';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { formatInteger } from '@/src/sysex/quantities';
-import { listRepairs } from '@/src/sysex/repairs';
-import { summarizeMessages } from '@/src/sysex/summarizeMessages';
+import { listRepairs } from '@/src/sysex/repair/repairs';
+import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { createEntryCopy, suggestCopyName } from '@/src/workspace/createEntryCopy';
 
 import { NoRepairScreen } from './NoRepairScreen';

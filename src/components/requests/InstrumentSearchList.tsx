@@ -6,8 +6,8 @@ import { SearchField } from '@/src/components/common/SearchField';
 import { InstrumentList } from '@/src/components/explore/InstrumentList';
 import { usePorts } from '@/src/context/ports';
 import { searchInstruments } from '@/src/data/instrumentSearch';
-import type { Instrument } from '@/src/sysex/instruments';
-import { findInstrumentByPortName } from '@/src/transfer/requestTargets';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
+import { findInstrumentByPortName } from '@/src/transfer/requests/requestTargets';
 
 interface InstrumentSearchListProps {
   instruments: readonly Instrument[];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Instrument } from '@/src/sysex/instruments';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
 
 import { StepsCard } from './StepsCard';
 

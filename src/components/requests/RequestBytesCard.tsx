@@ -7,8 +7,8 @@ import { Card, CardBody } from '@/src/components/common/Card';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { formatHexBytes } from '@/src/sysex/hex';
 import { layoutStyles } from '@/src/theme/layout';
-import { buildItemContent, NO_TRANSFORMATIONS } from '@/src/transfer/itemContent';
-import type { ReviewStep } from '@/src/transfer/reviewRequest';
+import { buildItemContent, NO_TRANSFORMATIONS } from '@/src/transfer/review/itemContent';
+import type { ReviewStep } from '@/src/transfer/review/reviewRequest';
 
 export function RequestBytesCard({ steps }: { steps: readonly ReviewStep[] }): ReactElement {
   const content = buildItemContent({ name: 'Request', steps, hasFixedBytes: true }, NO_TRANSFORMATIONS);

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
-import { listInstrumentModels, UNIVERSAL_INSTRUMENT_ID } from '@/src/transfer/requestTargets';
+import { listInstrumentModels, UNIVERSAL_INSTRUMENT_ID } from '@/src/transfer/requests/requestTargets';
 
 import { InstrumentSearchList } from './InstrumentSearchList';
 

@@ -8,9 +8,9 @@ import { CheckRow, Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { pickOption } from '@/src/components/overlays/pickOption';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
-import type { SlotField } from '@/src/sysex/instrumentDescriptor';
-import { findInstrument, type Instrument } from '@/src/sysex/instruments';
-import { buildPresetSteps } from '@/src/transfer/reviewRequest';
+import type { SlotField } from '@/src/sysex/descriptors/instrumentDescriptor';
+import { findInstrument, type Instrument } from '@/src/sysex/instruments/instruments';
+import { buildPresetSteps } from '@/src/transfer/review/reviewRequest';
 
 import { OpenMonitorButton } from './OpenMonitorButton';
 import { PanelDumpSteps } from './PanelDumpSteps';

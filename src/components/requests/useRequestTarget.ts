@@ -4,14 +4,14 @@ import { usePickDestination } from '@/src/components/ports/usePickPort';
 import { usePorts } from '@/src/context/ports';
 import { useWorkspaceState } from '@/src/context/workspace';
 import { getOnlyPortKey } from '@/src/midi/portKeys';
-import type { ChannelField, RequestPreset } from '@/src/sysex/instrumentDescriptor';
-import type { Instrument } from '@/src/sysex/instruments';
+import type { ChannelField, RequestPreset } from '@/src/sysex/descriptors/instrumentDescriptor';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
 import {
   findInstrumentByPortName,
   findPresetChoice,
   getRememberedChannel,
   type RequestTarget,
-} from '@/src/transfer/requestTargets';
+} from '@/src/transfer/requests/requestTargets';
 
 export interface RequestTargetFields {
   destinationId: string | null;

@@ -1,8 +1,8 @@
 import { useMonitor } from '@/src/context/monitor';
 import { useOpenReview } from '@/src/context/transfer';
-import type { RequestPreset } from '@/src/sysex/instrumentDescriptor';
-import { buildPresetRequest } from '@/src/transfer/presetRequest';
-import type { RequestTarget } from '@/src/transfer/requestTargets';
+import type { RequestPreset } from '@/src/sysex/descriptors/instrumentDescriptor';
+import { buildPresetRequest } from '@/src/transfer/requests/presetRequest';
+import type { RequestTarget } from '@/src/transfer/requests/requestTargets';
 
 /** Returns a function that opens one request in Review and then shows its reply in the Monitor. */
 export function useReviewRequest(): (

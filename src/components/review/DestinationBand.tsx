@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { PortRow } from '@/src/components/ports/PortRow';
 import { usePickDestination } from '@/src/components/ports/usePickPort';
-import type { DraftItem } from '@/src/transfer/draft';
+import type { DraftItem } from '@/src/transfer/review/draft';
 
 interface DestinationBandProps {
   item: DraftItem;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/src/components/common/AppText';
 import { Chip } from '@/src/components/common/Chip';
 import { pickOption, type Option } from '@/src/components/overlays/pickOption';
-import type { DraftItem } from '@/src/transfer/draft';
-import { describeOptions } from '@/src/transfer/summaries';
+import type { DraftItem } from '@/src/transfer/review/draft';
+import { describeOptions } from '@/src/transfer/review/summaries';
 import type { SendOptions } from '@/src/transfer/types';
 
 interface ItemOptionsProps {

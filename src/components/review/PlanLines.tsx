@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/src/components/common/AppText';
-import type { EffectKind } from '@/src/sysex/descriptor';
+import type { EffectKind } from '@/src/sysex/descriptors/descriptor';
 import { countMessageBytes, formatByteCount } from '@/src/sysex/quantities';
-import type { DraftStep } from '@/src/transfer/draft';
-import { describeGaps, summarizeEffects, type EffectSummary } from '@/src/transfer/summaries';
+import type { DraftStep } from '@/src/transfer/review/draft';
+import { describeGaps, summarizeEffects, type EffectSummary } from '@/src/transfer/review/summaries';
 
 const LASTING_EFFECTS: readonly EffectKind[] = ['stored', 'settings', 'unknown'];
 const SHORT_HASH_LENGTH = 8;

@@ -8,9 +8,9 @@ import { ValueStrip, type StripValue } from '@/src/components/common/ValueStrip'
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { useIsTransferRunning } from '@/src/context/transfer';
 import { formatDuration, formatInteger } from '@/src/sysex/quantities';
-import type { TransferDraft } from '@/src/transfer/draft';
-import { NO_DESTINATION_TEXT } from '@/src/transfer/draftProblems';
-import type { ReviewSession, ReviewState } from '@/src/transfer/reviewSession';
+import type { TransferDraft } from '@/src/transfer/review/draft';
+import { NO_DESTINATION_TEXT } from '@/src/transfer/review/draftProblems';
+import type { ReviewSession, ReviewState } from '@/src/transfer/review/reviewSession';
 
 import { DestinationBand } from './DestinationBand';
 import { ItemOptions } from './ItemOptions';

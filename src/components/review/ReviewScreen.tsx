@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ReceiptScreen } from '@/src/components/receipts/ReceiptScreen';
 import { StoredReceiptScreen } from '@/src/components/receipts/StoredReceiptScreen';
 import { useReviewSession, type ReviewParams } from '@/src/hooks/useReviewSession';
-import type { ReviewRequest } from '@/src/transfer/reviewRequest';
+import type { ReviewRequest } from '@/src/transfer/review/reviewRequest';
 import type { Receipt } from '@/src/transfer/types';
 
 import { BUILD_FAILURE, PreparingScreen, UnavailableScreen } from './ReviewNotices';

@@ -8,7 +8,7 @@ import { describeReceipt, OUTCOME_LABELS } from '@/src/components/receipts/recei
 import { dismissToast, showToast } from '@/src/context/toast';
 import { announceMessage } from '@/src/services/announce';
 import { playHaptic } from '@/src/services/haptics';
-import type { ReviewSession } from '@/src/transfer/reviewSession';
+import type { ReviewSession } from '@/src/transfer/review/reviewSession';
 import type { Receipt } from '@/src/transfer/types';
 
 import { PlanScreen } from './PlanScreen';

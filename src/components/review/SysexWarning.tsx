@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/src/components/common/Banner';
 import type { ReviewParams } from '@/src/hooks/useReviewSession';
-import type { DraftItem } from '@/src/transfer/draft';
+import type { DraftItem } from '@/src/transfer/review/draft';
 
 const WARNING_TEXT = 'SysEx can change your instrument’s sounds and settings.';
 

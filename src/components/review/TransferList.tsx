@@ -10,7 +10,7 @@ import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { useToggledSet } from '@/src/hooks/useToggledSet';
 import { formatCount } from '@/src/sysex/quantities';
 import { layoutStyles, spacing } from '@/src/theme/layout';
-import { describePacing } from '@/src/transfer/summaries';
+import { describePacing } from '@/src/transfer/review/summaries';
 import type { PortPacing } from '@/src/transfer/types';
 
 import { listTransferRows, type TransferRow } from './transferRows';

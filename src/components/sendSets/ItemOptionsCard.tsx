@@ -6,9 +6,9 @@ import { Stepper } from '@/src/components/common/Stepper';
 import { OptionalSetting } from '@/src/components/forms/OptionalSetting';
 import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { describeAddressing, type Addressing } from '@/src/transfer/addressing';
-import { findSendChoice } from '@/src/transfer/sendChoices';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { describeAddressing, type Addressing } from '@/src/transfer/requests/addressing';
+import { findSendChoice } from '@/src/transfer/review/sendChoices';
 import type { SendSetItem } from '@/src/workspace/entities';
 
 /** Undefined until the entry's messages have loaded. */

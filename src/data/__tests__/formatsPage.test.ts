@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { ALL_FORMATS } from '@/src/sysex/formats/allFormats';
-import { listInstruments } from '@/src/sysex/instruments';
+import { listInstruments } from '@/src/sysex/instruments/instruments';
 
 import { INSTRUMENT_FEATURES } from '../instrumentFeatures';
 

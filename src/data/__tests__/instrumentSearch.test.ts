@@ -1,4 +1,4 @@
-import { listInstruments } from '@/src/sysex/instruments';
+import { listInstruments } from '@/src/sysex/instruments/instruments';
 
 import { searchInstruments } from '../instrumentSearch';
 

@@ -1,5 +1,5 @@
 import { DX7_PACKED_NAME, DX7_PARAMETERS, PACKED_VOICE_LENGTH } from '@/src/sysex/formats/yamaha/dx7Voice';
-import { encodeName } from '@/src/sysex/names';
+import { encodeName } from '@/src/sysex/patches/names';
 
 /** Four rates, then four levels, each 0..99. */
 export type Envelope = readonly [number, number, number, number, number, number, number, number];

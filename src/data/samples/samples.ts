@@ -1,5 +1,5 @@
-import type { PipelineInput } from '@/src/transfer/pipelineCheck';
-import type { ReviewRequest } from '@/src/transfer/reviewRequest';
+import type { PipelineInput } from '@/src/transfer/checks/pipelineCheck';
+import type { ReviewRequest } from '@/src/transfer/review/reviewRequest';
 import type { NewMessage } from '@/src/workspace/entities';
 
 import { DX7_BANK_DESIGNS, GLASS_PIANO, POCKET_BASS, TEMPLE_BELL } from './dx7Sounds';

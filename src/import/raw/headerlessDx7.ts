@@ -1,8 +1,8 @@
 import { buildBulkMessage } from '@/src/sysex/formats/yamaha/frame';
 import { getFramingProblem } from '@/src/sysex/framing/framingProblem';
 import { findStatusByte, MAX_DATA_BYTE, SYSEX_START } from '@/src/sysex/framing/statusBytes';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { extractPatch } from '@/src/sysex/patchOperations';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { extractPatch } from '@/src/sysex/patches/patchOperations';
 import { formatCount } from '@/src/sysex/quantities';
 
 import { MAX_FILE_MESSAGES } from '../limits';

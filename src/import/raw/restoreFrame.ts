@@ -1,4 +1,4 @@
-import { verifyChecksums } from '@/src/sysex/checksums';
+import { verifyChecksums } from '@/src/sysex/inspection/checksums';
 import { findStatusByte, MAX_DATA_BYTE, SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { recognizeMessage } from '@/src/sysex/registry';
 

@@ -1,5 +1,5 @@
-import type { InspectedDump, InspectedMessage, Inspection } from '@/src/sysex/inspection';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import type { InspectedDump, InspectedMessage, Inspection } from '@/src/sysex/inspection/inspection';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { formatCount, formatInteger, pluralizeNoun } from '@/src/sysex/quantities';
 
 import type { IncomingMessage } from '../midiInput';

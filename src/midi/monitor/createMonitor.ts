@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ChannelField } from '@/src/sysex/instrumentDescriptor';
-import type { Instrument } from '@/src/sysex/instruments';
+import type { ChannelField } from '@/src/sysex/descriptors/instrumentDescriptor';
+import type { Instrument } from '@/src/sysex/instruments/instruments';
 
 import type { AppLifecycle } from '../AppLifecycle';
 import type { Clock } from '../Clock';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { sumDataBytes } from '../checksums';
+import { sumDataBytes } from '../inspection/checksums';
 
 test('sumDataBytes equals a plain sum at every alignment and length', () => {
   const data = fc.uint8Array({ max: 0x7f, minLength: 8, maxLength: 700, size: 'max' });

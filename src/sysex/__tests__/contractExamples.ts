@@ -1,9 +1,9 @@
 import { computeComplementChecksum, createRandomIntegers } from '@/dev/fixtures/bytes';
 
-import { writeChecksums, writeUint14 } from '../checksums';
-import { resolveValue } from '../descriptor';
+import { writeChecksums, writeUint14 } from '../inspection/checksums';
+import { resolveValue } from '../descriptors/descriptor';
 import { ALL_FORMATS } from '../formats/allFormats';
-import { compileHeaderPattern } from '../headerPattern';
+import { compileHeaderPattern } from '../descriptors/headerPattern';
 import { findMessageType, getTypeLengths, recognizeMessage } from '../registry';
 
 const PREFIX_LENGTH = 20;

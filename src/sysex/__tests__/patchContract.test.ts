@@ -1,7 +1,7 @@
-import { getFieldAt } from '../fields';
-import { inspectMessages } from '../inspectMessages';
-import { convertToEditBuffer, extractPatch, renamePatch } from '../patchOperations';
-import { computeFingerprint, getSound } from '../sounds';
+import { getFieldAt } from '../inspection/fields';
+import { inspectMessages } from '../inspection/inspectMessages';
+import { convertToEditBuffer, extractPatch, renamePatch } from '../patches/patchOperations';
+import { computeFingerprint, getSound } from '../patches/sounds';
 import { listPatchExamples } from './contractExamples';
 
 const NEW_NAME = 'AB 12';

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 
-import { setDeviceChannel } from '../deviceChannel';
-import { getFieldAt } from '../fields';
+import { setDeviceChannel } from '../transformations/deviceChannel';
+import { getFieldAt } from '../inspection/fields';
 import { ALL_FORMATS } from '../formats/allFormats';
-import { inspectMessages } from '../inspectMessages';
-import { listInstruments } from '../instruments';
+import { inspectMessages } from '../inspection/inspectMessages';
+import { listInstruments } from '../instruments/instruments';
 import { listRegisteredTypes, matchesType } from '../registry';
-import { listRepairs } from '../repairs';
-import { listSounds } from '../sounds';
+import { listRepairs } from '../repair/repairs';
+import { listSounds } from '../patches/sounds';
 import { buildExampleMessage } from './contractExamples';
 
 const EXAMPLES = ALL_FORMATS.map((format) => [

@@ -3,7 +3,7 @@ import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 
-import { listRepairs } from '../repairs';
+import { listRepairs } from '../repair/repairs';
 
 const BANK = buildDx7Bank();
 const XG_DUMP = 'F0 43 00 4C 00 06 02 01 10 0D 03 4A 07 40 00 46 F7';

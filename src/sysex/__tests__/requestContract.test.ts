@@ -1,8 +1,8 @@
-import { compileHeaderPattern } from '../headerPattern';
-import { inspectMessages } from '../inspectMessages';
-import { listInstruments } from '../instruments';
+import { compileHeaderPattern } from '../descriptors/headerPattern';
+import { inspectMessages } from '../inspection/inspectMessages';
+import { listInstruments } from '../instruments/instruments';
 import { findMessageType } from '../registry';
-import { buildRequestSteps, matchesReply } from '../requests';
+import { buildRequestSteps, matchesReply } from '../instruments/requests';
 
 const INSTRUMENTS = listInstruments().filter(({ requests }) => requests.length > 0);
 

@@ -1,7 +1,7 @@
 import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 
-import { summarizeMessages } from '../summarizeMessages';
+import { summarizeMessages } from '../inspection/summarizeMessages';
 
 const BANK = buildDx7Bank();
 const UNKNOWN_MESSAGE = parseHex('F0 7D 01 02 03 04 05 06 F7');

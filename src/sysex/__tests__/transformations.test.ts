@@ -3,10 +3,15 @@ import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 
-import { setDeviceChannel } from '../deviceChannel';
-import { inspectMessages } from '../inspectMessages';
-import { convertToEditBuffer, extractPatch, findPatchNameProblem, renamePatch } from '../patchOperations';
-import { convertForVolca } from '../volca';
+import { setDeviceChannel } from '../transformations/deviceChannel';
+import { inspectMessages } from '../inspection/inspectMessages';
+import {
+  convertToEditBuffer,
+  extractPatch,
+  findPatchNameProblem,
+  renamePatch,
+} from '../patches/patchOperations';
+import { convertForVolca } from '../transformations/volca';
 
 const listChecksumResults = (messages) => inspectMessages(messages).messages.map(({ checksum }) => checksum);
 

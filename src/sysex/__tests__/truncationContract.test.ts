@@ -1,6 +1,6 @@
 import { ALL_FORMATS } from '../formats/allFormats';
-import { inspectMessages } from '../inspectMessages';
-import { summarizeMessages } from '../summarizeMessages';
+import { inspectMessages } from '../inspection/inspectMessages';
+import { summarizeMessages } from '../inspection/summarizeMessages';
 import { buildExampleMessage } from './contractExamples';
 
 /** In every format, the header and the first name end before this offset. */

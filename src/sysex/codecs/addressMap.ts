@@ -1,4 +1,4 @@
-import type { PatchSegment, Payload } from '@/src/sysex/descriptor';
+import type { PatchSegment, Payload } from '@/src/sysex/descriptors/descriptor';
 
 /** Reads a base-128 number, most significant byte first. The result is NaN when `bytes` ends before it. */
 export function readAddress(bytes: ArrayLike<number>, offset: number, width: number): number {

@@ -1,9 +1,9 @@
-import { getChecksumLayout, verifyChecksums } from '../checksums';
-import type { RecognizedMessage } from '../descriptor';
+import { getChecksumLayout, verifyChecksums } from '../inspection/checksums';
+import type { RecognizedMessage } from '../descriptors/descriptor';
 import { listFramingProblems } from '../framing/framingProblem';
 import { formatHexBytes } from '../hex';
-import { findByteCountMismatch, hasWrongLength } from '../lengthChecks';
-import { describeFramingProblem, listMessageWarnings } from '../messageWarnings';
+import { findByteCountMismatch, hasWrongLength } from '../inspection/lengthChecks';
+import { describeFramingProblem, listMessageWarnings } from '../inspection/messageWarnings';
 import { recognizeMessage } from '../registry';
 
 export interface ByteProblem {

@@ -1,5 +1,11 @@
-import type { DumpLayout, Gap, MessageType, NameCharset, NameField } from '@/src/sysex/descriptor';
-import { ASCII_CHARSET } from '@/src/sysex/names';
+import type {
+  DumpLayout,
+  Gap,
+  MessageType,
+  NameCharset,
+  NameField,
+} from '@/src/sysex/descriptors/descriptor';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 
 export const NUL_TERMINATED_CHARSET: NameCharset = { ...ASCII_CHARSET, endsAtNul: true, paddingCode: 0 };
 

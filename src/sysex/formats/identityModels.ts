@@ -1,4 +1,4 @@
-import { compileHeaderPattern, matchesHeader } from '@/src/sysex/headerPattern';
+import { compileHeaderPattern, matchesHeader } from '@/src/sysex/descriptors/headerPattern';
 
 import { listModelCodes, SEQUENTIAL_MODELS } from './sequential/models';
 

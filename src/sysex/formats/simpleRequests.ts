@@ -1,11 +1,11 @@
-import type { DeviceField, Gap, MessageType } from '@/src/sysex/descriptor';
+import type { DeviceField, Gap, MessageType } from '@/src/sysex/descriptors/descriptor';
 import {
   MIDI_CHANNEL_FIELD,
   type ChannelField,
   type RequestPreset,
   type SlotField,
-} from '@/src/sysex/instrumentDescriptor';
-import { createRequestStep } from '@/src/sysex/requestSteps';
+} from '@/src/sysex/descriptors/instrumentDescriptor';
+import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
 
 import { buildMessage, extendHeader } from './messageBuilders';
 

@@ -8,7 +8,7 @@ import {
   createCableTestRequest,
   describeCableCheck,
   findSlowerPacing,
-} from '../cableTest';
+} from '../checks/cableTest';
 import { createTransferHarness, DX7, LOOPBACK } from './transferHarness';
 
 async function startCableTest(harness, portLabel, pacing?) {

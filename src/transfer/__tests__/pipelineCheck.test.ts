@@ -4,7 +4,7 @@ import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { nodeCrypto } from '@/dev/nodeCrypto';
 import { LoopbackTransport } from '@/src/midi/LoopbackTransport';
 
-import { runPipelineCheck } from '../pipelineCheck';
+import { runPipelineCheck } from '../checks/pipelineCheck';
 
 const messages = [buildDx7Voice({ name: 'BELL' }), ...buildRefaceDxVoice({ name: 'Keys' })];
 const lifecycle = { isBackground: () => false, onChange: () => () => {} };

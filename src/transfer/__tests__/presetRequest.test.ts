@@ -1,8 +1,12 @@
 import { createMonitor } from '@/src/midi/monitor/createMonitor';
-import { findInstrument, listInstruments } from '@/src/sysex/instruments';
+import { findInstrument, listInstruments } from '@/src/sysex/instruments/instruments';
 
-import { buildPresetRequest } from '../presetRequest';
-import { findInstrumentByModel, findInstrumentByPortName, getRememberedChannel } from '../requestTargets';
+import { buildPresetRequest } from '../requests/presetRequest';
+import {
+  findInstrumentByModel,
+  findInstrumentByPortName,
+  getRememberedChannel,
+} from '../requests/requestTargets';
 import { createTransferHarness, DX7, TX81Z } from './transferHarness';
 
 async function setUp(instrumentId, portLabel) {

@@ -1,11 +1,11 @@
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
-import { findInstrument } from '@/src/sysex/instruments';
+import { findInstrument } from '@/src/sysex/instruments/instruments';
 
 import { buildBackupRequest } from '../instrumentBackup/backupRequest';
 import { createInstrumentBackup } from '../instrumentBackup/instrumentBackup';
-import { createReadBackRequest, loadReadBackScope } from '../readBack';
+import { createReadBackRequest, loadReadBackScope } from '../checks/readBack';
 import {
   buildMessage,
   createTransferHarness,

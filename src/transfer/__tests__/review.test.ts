@@ -4,11 +4,11 @@ import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
-import { listInstruments } from '@/src/sysex/instruments';
+import { listInstruments } from '@/src/sysex/instruments/instruments';
 
-import { buildRequestItem, getRememberedChannel } from '../requestTargets';
-import { buildPresetSteps } from '../reviewRequest';
-import { summarizeEffects } from '../summaries';
+import { buildRequestItem, getRememberedChannel } from '../requests/requestTargets';
+import { buildPresetSteps } from '../review/reviewRequest';
+import { summarizeEffects } from '../review/summaries';
 import {
   buildMessage,
   createTransferHarness,

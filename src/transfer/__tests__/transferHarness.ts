@@ -10,10 +10,10 @@ import { createPortDirectory } from '@/src/midi/portDirectory';
 import { createTask } from '@/src/services/createTask';
 import { createReviewLibrary, createReviewSettings } from '@/src/workspace/reviewAdapters';
 
-import { loadLibraryRequest, type LibraryTarget } from '../libraryRequests';
+import { loadLibraryRequest, type LibraryTarget } from '../review/libraryRequests';
 import { STANDARD_PACING, type PacingSettings } from '../pacing';
-import type { ReviewRequest } from '../reviewRequest';
-import { createReviewSession, type ReviewSession } from '../reviewSession';
+import type { ReviewRequest } from '../review/reviewRequest';
+import { createReviewSession, type ReviewSession } from '../review/reviewSession';
 import { createTransferRunner } from '../runner/transferRunner';
 import type { SendOptions } from '../types';
 

@@ -1,16 +1,16 @@
 import { createCapturedMessage } from '@/src/midi/capturedMessage';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { countMessageBytes } from '@/src/sysex/quantities';
-import { convertToStoredForm } from '@/src/sysex/requests';
+import { convertToStoredForm } from '@/src/sysex/instruments/requests';
 
-import { buildRequestItem } from '../requestTargets';
+import { buildRequestItem } from '../requests/requestTargets';
 import {
   buildPresetSteps,
   MAX_UNANSWERED_REQUEST_COUNT,
   type ReviewRequest,
   type ReviewStep,
   type StepReply,
-} from '../reviewRequest';
+} from '../review/reviewRequest';
 import type { BackupPart, InstrumentBackup, PartStatus } from './instrumentBackup';
 
 /** The steps that read one part, and their replies so far. */

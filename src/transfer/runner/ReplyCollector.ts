@@ -3,9 +3,9 @@ import type { IncomingMessage, MidiInput } from '@/src/midi/midiInput';
 import type { Unsubscribe } from '@/src/midi/MidiTransport';
 import type { ConnectedPort } from '@/src/midi/portKeys';
 import { countMessageBytes } from '@/src/sysex/quantities';
-import { matchesReply } from '@/src/sysex/requests';
+import { matchesReply } from '@/src/sysex/instruments/requests';
 
-import type { ReplyExpectation } from '../reviewRequest';
+import type { ReplyExpectation } from '../review/reviewRequest';
 import type { Waiter } from './Waiter';
 
 // The end of the timeout is a separate timer, so input that queued up behind a blocked thread is handled first.

@@ -8,7 +8,11 @@ import type { ConnectedPort } from '@/src/midi/portKeys';
 import type { CryptoService } from '../CryptoService';
 import { computeWireTimeMs, DIN_BYTES_PER_SECOND } from '../pacing';
 import type { PlanStep, TransferPlan } from '../plan';
-import { DEFAULT_REPLY_TIMEOUT_MS, type ReplyExpectation, type TransferListener } from '../reviewRequest';
+import {
+  DEFAULT_REPLY_TIMEOUT_MS,
+  type ReplyExpectation,
+  type TransferListener,
+} from '../review/reviewRequest';
 import type { Receipt, TransferStore } from '../types';
 import { buildReceipt, buildRunningMarker, type StepResult } from './buildReceipt';
 import { MessageSender, SEND_TIMEOUT_MS } from './MessageSender';

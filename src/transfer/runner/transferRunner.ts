@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isFrozenPlan, type TransferPlan } from '../plan';
-import type { TransferListener } from '../reviewRequest';
+import type { TransferListener } from '../review/reviewRequest';
 import type { Receipt } from '../types';
 import { TransferRun, type RunnerDependencies, type TransferProgress } from './TransferRun';
 

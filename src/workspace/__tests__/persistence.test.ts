@@ -7,7 +7,7 @@ import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildNewEntry, buildNoiseMessage, exportBackupBytes } from '@/dev/fixtures/workspace';
 import { MemoryStorage, MemoryWriterLock } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
-import { summarizeMessages } from '@/src/sysex/summarizeMessages';
+import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { createStorageActions } from '@/src/workspace/storageActions';
 import { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
 

@@ -1,8 +1,13 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 
-import { assembleBank, createInitVoice, readPackedVoiceName, type PackedVoice } from '@/src/sysex/banks';
+import {
+  assembleBank,
+  createInitVoice,
+  readPackedVoiceName,
+  type PackedVoice,
+} from '@/src/sysex/patches/banks';
 import { BANK_VOICE_COUNT } from '@/src/sysex/formats/yamaha/dx7Voice';
-import type { BankFamily } from '@/src/sysex/summary';
+import type { BankFamily } from '@/src/sysex/inspection/summary';
 
 import type { BankDraft, BankDraftVoice, NewEntry } from '../entities';
 

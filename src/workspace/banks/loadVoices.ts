@@ -1,10 +1,10 @@
-import { getPackedVoice } from '@/src/sysex/banks';
+import { getPackedVoice } from '@/src/sysex/patches/banks';
 import { BANK_VOICE_COUNT } from '@/src/sysex/formats/yamaha/dx7Voice';
-import type { Inspection } from '@/src/sysex/inspection';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { hasBadChecksum, hasDx7iiData } from '@/src/sysex/patchContext';
+import type { Inspection } from '@/src/sysex/inspection/inspection';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { hasBadChecksum, hasDx7iiData } from '@/src/sysex/patches/patchContext';
 import { formatCount } from '@/src/sysex/quantities';
-import type { BankFamily } from '@/src/sysex/summary';
+import type { BankFamily } from '@/src/sysex/inspection/summary';
 import type { Task } from '@/src/sysex/task';
 
 import { suggestCopyName } from '../createEntryCopy';

@@ -1,4 +1,4 @@
-import type { BankFamily } from '@/src/sysex/summary';
+import type { BankFamily } from '@/src/sysex/inspection/summary';
 
 import type { Entry } from '../entities';
 import { getMetadataText } from '../search/searchEntries';

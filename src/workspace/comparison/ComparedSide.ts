@@ -1,9 +1,9 @@
-import type { Dump, PatchLocation, RecognizedMessage } from '@/src/sysex/descriptor';
-import { getMessageLabel, visitDumps } from '@/src/sysex/dumps';
-import { getFieldAt } from '@/src/sysex/fields';
-import type { Inspection } from '@/src/sysex/inspection';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { formatPatchSlot, getSegmentByteRange, readPatchName } from '@/src/sysex/patchData';
+import type { Dump, PatchLocation, RecognizedMessage } from '@/src/sysex/descriptors/descriptor';
+import { getMessageLabel, visitDumps } from '@/src/sysex/inspection/dumps';
+import { getFieldAt } from '@/src/sysex/inspection/fields';
+import type { Inspection } from '@/src/sysex/inspection/inspection';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { formatPatchSlot, getSegmentByteRange, readPatchName } from '@/src/sysex/patches/patchData';
 import type { Task } from '@/src/sysex/task';
 import type { Message } from '@/src/workspace/entities';
 

@@ -1,5 +1,5 @@
-import { visitDumps } from '@/src/sysex/dumps';
-import { areSoundsEqual, computeFingerprint, readSound, type Sound } from '@/src/sysex/sounds';
+import { visitDumps } from '@/src/sysex/inspection/dumps';
+import { areSoundsEqual, computeFingerprint, readSound, type Sound } from '@/src/sysex/patches/sounds';
 import { createSubtask, type Task } from '@/src/sysex/task';
 import type { Entry } from '@/src/workspace/entities';
 import type { Workspace } from '@/src/workspace/Workspace';

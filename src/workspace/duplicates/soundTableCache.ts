@@ -1,4 +1,4 @@
-import { RECOGNIZER_VERSION } from '@/src/sysex/summarizeMessages';
+import { RECOGNIZER_VERSION } from '@/src/sysex/inspection/summarizeMessages';
 import type { Workspace } from '@/src/workspace/Workspace';
 
 import { EMPTY_SOUND_TABLE, type SoundTable } from './soundIndex';

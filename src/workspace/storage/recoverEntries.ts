@@ -1,9 +1,9 @@
 import { toByteArray } from 'base64-js';
 
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
-import { summarizeMessages } from '@/src/sysex/summarizeMessages';
-import type { SysexSummary } from '@/src/sysex/summary';
+import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
+import type { SysexSummary } from '@/src/sysex/inspection/summary';
 import { RECOVERED_TAG, type Entry } from '@/src/workspace/entities';
 import { buildEntry } from '@/src/workspace/entryFields';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
-import { RECOGNIZER_VERSION } from '@/src/sysex/summarizeMessages';
-import type { SysexSummary } from '@/src/sysex/summary';
+import { RECOGNIZER_VERSION } from '@/src/sysex/inspection/summarizeMessages';
+import type { SysexSummary } from '@/src/sysex/inspection/summary';
 
 /** The derived fields that entries can share. */
 export interface StoredSummary extends Omit<SysexSummary, 'patchNames'> {

@@ -1,5 +1,5 @@
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 
 import { describeByte } from '../describeByte';
 

@@ -7,9 +7,9 @@ import {
   packNibbles,
   packSevenInEight,
 } from '@/dev/fixtures/payloads';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { convertToEditBuffer, extractPatch } from '@/src/sysex/patchOperations';
-import { findReadBackRequest } from '@/src/sysex/requests';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { convertToEditBuffer, extractPatch } from '@/src/sysex/patches/patchOperations';
+import { findReadBackRequest } from '@/src/sysex/instruments/requests';
 
 const listNames = (count: number) => Array.from({ length: count }, (_, index) => `P ${index}`);
 

@@ -1,9 +1,9 @@
 import { parseHex } from '@/dev/fixtures/bytes';
 import { createPatchData, frameMessage } from '@/dev/fixtures/payloads';
 import { formatHexBytes } from '@/src/sysex/hex';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { findInstrument } from '@/src/sysex/instruments';
-import { buildRequestSteps, convertToStoredForm, matchesReply } from '@/src/sysex/requests';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { findInstrument } from '@/src/sysex/instruments/instruments';
+import { buildRequestSteps, convertToStoredForm, matchesReply } from '@/src/sysex/instruments/requests';
 
 const findPreset = (instrumentId: string, presetId: string) =>
   findInstrument(instrumentId)!.requests.find(({ id }) => id === presetId)!;

@@ -8,10 +8,10 @@ import {
   frameMessage,
   packNibbles,
 } from '@/dev/fixtures/payloads';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { convertToEditBuffer, extractPatch, renamePatch } from '@/src/sysex/patchOperations';
-import { buildRequestSteps, findReadBackRequest } from '@/src/sysex/requests';
-import { listSounds } from '@/src/sysex/sounds';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { convertToEditBuffer, extractPatch, renamePatch } from '@/src/sysex/patches/patchOperations';
+import { buildRequestSteps, findReadBackRequest } from '@/src/sysex/instruments/requests';
+import { listSounds } from '@/src/sysex/patches/sounds';
 
 const inspectMessage = (bytes: Uint8Array) => inspectMessages([bytes]).messages[0];
 const listNames = (messages: Uint8Array[]) => inspectMessages(messages).patches.map((patch) => patch.name);

@@ -1,8 +1,8 @@
 import { encodeText } from '@/dev/fixtures/bytes';
 import { createPatchData, frameMessage, packSevenInEight } from '@/dev/fixtures/payloads';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { convertToEditBuffer, renamePatch } from '@/src/sysex/patchOperations';
-import { listSounds } from '@/src/sysex/sounds';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { convertToEditBuffer, renamePatch } from '@/src/sysex/patches/patchOperations';
+import { listSounds } from '@/src/sysex/patches/sounds';
 
 const buildDump = (header: string, length: number, names: Record<number, string>) =>
   frameMessage(header, packSevenInEight(createPatchData(length, names, 0xff)));

@@ -7,11 +7,11 @@ import {
   packNibbles,
   packSevenInEight,
 } from '@/dev/fixtures/payloads';
-import { setDeviceChannel } from '@/src/sysex/deviceChannel';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { convertToEditBuffer, findPatchNameProblem, renamePatch } from '@/src/sysex/patchOperations';
-import { findReadBackRequest } from '@/src/sysex/requests';
-import { listSounds } from '@/src/sysex/sounds';
+import { setDeviceChannel } from '@/src/sysex/transformations/deviceChannel';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { convertToEditBuffer, findPatchNameProblem, renamePatch } from '@/src/sysex/patches/patchOperations';
+import { findReadBackRequest } from '@/src/sysex/instruments/requests';
+import { listSounds } from '@/src/sysex/patches/sounds';
 
 type Names = Record<number, string>;
 type BuildPatch = (header: string, names: Names) => Uint8Array;

@@ -1,5 +1,5 @@
 import { parseHex } from '@/dev/fixtures/bytes';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 
 it.each([
   ['minilogue global settings', 'stored', 'F0 42 30 00 01 2C 51'],

@@ -1,5 +1,5 @@
 import { SUM_CHECKSUM } from '@/src/sysex/codecs/sumChecksum';
-import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName, createFallbackType, DEFAULT_GAP } from '@/src/sysex/formats/commonFields';
 import { replaceHeader } from '@/src/sysex/formats/messageBuilders';
 import {

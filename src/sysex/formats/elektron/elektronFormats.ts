@@ -1,5 +1,5 @@
 import { REVERSED_SEVEN_IN_EIGHT_CODEC } from '@/src/sysex/codecs/sevenInEight';
-import type { ChecksumLayout, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { ChecksumLayout, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createFallbackType, DEFAULT_GAP, NUL_TERMINATED_CHARSET } from '@/src/sysex/formats/commonFields';
 import { createSimpleRequest, DEVICE_NUMBER_FIELD } from '@/src/sysex/formats/simpleRequests';
 import { formatOrdinal } from '@/src/sysex/formats/slotLabels';

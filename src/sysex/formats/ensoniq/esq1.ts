@@ -1,10 +1,10 @@
 import { NIBBLE_CODEC } from '@/src/sysex/codecs/nibbles';
 import { encodePayload } from '@/src/sysex/codecs/PayloadCodec';
-import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createFallbackType, DEFAULT_GAP } from '@/src/sysex/formats/commonFields';
 import { buildMessage } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';
-import { ASCII_CHARSET } from '@/src/sysex/names';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 
 const HEADER = 'F0 0F 02 0n';
 const CONTEXT = { gap: DEFAULT_GAP, device: { offset: 3, mask: 0x0f } };

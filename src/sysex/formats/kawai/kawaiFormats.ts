@@ -1,5 +1,10 @@
-import { sumDataBytes } from '@/src/sysex/checksums';
-import type { ChecksumAlgorithm, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import { sumDataBytes } from '@/src/sysex/inspection/checksums';
+import type {
+  ChecksumAlgorithm,
+  MessageType,
+  PatchKind,
+  SysexFormat,
+} from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName, createFallbackType, createSuggestedGap } from '@/src/sysex/formats/commonFields';
 import { buildMessage, extendHeader } from '@/src/sysex/formats/messageBuilders';
 import {

@@ -1,4 +1,4 @@
-import type { MessageType, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createFallbackType, createSuggestedGap, createWriteLayout } from '@/src/sysex/formats/commonFields';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';
 import { formatOctalSlot } from '@/src/sysex/formats/slotLabels';

@@ -1,4 +1,4 @@
-import type { DeviceField, MessageType } from '@/src/sysex/descriptor';
+import type { DeviceField, MessageType } from '@/src/sysex/descriptors/descriptor';
 
 /** The global MIDI channel is the low nibble of byte 2 in every Korg header. */
 export const KORG_DEVICE: DeviceField = { offset: 2, mask: 0x0f };

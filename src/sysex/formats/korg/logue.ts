@@ -1,10 +1,10 @@
 import { SEVEN_IN_EIGHT_CODEC } from '@/src/sysex/codecs/sevenInEight';
-import type { MessageType, NameField, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, NameField, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createFallbackType, DEFAULT_GAP } from '@/src/sysex/formats/commonFields';
 import { replaceHeader } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';
 import { formatOrdinal } from '@/src/sysex/formats/slotLabels';
-import { ASCII_CHARSET } from '@/src/sysex/names';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 
 import { createStatusTypes, KORG_CHANNEL_STEP, KORG_DEVICE } from './korgCommon';
 

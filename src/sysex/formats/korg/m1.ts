@@ -1,6 +1,6 @@
 import { encodePayload } from '@/src/sysex/codecs/PayloadCodec';
 import { SEVEN_IN_EIGHT_CODEC } from '@/src/sysex/codecs/sevenInEight';
-import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName, createFallbackType, createSuggestedGap } from '@/src/sysex/formats/commonFields';
 import { buildMessage } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';

@@ -1,7 +1,7 @@
 import { NIBBLE_CODEC } from '@/src/sysex/codecs/nibbles';
 import { encodePayload } from '@/src/sysex/codecs/PayloadCodec';
 import { SUM_CHECKSUM } from '@/src/sysex/codecs/sumChecksum';
-import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createFallbackType, DEFAULT_GAP, NUL_TERMINATED_CHARSET } from '@/src/sysex/formats/commonFields';
 import { buildMessage } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, type SimpleRequest } from '@/src/sysex/formats/simpleRequests';

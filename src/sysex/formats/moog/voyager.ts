@@ -1,6 +1,6 @@
 import { BIT_STREAM_CODEC } from '@/src/sysex/codecs/bitStream';
 import { encodePayload } from '@/src/sysex/codecs/PayloadCodec';
-import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName, createFallbackType, DEFAULT_GAP } from '@/src/sysex/formats/commonFields';
 import { buildMessage } from '@/src/sysex/formats/messageBuilders';
 import {

@@ -1,4 +1,4 @@
-import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName, createFallbackType, DEFAULT_GAP } from '@/src/sysex/formats/commonFields';
 import { extendHeader } from '@/src/sysex/formats/messageBuilders';
 import {

@@ -1,10 +1,15 @@
 import { NIBBLE_CODEC } from '@/src/sysex/codecs/nibbles';
-import type { ChecksumAlgorithm, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type {
+  ChecksumAlgorithm,
+  MessageType,
+  PatchKind,
+  SysexFormat,
+} from '@/src/sysex/descriptors/descriptor';
 import { createFallbackType, createSuggestedGap } from '@/src/sysex/formats/commonFields';
 import { replaceHeader } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';
 import { padNumber } from '@/src/sysex/formats/slotLabels';
-import { ASCII_CHARSET } from '@/src/sysex/names';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 
 const HEADER = 'F0 10 06';
 const EDIT_BUFFER_HEADER = `${HEADER} 0D 00`;

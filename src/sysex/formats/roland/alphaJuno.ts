@@ -7,7 +7,7 @@ import type {
   PatchLocation,
   RecognizedMessage,
   SysexFormat,
-} from '@/src/sysex/descriptor';
+} from '@/src/sysex/descriptors/descriptor';
 import { formatOctalSlot } from '@/src/sysex/formats/slotLabels';
 
 import { OPCODE_FORMAT_FIELDS } from './opcodeFormats';

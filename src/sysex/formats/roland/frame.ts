@@ -1,8 +1,8 @@
-import { createComplementChecksum } from '@/src/sysex/checksums';
+import { createComplementChecksum } from '@/src/sysex/inspection/checksums';
 import { encodeAddress } from '@/src/sysex/codecs/addressMap';
-import type { ChecksumLayout, DeviceField, Gap, MessageType } from '@/src/sysex/descriptor';
+import type { ChecksumLayout, DeviceField, Gap, MessageType } from '@/src/sysex/descriptors/descriptor';
 import { buildMessage } from '@/src/sysex/formats/messageBuilders';
-import type { ChannelField } from '@/src/sysex/instrumentDescriptor';
+import type { ChannelField } from '@/src/sysex/descriptors/instrumentDescriptor';
 
 // Frame: F0 41 <device ID> <model ID> <command> <address> <data or size> <checksum> F7.
 

@@ -1,4 +1,4 @@
-import type { PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName } from '@/src/sysex/formats/commonFields';
 import { formatOctalSlot } from '@/src/sysex/formats/slotLabels';
 

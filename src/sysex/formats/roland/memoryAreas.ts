@@ -6,7 +6,7 @@ import type {
   PatchLocation,
   RecognizedMessage,
   SysexFormat,
-} from '@/src/sysex/descriptor';
+} from '@/src/sysex/descriptors/descriptor';
 import { SYSEX_END } from '@/src/sysex/framing/statusBytes';
 
 import { buildDataSet, createRolandType, getDataSetHeader, ROLAND_DEVICE } from './frame';

@@ -1,4 +1,4 @@
-import type { MessageType, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName, createWriteLayout, DEFAULT_GAP } from '@/src/sysex/formats/commonFields';
 import { formatGroupedOctalSlot } from '@/src/sysex/formats/slotLabels';
 

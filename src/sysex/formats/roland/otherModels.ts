@@ -1,4 +1,4 @@
-import type { MessageType, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createSuggestedGap } from '@/src/sysex/formats/commonFields';
 
 import {

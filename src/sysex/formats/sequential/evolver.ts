@@ -1,5 +1,5 @@
 import { SEVEN_IN_EIGHT_CODEC } from '@/src/sysex/codecs/sevenInEight';
-import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName, createFallbackType } from '@/src/sysex/formats/commonFields';
 import { extendHeader, replaceHeader } from '@/src/sysex/formats/messageBuilders';
 import {

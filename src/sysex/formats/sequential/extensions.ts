@@ -1,5 +1,5 @@
 import { SEVEN_IN_EIGHT_CODEC } from '@/src/sysex/codecs/sevenInEight';
-import type { MessageType, PatchKind } from '@/src/sysex/descriptor';
+import type { MessageType, PatchKind } from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName } from '@/src/sysex/formats/commonFields';
 import { replaceHeader } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest } from '@/src/sysex/formats/simpleRequests';

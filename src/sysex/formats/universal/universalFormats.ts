@@ -1,9 +1,15 @@
-import type { ChecksumLayout, Gap, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type {
+  ChecksumLayout,
+  Gap,
+  MessageType,
+  PatchKind,
+  SysexFormat,
+} from '@/src/sysex/descriptors/descriptor';
 import { findIdentityModel } from '@/src/sysex/formats/identityModels';
 import { formatHexBytes } from '@/src/sysex/hex';
-import { getManufacturerName } from '@/src/sysex/manufacturers';
-import { ASCII_CHARSET } from '@/src/sysex/names';
-import { createRequestStep } from '@/src/sysex/requestSteps';
+import { getManufacturerName } from '@/src/sysex/inspection/manufacturers';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
+import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
 
 const ALL_DEVICES = 0x7f;
 const IDENTITY_REPLY_HEADER = 'F0 7E xx 06 02';

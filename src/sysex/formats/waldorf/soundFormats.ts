@@ -1,5 +1,5 @@
 import { SUM_CHECKSUM } from '@/src/sysex/codecs/sumChecksum';
-import type { ChecksumLayout, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { ChecksumLayout, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName, createFallbackType } from '@/src/sysex/formats/commonFields';
 import { buildMessage, extendHeader } from '@/src/sysex/formats/messageBuilders';
 import {

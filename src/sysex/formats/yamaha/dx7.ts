@@ -1,4 +1,4 @@
-import type { MessageType, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import {
   BANK_VOICE_COUNT,
   DX7_BANK_FORMAT_BYTE,

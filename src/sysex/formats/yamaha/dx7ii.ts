@@ -1,4 +1,4 @@
-import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { ASCII_HEX_CODEC } from './asciiHex';
 import { DX7_BANK_REQUEST, DX7_BANK_TYPE, DX7_FORMAT, DX7_VOICE_REQUEST, DX7_VOICE_TYPE } from './dx7';
 import { BANK_VOICE_COUNT } from './dx7Voice';

@@ -1,5 +1,5 @@
-import type { MessageType, SysexFormat } from '@/src/sysex/descriptor';
-import type { InstrumentDefinition } from '@/src/sysex/instrumentDescriptor';
+import type { MessageType, SysexFormat } from '@/src/sysex/descriptors/descriptor';
+import type { InstrumentDefinition } from '@/src/sysex/descriptors/instrumentDescriptor';
 import { BANK_VOICE_COUNT, PACKED_VOICE_LENGTH } from './dx7Voice';
 import {
   ACED2_TAG,

@@ -1,5 +1,5 @@
-import type { NameField, PatchKind } from '@/src/sysex/descriptor';
-import { encodeName } from '@/src/sysex/names';
+import type { NameField, PatchKind } from '@/src/sysex/descriptors/descriptor';
+import { encodeName } from '@/src/sysex/patches/names';
 import { INIT_VOICE_NAME, PACKED_VOICE_LENGTH } from './dx7Voice';
 import { buildBulkMessage, DX_CHARSET } from './frame';
 import { createParameterTable, listNumberedRows, repeatRows } from './parameterTable';

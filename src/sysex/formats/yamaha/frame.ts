@@ -1,4 +1,4 @@
-import { createComplementChecksum, writeUint14 } from '@/src/sysex/checksums';
+import { createComplementChecksum, writeUint14 } from '@/src/sysex/inspection/checksums';
 import type {
   ChecksumLayout,
   ChecksumRange,
@@ -6,11 +6,11 @@ import type {
   Gap,
   MessageType,
   NameCharset,
-} from '@/src/sysex/descriptor';
+} from '@/src/sysex/descriptors/descriptor';
 import { formatHexByte, formatHexBytes } from '@/src/sysex/hex';
-import { MIDI_CHANNEL_FIELD, type RequestPreset } from '@/src/sysex/instrumentDescriptor';
-import { ASCII_CHARSET } from '@/src/sysex/names';
-import { createRequestStep } from '@/src/sysex/requestSteps';
+import { MIDI_CHANNEL_FIELD, type RequestPreset } from '@/src/sysex/descriptors/instrumentDescriptor';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
+import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
 
 export const YAMAHA_CHECKSUM = createComplementChecksum('Yamaha');
 const YAMAHA_DEVICE: DeviceField = { offset: 2, mask: 0x0f };

@@ -1,4 +1,4 @@
-import type { FieldInfo } from '@/src/sysex/descriptor';
+import type { FieldInfo } from '@/src/sysex/descriptors/descriptor';
 
 /** One parameter and its position in the packed record. Without `bitCount` it fills its byte. */
 export type ParameterRow = readonly [

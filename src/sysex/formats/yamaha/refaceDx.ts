@@ -1,7 +1,11 @@
-import type { FieldInfo, Gap, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
-import { MIDI_CHANNEL_FIELD, type RequestPreset, type RequestStep } from '@/src/sysex/instrumentDescriptor';
-import { ASCII_CHARSET } from '@/src/sysex/names';
-import { createRequestStep } from '@/src/sysex/requestSteps';
+import type { FieldInfo, Gap, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
+import {
+  MIDI_CHANNEL_FIELD,
+  type RequestPreset,
+  type RequestStep,
+} from '@/src/sysex/descriptors/instrumentDescriptor';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
+import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
 import { buildRequestBytes, replaceAddress, YAMAHA_CHECKSUM, YAMAHA_FORMAT_DEFAULTS } from './frame';
 import { REFACE_DX_FIELDS } from './refaceDxFields';
 

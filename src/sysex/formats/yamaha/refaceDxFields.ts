@@ -1,4 +1,4 @@
-import type { FieldInfo } from '@/src/sysex/descriptor';
+import type { FieldInfo } from '@/src/sysex/descriptors/descriptor';
 
 function defineField(name: string, maxValue = 127, minValue = 0): FieldInfo {
   return { name, range: [minValue, maxValue] };

@@ -1,4 +1,4 @@
-import type { NameField, PatchKind, SysexFormat } from '@/src/sysex/descriptor';
+import type { NameField, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import {
   BANK_GAP,
   buildBulkMessage,

@@ -1,4 +1,4 @@
-import type { Gap, MessageType, SysexFormat } from '@/src/sysex/descriptor';
+import type { Gap, MessageType, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { COUNTED_CHECKSUM, YAMAHA_FORMAT_DEFAULTS } from './frame';
 
 export const XG_BULK_GAP: Gap = { ms: 120, source: 'suggested' };

@@ -1,4 +1,4 @@
-import type { SysexFormat } from '@/src/sysex/descriptor';
+import type { SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { DX7_FORMAT, TX7_PERFORMANCE_FORMAT } from './dx7';
 import { DX7II_FORMAT, TX802_FORMAT } from './dx7ii';
 import { FB01_FORMAT } from './fb01';

@@ -1,6 +1,6 @@
 import { DROPPED_BYTE_FAULT } from '@/dev/createDevRig';
 import { createMonitor } from '@/src/midi/monitor/createMonitor';
-import { findInstrument, listInstruments } from '@/src/sysex/instruments';
+import { findInstrument, listInstruments } from '@/src/sysex/instruments/instruments';
 import { loadInstrumentBackup, saveInstrumentBackup } from '@/src/workspace/instrumentBackups';
 
 import { createTransferHarness } from '../../__tests__/transferHarness';

@@ -1,13 +1,13 @@
 import { computeComplementChecksum, corruptChecksum, encodeText, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice, buildDx7VoiceData } from '@/dev/fixtures/dx7';
 import { buildTaggedDump, buildYamahaDump } from '@/dev/fixtures/yamaha';
-import { getFieldAt } from '@/src/sysex/fields';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { extractPatch } from '@/src/sysex/patchOperations';
-import { findReadBackRequest } from '@/src/sysex/requests';
-import { areSoundsEqual, computeFingerprint, listSounds } from '@/src/sysex/sounds';
-import { summarizeMessages } from '@/src/sysex/summarizeMessages';
-import { getVoiceParameters } from '@/src/sysex/voiceParameters';
+import { getFieldAt } from '@/src/sysex/inspection/fields';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { extractPatch } from '@/src/sysex/patches/patchOperations';
+import { findReadBackRequest } from '@/src/sysex/instruments/requests';
+import { areSoundsEqual, computeFingerprint, listSounds } from '@/src/sysex/patches/sounds';
+import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
+import { getVoiceParameters } from '@/src/sysex/patches/voiceParameters';
 
 test('a bank reports every Inspector field', () => {
   const { messages, patches } = inspectMessages([buildDx7Bank({ channel: 6 })]);

@@ -1,7 +1,7 @@
 import { computeComplementChecksum, encodeText, parseHex } from '@/dev/fixtures/bytes';
 import { buildTaggedDump } from '@/dev/fixtures/yamaha';
-import { inspectMessages } from '@/src/sysex/inspectMessages';
-import { convertToEditBuffer, extractPatch } from '@/src/sysex/patchOperations';
+import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { convertToEditBuffer, extractPatch } from '@/src/sysex/patches/patchOperations';
 
 const appendChecksum = (data) => [...data, computeComplementChecksum(data)];
 
