@@ -38,6 +38,20 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/', '**/expo-env.d.ts'] },
   expoConfig,
   {
+    rules: {
+      // Node built-ins, packages, `@/` paths, then relative paths, each in alphabetical order.
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'never',
+        },
+      ],
+    },
+    settings: { 'import/internal-regex': '^@/' },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Chip } from '@/src/components/common/Chip';
 import { IconButton } from '@/src/components/common/IconButton';
 import { ScreenScroll } from '@/src/components/common/ScreenScroll';
 import { colors } from '@/src/theme/colors';
 import { layoutStyles, radii, sizes, spacing } from '@/src/theme/layout';
-
 import type { DevRig } from './createDevRig';
 import { DeviceControls } from './panel/DeviceControls';
 import { ReceivedMessages } from './panel/ReceivedMessages';

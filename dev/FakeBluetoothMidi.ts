@@ -7,7 +7,6 @@ import {
 } from '@/src/midi/BluetoothMidi';
 import type { Clock } from '@/src/midi/Clock';
 import type { Unsubscribe } from '@/src/midi/MidiTransport';
-
 import type { FakeMidiDevice } from './FakeMidiDevice';
 import type { FakeMidiTransport } from './FakeMidiTransport';
 

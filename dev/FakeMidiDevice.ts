@@ -1,7 +1,6 @@
 import type { Clock } from '@/src/midi/Clock';
 import { Emitter } from '@/src/midi/Emitter';
 import type { MidiInputEvent, MidiPort, Unsubscribe } from '@/src/midi/MidiTransport';
-
 import { FakeCable, type WireChunk } from './FakeCable';
 import { WireDecoder, type WireMessage } from './WireDecoder';
 

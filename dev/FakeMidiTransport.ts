@@ -9,7 +9,6 @@ import {
   type MidiTransport,
   type Unsubscribe,
 } from '@/src/midi/MidiTransport';
-
 import { FakeMidiDevice, type FakeDeviceOptions } from './FakeMidiDevice';
 
 /** What happens to one send() call. A stalled call never settles, and only a delayed one delivers its bytes. */

@@ -1,6 +1,5 @@
 import type { Clock } from '@/src/midi/Clock';
 import type { MidiCapabilities } from '@/src/midi/MidiTransport';
-
 import type { CableFault } from './FakeCable';
 import type { FakeDeviceOptions, FakeMidiDevice } from './FakeMidiDevice';
 import { FakeMidiTransport } from './FakeMidiTransport';

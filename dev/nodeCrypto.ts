@@ -1,5 +1,4 @@
 import { createHash, randomUUID } from 'node:crypto';
-
 import type { CryptoService } from '@/src/transfer/CryptoService';
 
 export const nodeCrypto: CryptoService = {

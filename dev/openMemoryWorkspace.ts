@@ -1,7 +1,6 @@
 import { createWorkspace } from '@/src/workspace/createWorkspace';
 import type { Workspace } from '@/src/workspace/Workspace';
 import type { WorkspaceDependencies } from '@/src/workspace/WorkspaceCore';
-
 import { ManualClock } from './clocks/ManualClock';
 import { MemoryRecoveryFiles, MemoryStorage, MemoryWriterLock } from './MemoryStorage';
 import { nodeCrypto } from './nodeCrypto';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { setBackupVersion } from '@/dev/fixtures/backupVersion';
+import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import type { AppDriver } from './support/AppDriver';
 import { exportBackup, importBackup, openBackupScreen } from './support/backup';
 import { expect, test } from './support/test';

@@ -1,6 +1,5 @@
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildPackedFourOpVoice } from '@/dev/fixtures/fourOp';
-
 import { saveBank, searchVoicePicker } from './support/bankBuilder';
 import { expect, test } from './support/test';
 

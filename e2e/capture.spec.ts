@@ -1,5 +1,4 @@
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
-
 import type { AppDriver } from './support/AppDriver';
 import { getCaptureRows, reviewInstrumentBackup, setCableFault, transmitPanelDump } from './support/capture';
 import { expect, test } from './support/test';

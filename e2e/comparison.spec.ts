@@ -1,6 +1,5 @@
 import { joinMessages } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
-
 import { expectEntryNames, searchLibrary, tagEntry } from './support/library';
 import { saveSnapshot, selectSnapshots } from './support/snapshots';
 import { expect, test } from './support/test';

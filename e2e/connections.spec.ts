@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
-
 import { buildDx7Voice } from '@/dev/fixtures/dx7';
-
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/test';
 import { chooseDestination, completeTransfer } from './support/transfer';

@@ -1,6 +1,5 @@
 import { corruptChecksum, joinMessages, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Voice } from '@/dev/fixtures/dx7';
-
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/test';
 

@@ -1,8 +1,6 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
-
 import { corruptChecksum } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
-
 import { expect, test } from './support/test';
 
 const BANK = buildDx7Bank({ names: ['WARM PAD'] });

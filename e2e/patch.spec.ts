@@ -2,7 +2,6 @@ import { joinMessages } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice, buildDx7VoiceData } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
-
 import { expectEntryNames } from './support/library';
 import { expect, test } from './support/test';
 import { chooseDestination, completeTransfer, getAcceptedBytes } from './support/transfer';

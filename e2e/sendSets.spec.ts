@@ -1,6 +1,5 @@
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
-
 import type { AppDriver } from './support/AppDriver';
 import { configureSetItem, createSendSet, getSetItems, openSetItem, submitSetName } from './support/sendSets';
 import { expect, test } from './support/test';

@@ -1,6 +1,5 @@
 import { parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
-
 import { expect, test } from './support/test';
 import {
   chooseDestination,

@@ -1,5 +1,4 @@
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
-
 import { expect, test } from './support/test';
 import {
   completeTransfer,

@@ -1,6 +1,5 @@
 const fs = require('node:fs');
 const path = require('node:path');
-
 const { IOSConfig } = require('expo/config-plugins');
 
 const SOURCE_DIRECTORY = path.join(path.dirname(module.filename), 'appIntents');

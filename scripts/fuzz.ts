@@ -1,7 +1,6 @@
 // Runs mutated inputs through the readers: npm run fuzz -- [--target NAME] [--runs COUNT] [--first INDEX]
 import { parseArgs } from 'node:util';
 import { Worker } from 'node:worker_threads';
-
 import { BACKUP_READER_TARGET } from '@/dev/fuzzing/backupReaderTarget';
 import { FILE_READER_TARGET } from '@/dev/fuzzing/fileReaderTarget';
 import { type FuzzTarget, runFuzzTarget } from '@/dev/fuzzing/runFuzzTarget';

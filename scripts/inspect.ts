@@ -3,7 +3,6 @@ import { readImportFiles } from '@/src/import/readImportFiles';
 import type { ImportResult } from '@/src/import/types';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { BLOCKING_TASK } from '@/src/sysex/task';
-
 import { openDiskFile } from './openDiskFile';
 
 function formatResult(result: ImportResult): string {

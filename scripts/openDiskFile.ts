@@ -1,6 +1,5 @@
 import { open, stat } from 'node:fs/promises';
 import path from 'node:path';
-
 import type { ImportFile } from '@/src/import/types';
 
 /** Adapts a path to the import code. For a missing or unreadable file, readBytes rejects. */

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { EntryMessagesLoader } from '@/src/components/hexEditor/EntryMessagesLoader';
 import { HEX_EDITOR_TITLE, HexEditor } from '@/src/components/hexEditor/HexEditor';
 

@@ -1,5 +1,4 @@
 import { createTestMessage } from '@/src/midi/__tests__/midiHarness';
-
 import { createAcceleratedClock } from '../clocks/createAcceleratedClock';
 import { ManualClock } from '../clocks/ManualClock';
 import { FakeMidiTransport } from '../FakeMidiTransport';

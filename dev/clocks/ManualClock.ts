@@ -1,5 +1,4 @@
 import type { Clock } from '@/src/midi/Clock';
-
 import { TimerQueue } from './TimerQueue';
 
 /** Event-loop turns that runUntilSettled allows for asynchronous work that uses no timer of this clock. */

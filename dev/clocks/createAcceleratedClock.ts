@@ -1,5 +1,4 @@
 import type { Clock } from '@/src/midi/Clock';
-
 import { TimerQueue } from './TimerQueue';
 
 /** Browsers delay nested timers by at least this much, so shorter waits use one event-loop turn instead. */

@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-
 import { createMemoryFile } from '@/src/import/fileAccess';
 import { previewBackup } from '@/src/workspace/backup/previewBackup';
 import { BackupRefusedError } from '@/src/workspace/backup/types';
 import type { Workspace } from '@/src/workspace/Workspace';
-
-import { createCountingCrypto } from '../nodeCrypto';
 import { exportBackupBytes, populateWorkspace } from '../fixtures/workspace';
+import { createCountingCrypto } from '../nodeCrypto';
 import { openMemoryWorkspace } from '../openMemoryWorkspace';
 import type { FuzzTarget } from './runFuzzTarget';
 

@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
-
 import { strToU8, zipSync } from 'fflate';
-
 import { createMemoryFile } from '@/src/import/fileAccess';
 import { readImportFiles } from '@/src/import/readImportFiles';
 import { listByteProblems } from '@/src/sysex/editor/byteProblems';
@@ -9,7 +7,6 @@ import { formatHexBytes, formatHexOffset } from '@/src/sysex/hex';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { listRepairs } from '@/src/sysex/repair/repairs';
 import { BLOCKING_TASK } from '@/src/sysex/task';
-
 import { joinMessages, parseHex } from '../fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '../fixtures/dx7';
 import { buildFourOpVoice } from '../fixtures/fourOp';

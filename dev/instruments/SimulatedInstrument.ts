@@ -1,5 +1,4 @@
 import type { Clock } from '@/src/midi/Clock';
-
 import type { FakeMidiDevice } from '../FakeMidiDevice';
 
 const REPLY_DELAY_MS = 15;

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import type { ButtonAction } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
 import { Chip } from '@/src/components/common/Chip';
 import { CheckRow } from '@/src/components/common/Row';
 import { layoutStyles } from '@/src/theme/layout';
-
 import { DROPPED_BYTE_FAULT, type DevRig } from '../createDevRig';
 import type { FakeCable } from '../FakeCable';
 import type { FakeMidiDevice } from '../FakeMidiDevice';

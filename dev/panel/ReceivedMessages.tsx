@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import { formatHexBytes } from '@/src/sysex/hex';
 import { formatByteCount, formatCount } from '@/src/sysex/quantities';
-
 import type { FakeMidiDevice } from '../FakeMidiDevice';
 import { usePolledValue } from './usePolledValue';
 

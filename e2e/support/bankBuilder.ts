@@ -1,5 +1,4 @@
 import { expect, type Locator } from '@playwright/test';
-
 import type { AppDriver } from './AppDriver';
 
 /** Searches the open voice picker for a query with one match, and returns its checkbox. */

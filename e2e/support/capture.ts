@@ -1,8 +1,6 @@
 import { expect, type Locator } from '@playwright/test';
-
 import type { DevRig } from '@/dev/createDevRig';
 import type { CableFault } from '@/dev/FakeCable';
-
 import type { AppDriver } from './AppDriver';
 
 type InstrumentName = keyof DevRig['instruments'];

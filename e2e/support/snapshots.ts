@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-
 import type { AppDriver } from './AppDriver';
 
 /** Completes the open snapshot sheet. */

@@ -1,8 +1,6 @@
 import { expect } from '@playwright/test';
-
 import { joinMessages } from '@/dev/fixtures/bytes';
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
-
 import type { AppDriver } from './AppDriver';
 
 /** In Review, chooses the port of the first card whose destination is missing or, without one, of the first card. */

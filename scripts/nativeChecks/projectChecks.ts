@@ -2,10 +2,8 @@ import assert from 'node:assert/strict';
 import { copyFileSync, existsSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
-
 import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
-
 import { assertSameMembers, listFiles, PROJECT_ROOT, readText, runPackageScript } from './support';
 
 /** The permissions of a release build, with maxSdkVersion where it applies. docs/platforms.md gives the use of each. */

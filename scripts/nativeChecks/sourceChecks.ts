@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-
 import swift from '@ast-grep/lang-swift';
 import { Lang, parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
-
 import { BLUETOOTH_ERROR_CODES, MIDI_ERROR_CODES } from '@/modules/system-midi/src/nativeErrors';
-
 import { assertSameMembers, listFiles, PROJECT_ROOT, readText } from './support';
 
 const MODULE_DIRECTORY = 'modules/system-midi';

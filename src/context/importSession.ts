@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-
 import type { ImportFile } from '@/src/import/types';
 import type { Clock } from '@/src/midi/Clock';
 import { createTask } from '@/src/services/createTask';

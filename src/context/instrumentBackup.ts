@@ -1,6 +1,5 @@
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
-
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { setUnloadGuard } from '@/src/services/unloadGuard';
 import type { Instrument } from '@/src/sysex/instruments/instruments';
@@ -10,7 +9,6 @@ import {
   saveInstrumentBackup,
   type SavedInstrumentBackup,
 } from '@/src/workspace/instrumentBackups';
-
 import { memoizePerServices, useServices } from './services';
 import { useOpenReview } from './transfer';
 import { getWorkspace, useEntry, useWorkspace } from './workspace';

@@ -1,9 +1,7 @@
 import { useStore } from 'zustand';
-
 import type { Capture } from '@/src/midi/monitor/captures';
 import { createMonitor, type Monitor } from '@/src/midi/monitor/createMonitor';
 import { setUnloadGuard } from '@/src/services/unloadGuard';
-
 import { getMidiInput, getPortDirectory } from './ports';
 import { memoizePerServices, useServices } from './services';
 import { getWorkspace } from './workspace';

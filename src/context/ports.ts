@@ -1,9 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-
 import { createMidiInput } from '@/src/midi/midiInput';
 import { createPortDirectory, type PortDirectory, type PortDirectoryState } from '@/src/midi/portDirectory';
-
 import { memoizePerServices, useServices } from './services';
 
 export const getPortDirectory = memoizePerServices(({ midi, crypto, lifecycle }) => {

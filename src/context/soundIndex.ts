@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-
 import { toStoppedTaskValue, type TaskValue } from '@/src/hooks/useTaskValue';
 import { createTask } from '@/src/services/createTask';
 import type { Services } from '@/src/services/Services';
@@ -9,7 +8,6 @@ import { SoundIndexer } from '@/src/workspace/duplicates/SoundIndexer';
 import { findSoundLocations, getSoundId } from '@/src/workspace/duplicates/soundQueries';
 import type { Entry } from '@/src/workspace/entities';
 import type { EntryPatch } from '@/src/workspace/search/searchPatches';
-
 import { memoizePerServices, useServices } from './services';
 import { getWorkspace, useWorkspaceState } from './workspace';
 

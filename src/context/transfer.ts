@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
-
 import { createTask } from '@/src/services/createTask';
 import type { Services } from '@/src/services/Services';
 import type { ReviewLibrary } from '@/src/transfer/review/libraryRequests';
@@ -8,7 +7,6 @@ import type { ReviewRequest } from '@/src/transfer/review/reviewRequest';
 import type { ReviewDependencies } from '@/src/transfer/review/reviewSession';
 import { createTransferRunner } from '@/src/transfer/runner/transferRunner';
 import { createReviewLibrary, createReviewSettings } from '@/src/workspace/reviewAdapters';
-
 import { getMidiInput, getPortDirectory } from './ports';
 import { memoizePerServices, useServices } from './services';
 import { getWorkspace } from './workspace';

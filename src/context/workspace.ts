@@ -1,10 +1,8 @@
 import { useStore } from 'zustand';
-
 import { useAsyncValue, type AsyncValue } from '@/src/hooks/useAsyncValue';
 import { createWorkspace } from '@/src/workspace/createWorkspace';
 import type { Entry, Message } from '@/src/workspace/entities';
 import type { Workspace, WorkspaceState } from '@/src/workspace/Workspace';
-
 import { memoizePerServices, useServices } from './services';
 
 export const getWorkspace = memoizePerServices(createWorkspace);

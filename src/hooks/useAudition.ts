@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-
 import { memoizePerServices, useServices } from '@/src/context/services';
 import { getTransferRunner } from '@/src/context/transfer';
 import { createAudition, type Audition } from '@/src/transfer/audition';

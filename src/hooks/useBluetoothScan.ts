@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-
 import { useServices } from '@/src/context/services';
 import type {
   BluetoothDevice,

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { useServices } from '@/src/context/services';
 import { createPipelineInput } from '@/src/data/samples/samples';
 import { announceMessage } from '@/src/services/announce';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { getPortDirectory } from '@/src/context/ports';
 import { useServices } from '@/src/context/services';
 import { findOpenRequest, getReviewDependencies, getReviewLibrary } from '@/src/context/transfer';
@@ -12,7 +11,6 @@ import {
   type RequestResult,
 } from '@/src/transfer/review/libraryRequests';
 import { createReviewSession, type ReviewSession } from '@/src/transfer/review/reviewSession';
-
 import { useAsyncValue, type AsyncValue } from './useAsyncValue';
 
 export type ReviewParams = Partial<

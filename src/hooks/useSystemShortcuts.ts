@@ -3,7 +3,6 @@ import { useQuickActionRouting } from 'expo-quick-actions/router';
 import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-
 import { useServices } from '@/src/context/services';
 import { useWorkspace } from '@/src/context/workspace';
 import { writeIntentCatalog } from '@/src/services/shortcuts/intentCatalog';

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-
 import { useServices } from '@/src/context/services';
 import { createTask } from '@/src/services/createTask';
 import { TaskCancelledError, type Task } from '@/src/sysex/task';

@@ -1,5 +1,4 @@
 import { formatCount } from '@/src/sysex/quantities';
-
 import { ImportError } from './ImportError';
 import { MAX_FILE_MESSAGES } from './limits';
 import { clearChecksumBit, removeLengthField } from './raw/restoreFrame';

@@ -1,5 +1,4 @@
 import { formatInteger } from '@/src/sysex/quantities';
-
 import {
   MAX_FILE_BYTES,
   MAX_FILE_MESSAGES,

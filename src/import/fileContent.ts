@@ -1,6 +1,5 @@
 import { MAX_DATA_BYTE, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { runSteps, scaleSteps, type Steps } from '@/src/sysex/steps';
-
 import { decodeText, rejectBackup } from './hexText/decodeText';
 import { parseHexText } from './hexText/parseHexText';
 import { quoteToken } from './hexText/tokens';

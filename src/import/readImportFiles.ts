@@ -1,8 +1,7 @@
 import { summarizeInSteps } from '@/src/sysex/inspection/summarizeMessages';
 import type { SysexSummary } from '@/src/sysex/inspection/summary';
-import type { Task } from '@/src/sysex/task';
 import { type ReportFraction, runWithProgress, scaleSteps, type Steps } from '@/src/sysex/steps';
-
+import type { Task } from '@/src/sysex/task';
 import { createMemoryFile, readFileRange } from './fileAccess';
 import { readFileContentInSteps } from './fileContent';
 import { splitExtension } from './fileNames';

@@ -1,6 +1,5 @@
 import { findStatusByte, SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { createSysexParser, type FramedMessage, type SysexParser } from '@/src/sysex/framing/sysexParser';
-
 import type { Clock } from './Clock';
 
 const INACTIVITY_TIMEOUT_MS = 1000;

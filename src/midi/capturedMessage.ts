@@ -1,5 +1,4 @@
 import type { Termination } from '@/src/sysex/framing/sysexParser';
-
 import type { IncomingMessage } from './midiInput';
 
 /** A received message in the form that the workspace stores. */

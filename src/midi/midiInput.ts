@@ -1,5 +1,4 @@
 import type { FramedMessage } from '@/src/sysex/framing/sysexParser';
-
 import type { Clock } from './Clock';
 import { Emitter } from './Emitter';
 import type { MidiTransport, Unsubscribe } from './MidiTransport';

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { MidiError, type MidiPort, type MidiTransport } from './MidiTransport';
 import { identifyPorts, type ConnectedPort } from './portKeys';
 

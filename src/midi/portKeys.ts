@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-
 import type { MidiPort } from './MidiTransport';
 
 export interface ConnectedPort extends MidiPort {

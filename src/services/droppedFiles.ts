@@ -1,6 +1,5 @@
 import { createUnreadableFile } from '@/src/import/fileAccess';
 import type { ImportFile } from '@/src/import/types';
-
 import { wrapBrowserFile } from './browserFile';
 
 async function listEntryFiles(entry: FileSystemEntry): Promise<ImportFile[]> {

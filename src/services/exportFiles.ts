@@ -1,13 +1,12 @@
 import { createZipWriter } from '@/src/import/export/createZipWriter';
-import { createSafeFileName, createUniqueFileNames, splitExtension } from '@/src/import/fileNames';
 import { writeMidiFile } from '@/src/import/export/writeMidiFile';
+import { createSafeFileName, createUniqueFileNames, splitExtension } from '@/src/import/fileNames';
 import { concatenateBytes } from '@/src/sysex/framing/ByteBuffer';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import type { Task } from '@/src/sysex/task';
 import { DIN_BYTES_PER_SECOND } from '@/src/transfer/pacing';
 import type { NewMessage, OriginalFile } from '@/src/workspace/entities';
 import type { Workspace } from '@/src/workspace/Workspace';
-
 import type { OutgoingFile } from './FileService';
 
 export type MessageFileFormat = 'syx' | 'mid';

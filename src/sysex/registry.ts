@@ -5,9 +5,9 @@ import {
   type RecognizedMessage,
   type SysexFormat,
 } from './descriptors/descriptor';
+import { compileHeaderPattern, matchesHeader, type HeaderPattern } from './descriptors/headerPattern';
 import { ALL_FORMATS } from './formats/allFormats';
 import { getFramingProblem } from './framing/framingProblem';
-import { compileHeaderPattern, matchesHeader, type HeaderPattern } from './descriptors/headerPattern';
 import type { Recognition } from './inspection/summary';
 
 export interface RegisteredType {

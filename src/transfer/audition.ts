@@ -1,7 +1,6 @@
 import type { AppLifecycle } from '@/src/midi/AppLifecycle';
 import type { Clock } from '@/src/midi/Clock';
 import type { MidiTransport } from '@/src/midi/MidiTransport';
-
 import { PROGRAM_CHANGE_STATUS } from './review/itemContent';
 import { SEND_TIMEOUT_MS } from './runner/MessageSender';
 import { applyTimeout, Waiter } from './runner/Waiter';

@@ -1,6 +1,5 @@
 import type { MidiCapabilities } from '@/src/midi/MidiTransport';
 import type { Gap } from '@/src/sysex/descriptors/descriptor';
-
 import { MAX_CHUNK_BYTES, type GapSource, type PacingProfile, type PortPacing } from './types';
 
 /** A DIN cable carries 31,250 bits per second, at ten bits per byte. */

@@ -1,7 +1,6 @@
 import type { Clock } from '@/src/midi/Clock';
 import type { ConnectedPort } from '@/src/midi/portKeys';
 import type { Task } from '@/src/sysex/task';
-
 import type { CryptoService } from './CryptoService';
 import type { DraftStep, TransferDraft } from './review/draft';
 import type { ReceiptItem, TransferOutcome } from './types';

@@ -1,8 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
-
 import type { Task } from '@/src/sysex/task';
 import type { PacingProfile, ReadBackResult, Receipt, TransferStore } from '@/src/transfer/types';
-
 import type { BackupActions } from './backup/types';
 import type {
   BankDraft,

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import { EMPTY_WORKSPACE_DATA, type ContentReference, type Entry, type WorkspaceData } from './entities';
 import { CacheStore } from './storage/CacheStore';
 import { ContentStore, PACK_STORE_NAMES } from './storage/ContentStore';

@@ -1,5 +1,4 @@
 import { SYSEX_END } from '@/src/sysex/framing/statusBytes';
-
 import { type Entry, MAX_NAME_LENGTH, type Message, type NewEntry } from './entities';
 
 const NAME_SUFFIXES = { edit: ' (edited)', repair: ' (repaired)', bank: ' (rebuilt)' };

@@ -1,8 +1,6 @@
 import { toByteArray } from 'base64-js';
-
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
-
 import type { Entry, NewEntry } from './entities';
 import { applyEntryChanges, buildEntry } from './entryFields';
 import { removeEntries, removeDuplicates } from './entryRemoval';

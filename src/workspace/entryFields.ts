@@ -1,6 +1,5 @@
 import { RECOGNIZER_VERSION } from '@/src/sysex/inspection/summarizeMessages';
 import type { SysexSummary } from '@/src/sysex/inspection/summary';
-
 import {
   MAX_NAME_LENGTH,
   type ContentReference,

@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
 import * as z from 'zod/mini';
-
 import type { Instrument } from '@/src/sysex/instruments/instruments';
 import {
   countMissingParts,
@@ -10,7 +9,6 @@ import {
   type InstrumentBackup,
 } from '@/src/transfer/instrumentBackup/instrumentBackup';
 import { deviceChannelSchema } from '@/src/transfer/types';
-
 import type { Entry } from './entities';
 import type { Workspace } from './Workspace';
 

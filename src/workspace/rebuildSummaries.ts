@@ -1,9 +1,7 @@
 import { toByteArray } from 'base64-js';
-
 import { RECOGNIZER_VERSION, summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import type { SysexSummary } from '@/src/sysex/inspection/summary';
 import type { Task } from '@/src/sysex/task';
-
 import type { Entry } from './entities';
 import { applyEntryChanges } from './entryFields';
 import { getPatchKeys, remapPatchIndexes } from './favouritePatches';

@@ -1,5 +1,4 @@
 import { MAX_RECEIPT_COUNT, receiptSchema, summarizeReceipt, type Receipt } from '@/src/transfer/types';
-
 import type { StoredReceipt } from './entities';
 import type { ContentStore } from './storage/ContentStore';
 import { MissingContentError } from './storage/errors';

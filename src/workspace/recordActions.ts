@@ -1,7 +1,6 @@
 import { countMessageBytes } from '@/src/sysex/quantities';
 import { BLOCKING_TASK } from '@/src/sysex/task';
 import { pacingProfileSchema } from '@/src/transfer/types';
-
 import type { ContentReference, NewMessage, SendSet, SendSetItem, Snapshot } from './entities';
 import { normalizeName } from './entryFields';
 import { bankDraftSchema, preferencesSchema, sendSetSchema } from './schemas';

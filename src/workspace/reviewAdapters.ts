@@ -1,6 +1,5 @@
 import type { ReviewLibrary } from '@/src/transfer/review/libraryRequests';
 import type { ReviewSettings } from '@/src/transfer/review/reviewSession';
-
 import type { Workspace } from './Workspace';
 
 export function createReviewLibrary(workspace: Workspace): ReviewLibrary {

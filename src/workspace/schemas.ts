@@ -1,12 +1,10 @@
 import * as z from 'zod/mini';
-
 import {
   deviceChannelSchema,
   programChangeSchema,
   receiptSummarySchema,
   sendChoiceSchema,
 } from '@/src/transfer/types';
-
 import type { BankDraft, MessageMetadata, Preferences, SendSet, Snapshot, StoredReceipt } from './entities';
 
 export const nullableStringSchema = z.nullable(z.string());

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { WalkthroughScreen } from '@/src/components/explore/WalkthroughScreen';
 
 export default function WalkthroughRoute(): ReactElement {

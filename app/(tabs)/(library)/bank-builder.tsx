@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { BankBuilderScreen } from '@/src/components/bankBuilder/BankBuilderScreen';
 
 export default function BankBuilderRoute(): ReactElement {

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { CompareScreen } from '@/src/components/comparison/CompareScreen';
 
 export default function CompareRoute(): ReactElement {

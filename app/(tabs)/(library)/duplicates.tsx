@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { DuplicatesScreen } from '@/src/components/duplicates/DuplicatesScreen';
 import { SoundLocationsScreen } from '@/src/components/duplicates/SoundLocationsScreen';
 

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { ImportScreen } from '@/src/components/import/ImportScreen';
 
 export default function ImportRoute(): ReactElement {

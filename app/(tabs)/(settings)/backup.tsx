@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { BackupOverview } from '@/src/components/backup/BackupOverview';
 import { BackupPreviewCards } from '@/src/components/backup/BackupPreviewCards';
 import { useBackupRestore } from '@/src/components/backup/useBackupRestore';

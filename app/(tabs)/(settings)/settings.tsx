@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
@@ -22,7 +21,6 @@ import { playHaptic } from '@/src/services/haptics';
 import { formatHexBytes } from '@/src/sysex/hex';
 import { buildAuditionMessages } from '@/src/transfer/audition';
 import { describeTransportError } from '@/src/transfer/runner/stopReasons';
-
 import { describeAction, getFormAction, getMaximumNote, INITIAL_AUDITION_FORM } from './auditionForm';
 
 const ACTION_OPTIONS = [

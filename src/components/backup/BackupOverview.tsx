@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Card, CardBody } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { useWorkspaceState } from '@/src/context/workspace';
 import type { BackupRefusalCause } from '@/src/workspace/backup/types';
-
 import { BACKUP_SECURITY_NOTE, REFUSAL_TEXTS } from './backupText';
 import { LastBackupRow } from './LastBackupRow';
 import { PreviousWorkspaceCard } from './PreviousWorkspaceCard';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/src/components/common/Banner';
 import { Card } from '@/src/components/common/Card';
 import { formatDateTime } from '@/src/components/common/dates';
@@ -8,7 +7,6 @@ import { Row } from '@/src/components/common/Row';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { formatByteCount, formatCount, formatInteger } from '@/src/sysex/quantities';
 import type { BackupPreview } from '@/src/workspace/backup/types';
-
 import { BACKUP_SECURITY_NOTE, describeProblem } from './backupText';
 import { RecordCountStrip } from './RecordCountStrip';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { formatDateTime } from '@/src/components/common/dates';
 import { FactRow } from '@/src/components/common/FactRow';
 import { StatusLabel } from '@/src/components/common/StatusLabel';

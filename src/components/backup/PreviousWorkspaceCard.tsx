@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Card } from '@/src/components/common/Card';
 import { formatDateTime } from '@/src/components/common/dates';
 import { Row } from '@/src/components/common/Row';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { ValueStrip } from '@/src/components/common/ValueStrip';
 import { formatInteger } from '@/src/sysex/quantities';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { confirmAction } from '@/src/components/overlays/confirmAction';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { useServices } from '@/src/context/services';

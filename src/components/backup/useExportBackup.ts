@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-
 import { useRunTask } from '@/src/context/foregroundTask';
 import { useServices } from '@/src/context/services';
 import { showToast } from '@/src/context/toast';

@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-
 import { Button } from '@/src/components/common/Button';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { openMenu } from '@/src/components/overlays/openMenu';
 import { useEntry, useWorkspaceState } from '@/src/context/workspace';
 import { countEmptySlots, countFilledSlots, createBankDraft } from '@/src/workspace/banks/bankDraft';
-
 import { BankSummary } from './BankSummary';
 import { SlotGrid } from './SlotGrid';
 import { useBankActions } from './useBankActions';

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-
 import { Row } from '@/src/components/common/Row';
 import { SummaryLine } from '@/src/components/inspector/SummaryLine';
 import { NO_PICKER_FILTER, PickerList } from '@/src/components/pickers/PickerList';
 import { useVoiceEntries } from '@/src/hooks/useVoiceEntries';
-import { formatCount } from '@/src/sysex/quantities';
 import type { BankFamily } from '@/src/sysex/inspection/summary';
+import { formatCount } from '@/src/sysex/quantities';
 import { BANK_FAMILY_LABELS } from '@/src/workspace/banks/bankDraft';
 import type { Entry } from '@/src/workspace/entities';
 import { searchEntries } from '@/src/workspace/search/searchEntries';

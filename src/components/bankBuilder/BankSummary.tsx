@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Card, CardBody } from '@/src/components/common/Card';
 import { ProgressBar } from '@/src/components/common/ProgressBar';
@@ -15,7 +14,6 @@ import {
   getDraftFamily,
 } from '@/src/workspace/banks/bankDraft';
 import type { BankDraft } from '@/src/workspace/entities';
-
 import type { BankActions } from './useBankActions';
 
 const FAMILY_OPTIONS = (['dx7', 'four-op'] as const).map((value) => ({

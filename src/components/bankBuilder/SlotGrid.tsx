@@ -2,11 +2,9 @@ import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-
 import { playHaptic } from '@/src/services/haptics';
 import { spacing } from '@/src/theme/layout';
 import type { BankDraft } from '@/src/workspace/entities';
-
 import { SlotTile } from './SlotTile';
 
 /** Fits a slot number, a 10-character name and the drag handle at the default text size. */

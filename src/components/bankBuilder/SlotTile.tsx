@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Icon } from '@/src/components/common/Icon';
 import { formatPatchName, formatSlotLabel } from '@/src/components/patch/patchLabels';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-
 import { ActionBar } from '@/src/components/common/ActionBar';
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
@@ -9,8 +8,8 @@ import { formatPatchName, formatSlotLabel } from '@/src/components/patch/patchLa
 import { NO_PICKER_FILTER, PickerList, type PickerFilter } from '@/src/components/pickers/PickerList';
 import { setSheetHasUnsavedInput } from '@/src/context/sheets';
 import { useVoiceEntries } from '@/src/hooks/useVoiceEntries';
-import { formatCount } from '@/src/sysex/quantities';
 import type { BankFamily } from '@/src/sysex/inspection/summary';
+import { formatCount } from '@/src/sysex/quantities';
 import { BANK_FAMILY_LABELS } from '@/src/workspace/banks/bankDraft';
 import {
   getVoiceKey,

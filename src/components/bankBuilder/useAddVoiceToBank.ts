@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import type { BankFamily } from '@/src/sysex/inspection/summary';
@@ -11,7 +10,6 @@ import {
   getDraftFamily,
 } from '@/src/workspace/banks/bankDraft';
 import type { VoiceReference } from '@/src/workspace/banks/loadVoices';
-
 import { useLoadVoices } from './useLoadVoices';
 
 const OPEN_BUILDER_ACTION = {

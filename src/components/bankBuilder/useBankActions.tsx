@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-
 import { confirmAction } from '@/src/components/overlays/confirmAction';
 import { openSheet } from '@/src/components/overlays/openSheet';
 import { pickOption } from '@/src/components/overlays/pickOption';
@@ -7,8 +6,8 @@ import { promptText } from '@/src/components/overlays/promptText';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
-import { formatCount, formatInteger, formatShortList } from '@/src/sysex/quantities';
 import type { BankFamily } from '@/src/sysex/inspection/summary';
+import { formatCount, formatInteger, formatShortList } from '@/src/sysex/quantities';
 import {
   addVoices,
   BANK_FAMILY_LABELS,
@@ -22,7 +21,6 @@ import {
 import { loadEntryDrafts, type LoadedDraft } from '@/src/workspace/banks/loadVoices';
 import { searchFavouriteVoices } from '@/src/workspace/banks/searchVoices';
 import { MAX_NAME_LENGTH, type BankDraft, type Entry } from '@/src/workspace/entities';
-
 import { BankPicker } from './BankPicker';
 import { useLoadVoices } from './useLoadVoices';
 import { useReplaceDraft } from './useReplaceDraft';

@@ -15,7 +15,6 @@ import {
 import type { LoadedVoices } from '@/src/workspace/banks/loadVoices';
 import type { BankDraft } from '@/src/workspace/entities';
 import type { EntryPatch } from '@/src/workspace/search/searchPatches';
-
 import { useLoadVoices } from './useLoadVoices';
 import { useReplaceDraft } from './useReplaceDraft';
 import { VoicePicker } from './VoicePicker';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/src/components/common/Banner';
 import type { ButtonAction } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button, type ButtonAction } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
@@ -22,7 +21,6 @@ import {
   STANDARD_PACING,
   type PacingSettings,
 } from '@/src/transfer/pacing';
-
 import { CableTestResultCard } from './CableTestResultCard';
 
 export function CableTestScreen(): ReactElement {

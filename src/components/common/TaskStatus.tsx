@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-
+import type { PendingTaskValue } from '@/src/hooks/useTaskValue';
+import { colors } from '@/src/theme/colors';
+import { layoutStyles, sizes } from '@/src/theme/layout';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Card } from './Card';
 import { ProgressBar } from './ProgressBar';
-import type { PendingTaskValue } from '@/src/hooks/useTaskValue';
-import { colors } from '@/src/theme/colors';
-import { layoutStyles, sizes } from '@/src/theme/layout';
 
 interface TaskStatusProps {
   /** The work, in the user's words: "Comparing sounds". */

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import type { ChangedRange } from '@/src/sysex/diff/editScript';
 import { formatHexBytes } from '@/src/sysex/hex';
 import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/layout';
-
 import { describeRange } from './changeLabels';
 
 const CONTEXT_BYTE_COUNT = 1;

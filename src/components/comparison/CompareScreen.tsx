@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { useEntry, useWorkspaceState } from '@/src/context/workspace';
 import { getEntrySource, getSnapshotSource } from '@/src/workspace/comparison/sources';
-
 import { ComparisonView } from './ComparisonView';
 
 const OPEN_SNAPSHOTS = { label: 'Open snapshots', onPress: () => router.dismissTo('/snapshots') };

@@ -1,6 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { CardBand, CardBody, CardSegment } from '@/src/components/common/Card';
@@ -9,7 +8,6 @@ import { StatusLabel, type StatusLabelProps } from '@/src/components/common/Stat
 import { countChangedBytes } from '@/src/sysex/diff/changedRanges';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import type { ComparedRange, MessageChange } from '@/src/workspace/comparison/compareMessages';
-
 import { ByteRangeComparison } from './ByteRangeComparison';
 import { formatAffectedPatches, formatMessageFacts } from './changeLabels';
 import type { ComparisonItem } from './comparisonItems';

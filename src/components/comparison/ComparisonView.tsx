@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
@@ -20,7 +19,6 @@ import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { writeChangeReport, type ComparisonSource } from '@/src/workspace/comparison/changeReport';
 import type { ComparedRange, Comparison } from '@/src/workspace/comparison/compareMessages';
 import { compareSources } from '@/src/workspace/comparison/sources';
-
 import { listComparisonItems } from './comparisonItems';
 import { ComparisonRow } from './ComparisonRow';
 

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { create } from 'zustand';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { Card, CardBody } from '@/src/components/common/Card';
@@ -12,7 +11,6 @@ import { useServices } from '@/src/context/services';
 import { showToast } from '@/src/context/toast';
 import { useIsTransferRunning } from '@/src/context/transfer';
 import type { BluetoothDevice, BluetoothError, BluetoothErrorCode } from '@/src/midi/BluetoothMidi';
-
 import { BluetoothErrorBanner } from './BluetoothErrorBanner';
 import { BluetoothScanList, UNNAMED_DEVICE_LABEL } from './BluetoothScanList';
 

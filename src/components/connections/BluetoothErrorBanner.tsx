@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-
 import { Banner } from '@/src/components/common/Banner';
 import type { ButtonAction } from '@/src/components/common/Button';
 import type { BluetoothErrorCode } from '@/src/midi/BluetoothMidi';

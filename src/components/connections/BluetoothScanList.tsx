@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
@@ -8,7 +7,6 @@ import { Row } from '@/src/components/common/Row';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { useBluetoothScan } from '@/src/hooks/useBluetoothScan';
 import type { BluetoothDevice, ScanListPairing } from '@/src/midi/BluetoothMidi';
-
 import { BluetoothErrorBanner } from './BluetoothErrorBanner';
 
 export const UNNAMED_DEVICE_LABEL = 'Unnamed device';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Card } from '@/src/components/common/Card';
@@ -13,7 +12,6 @@ import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { usePortDirectory, usePorts } from '@/src/context/ports';
 import type { ConnectedPort } from '@/src/midi/portKeys';
 import { layoutStyles, spacing } from '@/src/theme/layout';
-
 import { BluetoothCard } from './BluetoothCard';
 
 interface PortCardProps {

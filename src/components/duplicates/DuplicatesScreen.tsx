@@ -1,6 +1,5 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
@@ -14,7 +13,6 @@ import { spacing } from '@/src/theme/layout';
 import { findIdenticalEntries, type IdenticalGroup } from '@/src/workspace/duplicates/identicalEntries';
 import type { Entry } from '@/src/workspace/entities';
 import { filterByQuery } from '@/src/workspace/search/searchText';
-
 import { IdenticalFilesView } from './IdenticalFilesView';
 import { SameSoundView } from './SameSoundView';
 import { formatCopyCount, useCopyRemoval } from './useCopyRemoval';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { formatDateTime } from '@/src/components/common/dates';
@@ -12,7 +11,6 @@ import { formatCount } from '@/src/sysex/quantities';
 import type { IdenticalGroup } from '@/src/workspace/duplicates/identicalEntries';
 import type { Entry } from '@/src/workspace/entities';
 import type { DuplicateMerge } from '@/src/workspace/Workspace';
-
 import type { CopyRemoval } from './useCopyRemoval';
 
 const MAX_DIRECTORY_COUNT = 3;

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Row } from '@/src/components/common/Row';
 import { formatPatchName, formatSlotLabel, getPatchHref } from '@/src/components/patch/patchLabels';

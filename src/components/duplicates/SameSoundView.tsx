@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
@@ -20,7 +19,6 @@ import {
 } from '@/src/workspace/duplicates/soundQueries';
 import type { Entry } from '@/src/workspace/entities';
 import { filterByQuery } from '@/src/workspace/search/searchText';
-
 import { LocationRow } from './LocationRow';
 
 const MAX_PREVIEW_COUNT = 3;

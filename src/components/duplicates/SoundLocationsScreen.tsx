@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-
 import { CardSegment } from '@/src/components/common/Card';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { ScreenList } from '@/src/components/common/ScreenList';
-import { ValueStrip } from '@/src/components/common/ValueStrip';
 import { TaskStatus } from '@/src/components/common/TaskStatus';
+import { ValueStrip } from '@/src/components/common/ValueStrip';
 import { useSoundLocations } from '@/src/context/soundIndex';
 import { useEntry } from '@/src/context/workspace';
 import { formatInteger } from '@/src/sysex/quantities';
 import type { Entry } from '@/src/workspace/entities';
 import type { EntryPatch } from '@/src/workspace/search/searchPatches';
-
 import { LocationRow } from './LocationRow';
 
 function LocationList({ entry, patchIndex }: { entry: Entry; patchIndex: number }): ReactElement {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-
 import { confirmAction } from '@/src/components/overlays/confirmAction';
 import { showUndoToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import { Screen } from '@/src/components/common/Screen';
-
 import { Illustration } from './illustrations/Illustration';
 import { MessageAnatomy } from './illustrations/MessageAnatomy';
 import { TopicCard, type Topic } from './TopicCard';

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-
 import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import type { Instrument } from '@/src/sysex/instruments/instruments';

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Badge } from '@/src/components/common/Badge';
 import { EmptyState } from '@/src/components/common/EmptyState';
@@ -12,9 +11,8 @@ import { listMainFeatureLabels } from '@/src/data/instrumentFeatures';
 import { searchInstruments } from '@/src/data/instrumentSearch';
 import { useToggledSet } from '@/src/hooks/useToggledSet';
 import type { Instrument } from '@/src/sysex/instruments/instruments';
-import { listInstrumentModels } from '@/src/transfer/requests/requestTargets';
 import { layoutStyles } from '@/src/theme/layout';
-
+import { listInstrumentModels } from '@/src/transfer/requests/requestTargets';
 import { InstrumentDetails } from './InstrumentDetails';
 import { InstrumentList } from './InstrumentList';
 

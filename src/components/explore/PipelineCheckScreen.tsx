@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Button } from '@/src/components/common/Button';
 import { Screen } from '@/src/components/common/Screen';
 import { AlgorithmCard } from '@/src/components/patch/AlgorithmCard';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
@@ -11,7 +10,6 @@ import { useOpenReview } from '@/src/context/transfer';
 import { buildSampleRequest, findSample, type Sample } from '@/src/data/samples/samples';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
-
 import { SamplePatchScreen } from './SamplePatchScreen';
 import { useCopyAction } from './useCopyAction';
 

@@ -1,7 +1,6 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Card } from '@/src/components/common/Card';
 import { Icon } from '@/src/components/common/Icon';
 import { Row } from '@/src/components/common/Row';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
@@ -10,7 +9,6 @@ import { Screen } from '@/src/components/common/Screen';
 import { ScreenScroll } from '@/src/components/common/ScreenScroll';
 import { WALKTHROUGH_STEPS } from '@/src/data/walkthrough';
 import { announceMessage } from '@/src/services/announce';
-
 import { Illustration } from './illustrations/Illustration';
 import { StepDrawing } from './illustrations/StepDrawing';
 

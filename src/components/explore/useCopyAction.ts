@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-
 import type { ButtonAction } from '@/src/components/common/Button';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { showToast } from '@/src/context/toast';

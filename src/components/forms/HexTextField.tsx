@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { TextField } from '@/src/components/common/TextField';
 import { setSheetHasUnsavedInput } from '@/src/context/sheets';
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { CheckRow } from '@/src/components/common/Row';
 import { spacing } from '@/src/theme/layout';
 

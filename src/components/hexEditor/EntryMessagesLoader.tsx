@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { LoadedContent } from '@/src/components/common/LoadedContent';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';

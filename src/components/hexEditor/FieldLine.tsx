@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import type { Inspection } from '@/src/sysex/inspection/inspection';
 import { spacing } from '@/src/theme/layout';
 import { textStyles } from '@/src/theme/typography';
-
 import { describeByte } from './describeByte';
 
 const LINE_COUNT = 2;

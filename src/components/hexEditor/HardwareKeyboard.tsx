@@ -1,6 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-
 import { getKeyAction, type HardwareKeyboardProps } from './keyBindings';
 import { openPasteBytesSheet } from './openPasteBytesSheet';
 

@@ -1,5 +1,4 @@
 import { useLayoutEffect } from 'react';
-
 import { getKeyAction, type HardwareKeyboardProps } from './keyBindings';
 import { openGoToSheet } from './openGoToSheet';
 import { openPasteBytesSheet } from './openPasteBytesSheet';

@@ -1,25 +1,23 @@
 import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useReducer, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { Screen } from '@/src/components/common/Screen';
 import { promptText } from '@/src/components/overlays/promptText';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { useSheetStore } from '@/src/context/sheets';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
-import { groupDumps } from '@/src/sysex/inspection/dumps';
 import { listByteProblems } from '@/src/sysex/editor/byteProblems';
 import { createEditorState, reduceEditorState } from '@/src/sysex/editor/editorState';
+import { groupDumps } from '@/src/sysex/inspection/dumps';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { recognizeMessage } from '@/src/sysex/registry';
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
+import { recognizeMessage } from '@/src/sysex/registry';
 import { colors } from '@/src/theme/colors';
 import { layoutStyles, spacing } from '@/src/theme/layout';
 import { createEntryCopy } from '@/src/workspace/createEntryCopy';
 import { MAX_NAME_LENGTH, type NewEntry } from '@/src/workspace/entities';
 import { hasProblems } from '@/src/workspace/search/libraryFilters';
-
 import type { LoadedEntryProps } from './EntryMessagesLoader';
 import { FieldLine } from './FieldLine';
 import { HardwareKeyboard } from './HardwareKeyboard';

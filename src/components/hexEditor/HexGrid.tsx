@@ -1,11 +1,9 @@
 import { type Dispatch, type ReactElement, useEffect, useRef, useState } from 'react';
 import { VirtualizedList } from 'react-native';
-
 import { Button } from '@/src/components/common/Button';
 import type { ByteProblem } from '@/src/sysex/editor/byteProblems';
 import type { EditorAction, EditorState } from '@/src/sysex/editor/editorState';
 import { formatHexOffset } from '@/src/sysex/hex';
-
 import { HexRow, ROW_HEIGHT } from './HexRow';
 
 /** Scroll views lose precision beyond a few million pixels, so a longer message is shown in pages. */

@@ -1,6 +1,5 @@
 import type { Dispatch, ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Icon } from '@/src/components/common/Icon';
 import { playHaptic } from '@/src/services/haptics';
@@ -8,7 +7,6 @@ import type { EditorAction } from '@/src/sysex/editor/editorState';
 import { colors } from '@/src/theme/colors';
 import type { IconName } from '@/src/theme/icons';
 import { layoutStyles, radii, sizes, spacing } from '@/src/theme/layout';
-
 import { openGoToSheet } from './openGoToSheet';
 import { openPasteBytesSheet } from './openPasteBytesSheet';
 

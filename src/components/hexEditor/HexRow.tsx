@@ -1,6 +1,5 @@
 import type { Dispatch, ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import type { EditorAction } from '@/src/sysex/editor/editorState';
 import { MAX_DATA_BYTE } from '@/src/sysex/framing/statusBytes';

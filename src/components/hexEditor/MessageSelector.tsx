@@ -1,6 +1,5 @@
 import type { Dispatch, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Button } from '@/src/components/common/Button';
 import { IconButton } from '@/src/components/common/IconButton';
 import { pickOption } from '@/src/components/overlays/pickOption';

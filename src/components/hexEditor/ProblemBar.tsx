@@ -1,6 +1,5 @@
 import type { Dispatch, ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-
 import { Button } from '@/src/components/common/Button';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { pickOption } from '@/src/components/overlays/pickOption';

@@ -1,6 +1,6 @@
 import { formatPatchTitle } from '@/src/components/patch/patchLabels';
-import { getFieldAt } from '@/src/sysex/inspection/fields';
 import { formatByteOffset } from '@/src/sysex/hex';
+import { getFieldAt } from '@/src/sysex/inspection/fields';
 import type { Inspection } from '@/src/sysex/inspection/inspection';
 
 /** Describes one byte for users: "0x001B · 01 BRASS · OP5 rate 1 · value 80, range 0–99". */

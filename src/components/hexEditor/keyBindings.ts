@@ -1,5 +1,4 @@
 import type { Dispatch } from 'react';
-
 import type { EditorAction } from '@/src/sysex/editor/editorState';
 
 export interface HardwareKeyboardProps {

@@ -1,5 +1,4 @@
 import { type Dispatch, type ReactElement, useState } from 'react';
-
 import { Button } from '@/src/components/common/Button';
 import { SegmentedControl } from '@/src/components/common/SegmentedControl';
 import { TextField } from '@/src/components/common/TextField';

@@ -1,6 +1,5 @@
 import { type Dispatch, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { HexTextField } from '@/src/components/forms/HexTextField';

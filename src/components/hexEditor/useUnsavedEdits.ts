@@ -2,7 +2,6 @@ import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-
 import { useGoBack } from '@/src/components/navigation/useGoBack';
 import { confirmAction } from '@/src/components/overlays/confirmAction';
 import { showToast } from '@/src/context/toast';

@@ -1,7 +1,6 @@
 import { usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { useSheetStore } from '@/src/context/sheets';
 import { showToast } from '@/src/context/toast';
@@ -9,7 +8,6 @@ import { useWorkspaceState } from '@/src/context/workspace';
 import { listDroppedFiles } from '@/src/services/droppedFiles';
 import { colors } from '@/src/theme/colors';
 import { radii } from '@/src/theme/layout';
-
 import { useStartImport } from './useImportFiles';
 
 const DRAG_EVENT_TYPES = ['dragenter', 'dragover', 'dragleave', 'drop'] as const;

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
 import { CardBand, CardSegment } from '@/src/components/common/Card';
@@ -15,7 +14,6 @@ import { resetImportSession } from '@/src/context/importSession';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { layoutStyles } from '@/src/theme/layout';
 import { groupImportItems, type ImportGroups, type ImportItem } from '@/src/workspace/importing/importReport';
-
 import { ImportItemRow } from './ImportItemRow';
 import { useImportFiles } from './useImportFiles';
 

@@ -1,12 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-
 import { resetImportSession, useImportStore } from '@/src/context/importSession';
 import { useServices } from '@/src/context/services';
 import { showToast } from '@/src/context/toast';
 import { createUnreadableFile } from '@/src/import/fileAccess';
 import { findSingleCleanEntry } from '@/src/workspace/importing/importReport';
-
 import { ImportProgress } from './ImportProgress';
 import { ImportResult } from './ImportResult';
 import { ImportStart } from './ImportStart';

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-
 import { Banner } from '@/src/components/common/Banner';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { Screen } from '@/src/components/common/Screen';
 import type { ImportOutcome } from '@/src/context/importSession';
-
 import { useImportFiles } from './useImportFiles';
 import { usePasteSheet } from './usePasteSheet';
 

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-
 import { resetImportSession, runImportSession, useImportStore } from '@/src/context/importSession';
 import { useServices } from '@/src/context/services';
 import { showToast } from '@/src/context/toast';

@@ -1,6 +1,5 @@
 import { strToU8 } from 'fflate';
 import { type ReactElement, useState } from 'react';
-
 import { Button } from '@/src/components/common/Button';
 import { TextField } from '@/src/components/common/TextField';
 import { HexTextField } from '@/src/components/forms/HexTextField';
@@ -11,7 +10,6 @@ import { readImportFiles } from '@/src/import/readImportFiles';
 import type { ImportFile } from '@/src/import/types';
 import { createTask } from '@/src/services/createTask';
 import { MAX_NAME_LENGTH } from '@/src/workspace/entities';
-
 import { useStartImport } from './useImportFiles';
 
 const DEFAULT_NAME = 'Pasted SysEx';

@@ -5,8 +5,8 @@ import { Banner } from '@/src/components/common/Banner';
 import type { ButtonAction } from '@/src/components/common/Button';
 import { ValueStrip } from '@/src/components/common/ValueStrip';
 import type { Inspection, MessageWarning } from '@/src/sysex/inspection/inspection';
-import { formatCount, formatInteger, pluralizeNoun } from '@/src/sysex/quantities';
 import type { ChecksumResult, SysexSummary } from '@/src/sysex/inspection/summary';
+import { formatCount, formatInteger, pluralizeNoun } from '@/src/sysex/quantities';
 import { layoutStyles } from '@/src/theme/layout';
 import { CHECKSUM_STATUSES, findMainWarning, RECOGNITION_LABELS } from './verificationStatus';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/src/components/common/Banner';
 import { CABLE_TEST_ACTION, NoReplyBanner } from '@/src/components/monitor/NoReplyBanner';
 import type { BackupSession } from '@/src/context/instrumentBackup';

@@ -1,6 +1,5 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { Button, type ButtonAction } from '@/src/components/common/Button';
 import { Card, CardBand, CardSegment } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
@@ -23,7 +22,6 @@ import {
   listMissingRanges,
   type MissingReason,
 } from '@/src/transfer/instrumentBackup/instrumentBackup';
-
 import { BackupOutcomeBanner } from './BackupOutcomeBanner';
 
 const TITLE = 'Instrument backup';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
@@ -19,7 +18,6 @@ import { findInstrument, type Instrument } from '@/src/sysex/instruments/instrum
 import { formatCount } from '@/src/sysex/quantities';
 import { countMissingParts, createInstrumentBackup } from '@/src/transfer/instrumentBackup/instrumentBackup';
 import { findInstrumentByModel } from '@/src/transfer/requests/requestTargets';
-
 import { InstrumentPicker } from './InstrumentPicker';
 
 const TITLE = 'Back up an instrument';

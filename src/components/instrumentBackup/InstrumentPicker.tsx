@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { Button } from '@/src/components/common/Button';
 import { promptText } from '@/src/components/overlays/promptText';
 import { useCreateSnapshot } from '@/src/components/snapshots/useCreateSnapshot';

@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-
 import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import { useToggledSet } from '@/src/hooks/useToggledSet';
 import type { Capture } from '@/src/midi/monitor/captures';
 import { formatInteger } from '@/src/sysex/quantities';
-
 import { CaptureMessageRow, CaptureRow } from './CaptureRows';
 import type { CaptureSelection } from './useCaptureSelection';
 

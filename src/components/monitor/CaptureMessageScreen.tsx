@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/src/components/common/Banner';
 import { Card } from '@/src/components/common/Card';
 import { Screen } from '@/src/components/common/Screen';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Badge } from '@/src/components/common/Badge';
 import { formatTimeOfDay } from '@/src/components/common/dates';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-
 import { AppText } from '@/src/components/common/AppText';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { Screen } from '@/src/components/common/Screen';
@@ -11,7 +10,6 @@ import { useMonitor } from '@/src/context/monitor';
 import { createCapturedMessage } from '@/src/midi/capturedMessage';
 import { getCaptureTitle, type Capture } from '@/src/midi/monitor/captures';
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
-
 import { CaptureActions } from './CaptureActions';
 import { CaptureMessageScreen } from './CaptureMessageScreen';
 import { formatArrival } from './CaptureRows';

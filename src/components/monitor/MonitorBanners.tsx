@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-
 import { Banner } from '@/src/components/common/Banner';
 import { formatTimeOfDay } from '@/src/components/common/dates';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
@@ -8,7 +7,6 @@ import { useMonitor } from '@/src/context/monitor';
 import { MAX_HISTORY_BYTES, MAX_HISTORY_MESSAGE_COUNT } from '@/src/midi/monitor/captureHistory';
 import { MAX_CAPTURED_MESSAGE_BYTES } from '@/src/midi/SourceReader';
 import { formatCount } from '@/src/sysex/quantities';
-
 import { NoReplyBanner } from './NoReplyBanner';
 
 const formatMebibytes = (byteCount: number): string => `${byteCount / 2 ** 20} MiB`;

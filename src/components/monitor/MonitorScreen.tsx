@@ -1,7 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Button } from '@/src/components/common/Button';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { Screen } from '@/src/components/common/Screen';
@@ -14,7 +13,6 @@ import { useIsWideScreen } from '@/src/hooks/useIsWideScreen';
 import { isAccessFailure } from '@/src/midi/portDirectory';
 import { formatCount } from '@/src/sysex/quantities';
 import { layoutStyles, spacing } from '@/src/theme/layout';
-
 import { CaptureActions } from './CaptureActions';
 import { CaptureGuide } from './CaptureGuide';
 import { CaptureList } from './CaptureList';

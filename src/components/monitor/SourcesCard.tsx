@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-
 import { Card } from '@/src/components/common/Card';
 import { ProgressBar } from '@/src/components/common/ProgressBar';
 import { CheckRow, Row } from '@/src/components/common/Row';

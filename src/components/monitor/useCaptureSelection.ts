@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { findLatestTransmission, type Capture } from '@/src/midi/monitor/captures';
 
 export interface CaptureSelection {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
@@ -12,7 +11,6 @@ import { usePorts } from '@/src/context/ports';
 import { useWorkspaceState } from '@/src/context/workspace';
 import { formatInteger } from '@/src/sysex/quantities';
 import { findPacingPreset, findPacingProfile, type PacingSettings } from '@/src/transfer/pacing';
-
 import { useEditProfile } from './useEditProfile';
 
 function describeProfile(settings: PacingSettings): string {

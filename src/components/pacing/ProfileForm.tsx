@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { ActionBar } from '@/src/components/common/ActionBar';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';

@@ -2,7 +2,6 @@ import { openSheet } from '@/src/components/overlays/openSheet';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import { findPacingProfile, type PacingSettings } from '@/src/transfer/pacing';
-
 import { ProfileForm } from './ProfileForm';
 
 /** Returns a function that opens the pacing profile of a destination name in a sheet, and stores the result. */

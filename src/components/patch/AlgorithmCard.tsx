@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import { computeAlgorithmLayout } from '@/src/sysex/fm/algorithmLayout';
 import { describeAlgorithm, type FmAlgorithm } from '@/src/sysex/fm/algorithms';
 import { formatCount } from '@/src/sysex/quantities';
 import { colors } from '@/src/theme/colors';
-
 import { Figure, type FigureContent } from './Figure';
 
 function createAlgorithmContent(algorithm: FmAlgorithm, width: number): FigureContent {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import type { Point } from '@/src/sysex/fm/algorithmLayout';
@@ -8,7 +7,6 @@ import { describeOperator, type FmOperator } from '@/src/sysex/fm/fmVoice';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/layout';
 import { textStyles } from '@/src/theme/typography';
-
 import type { Polyline } from './drawing';
 import { Figure, type FigureContent } from './Figure';
 

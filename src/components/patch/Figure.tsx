@@ -1,11 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
-
 import type { Drawing } from './drawing';
 import { loadSkia } from './loadSkia';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Card } from '@/src/components/common/Card';
 import { FactRow } from '@/src/components/common/FactRow';
 import { StatusLabel } from '@/src/components/common/StatusLabel';

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-
 import { LoadedContent } from '@/src/components/common/LoadedContent';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { useEntryContent } from '@/src/components/entry/useEntryContent';
 import { useEntry } from '@/src/context/workspace';
-
 import { PatchView } from './PatchView';
 
 export function PatchScreen({ entryId, patchIndex }: { entryId: string; patchIndex: number }): ReactElement {

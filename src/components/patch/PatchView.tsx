@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useAddVoiceToBank } from '@/src/components/bankBuilder/useAddVoiceToBank';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
@@ -22,7 +21,6 @@ import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { layoutStyles, spacing } from '@/src/theme/layout';
 import { getVoiceFamily } from '@/src/workspace/banks/searchVoices';
 import type { Entry } from '@/src/workspace/entities';
-
 import { AlgorithmCard } from './AlgorithmCard';
 import { EnvelopesCard } from './EnvelopesCard';
 import { PatchFactsCard } from './PatchFactsCard';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
@@ -8,7 +7,6 @@ import { TaskStatus } from '@/src/components/common/TaskStatus';
 import { useSoundLocations } from '@/src/context/soundIndex';
 import { formatCount, formatShortList } from '@/src/sysex/quantities';
 import type { Entry } from '@/src/workspace/entities';
-
 import { formatPatchName, getSameSoundHref } from './patchLabels';
 
 interface SameSoundCardProps {

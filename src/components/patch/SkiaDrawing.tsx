@@ -1,9 +1,7 @@
 import { Canvas, Group, Path, RoundedRect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-
 import type { Point } from '@/src/sysex/fm/algorithmLayout';
 import { radii } from '@/src/theme/layout';
-
 import type { Drawing } from './drawing';
 
 const STROKE_WIDTH = 1.5;

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-
 import { useExportEntries } from '@/src/components/export/useExportEntries';
 import { pickOption } from '@/src/components/overlays/pickOption';
 import { promptText } from '@/src/components/overlays/promptText';
@@ -17,7 +16,6 @@ import {
 } from '@/src/sysex/patches/patchOperations';
 import { createEntryCopy } from '@/src/workspace/createEntryCopy';
 import type { Entry, Message, NewEntry } from '@/src/workspace/entities';
-
 import { formatPatchTitle } from './patchLabels';
 import { getUnavailableReason } from './unavailableReasons';
 

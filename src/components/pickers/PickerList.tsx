@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { CardSegment } from '@/src/components/common/Card';
 import { Chip } from '@/src/components/common/Chip';

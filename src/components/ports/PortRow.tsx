@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-
 import { Row } from '@/src/components/common/Row';
 import { StatusLabel, type StatusLabelProps } from '@/src/components/common/StatusLabel';
 import { usePorts } from '@/src/context/ports';
 import type { MidiPort } from '@/src/midi/MidiTransport';
 import { resolvePort, type PortResolution } from '@/src/midi/portKeys';
-
 import { usePickPort } from './usePickPort';
 
 const STATUS_LABELS: Record<PortResolution['status'], StatusLabelProps> = {

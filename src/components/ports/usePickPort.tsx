@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/src/components/common/Banner';
 import { Card } from '@/src/components/common/Card';
 import { LoadingState } from '@/src/components/common/LoadingState';
@@ -8,7 +7,6 @@ import { openSheet } from '@/src/components/overlays/openSheet';
 import { usePortDirectory, usePorts } from '@/src/context/ports';
 import type { MidiPort } from '@/src/midi/MidiTransport';
 import { resolvePort } from '@/src/midi/portKeys';
-
 import { MidiAccessBanner } from './MidiAccessBanner';
 
 export interface PickPortOptions {

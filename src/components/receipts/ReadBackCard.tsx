@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { CardSegment } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
@@ -9,7 +8,6 @@ import { ScreenList } from '@/src/components/common/ScreenList';
 import { useWorkspaceState } from '@/src/context/workspace';
 import { formatCount } from '@/src/sysex/quantities';
 import { MAX_RECEIPT_COUNT } from '@/src/transfer/types';
-
 import { ReceiptRow } from './ReceiptRow';
 
 export function ReceiptListScreen(): ReactElement {

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button, type ButtonAction } from '@/src/components/common/Button';
@@ -19,7 +18,6 @@ import {
 } from '@/src/transfer/receiptSteps';
 import { describeGaps, describeOptions } from '@/src/transfer/review/summaries';
 import type { Receipt, ReceiptStep } from '@/src/transfer/types';
-
 import { ReadBackCard } from './ReadBackCard';
 import {
   describeSentCount,

@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { LoadedContent } from '@/src/components/common/LoadedContent';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
 import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
-
 import { ReceiptScreen, type ReceiptScreenActions } from './ReceiptScreen';
 
 export function StoredReceiptScreen({

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { Screen } from '@/src/components/common/Screen';
 import type { IconName } from '@/src/theme/icons';

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { CardBody } from '@/src/components/common/Card';
 import { Icon } from '@/src/components/common/Icon';
 import { formatPatchTitle } from '@/src/components/patch/patchLabels';
-import { getFieldAt } from '@/src/sysex/inspection/fields';
 import { formatByteOffset, formatHexByte } from '@/src/sysex/hex';
+import { getFieldAt } from '@/src/sysex/inspection/fields';
 import type { Inspection } from '@/src/sysex/inspection/inspection';
 import { formatInteger } from '@/src/sysex/quantities';
 import type { ByteChange } from '@/src/sysex/repair/repairs';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
@@ -15,11 +14,10 @@ import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import { playHaptic } from '@/src/services/haptics';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { formatInteger } from '@/src/sysex/quantities';
 import { listRepairs } from '@/src/sysex/repair/repairs';
-import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { createEntryCopy, suggestCopyName } from '@/src/workspace/createEntryCopy';
-
 import { NoRepairScreen } from './NoRepairScreen';
 import { RepairChangeRow } from './RepairChangeRow';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import { SearchField } from '@/src/components/common/SearchField';

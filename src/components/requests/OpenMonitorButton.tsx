@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { Button } from '@/src/components/common/Button';
 import { useMonitor } from '@/src/context/monitor';
 import { usePorts } from '@/src/context/ports';

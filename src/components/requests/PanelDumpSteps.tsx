@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-
 import type { Instrument } from '@/src/sysex/instruments/instruments';
-
 import { StepsCard } from './StepsCard';
 
 const GENERAL_PANEL_STEPS = [

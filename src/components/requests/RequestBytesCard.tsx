@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Badge } from '@/src/components/common/Badge';
 import { Card, CardBody } from '@/src/components/common/Card';

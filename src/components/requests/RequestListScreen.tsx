@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { listInstrumentModels, UNIVERSAL_INSTRUMENT_ID } from '@/src/transfer/requests/requestTargets';
-
 import { InstrumentSearchList } from './InstrumentSearchList';
 
 function openRequests(instrumentId: string): void {

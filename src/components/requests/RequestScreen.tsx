@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
@@ -11,7 +10,6 @@ import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import type { SlotField } from '@/src/sysex/descriptors/instrumentDescriptor';
 import { findInstrument, type Instrument } from '@/src/sysex/instruments/instruments';
 import { buildPresetSteps } from '@/src/transfer/review/reviewRequest';
-
 import { OpenMonitorButton } from './OpenMonitorButton';
 import { PanelDumpSteps } from './PanelDumpSteps';
 import { RequestBytesCard } from './RequestBytesCard';

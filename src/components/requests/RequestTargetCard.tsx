@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-
 import { Card, CardBody } from '@/src/components/common/Card';
 import { Stepper } from '@/src/components/common/Stepper';
 import { PortRow } from '@/src/components/ports/PortRow';
-
 import type { RequestTargetFields } from './useRequestTarget';
 
 export function RequestTargetCard({ fields }: { fields: RequestTargetFields }): ReactElement {

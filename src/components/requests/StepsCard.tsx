@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import { layoutStyles, spacing } from '@/src/theme/layout';

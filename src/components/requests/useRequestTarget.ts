@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { usePickDestination } from '@/src/components/ports/usePickPort';
 import { usePorts } from '@/src/context/ports';
 import { useWorkspaceState } from '@/src/context/workspace';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { PortRow } from '@/src/components/ports/PortRow';
 import { usePickDestination } from '@/src/components/ports/usePickPort';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Chip } from '@/src/components/common/Chip';
 import { pickOption, type Option } from '@/src/components/overlays/pickOption';

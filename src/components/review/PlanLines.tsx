@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import type { EffectKind } from '@/src/sysex/descriptors/descriptor';
 import { countMessageBytes, formatByteCount } from '@/src/sysex/quantities';

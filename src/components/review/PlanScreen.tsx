@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
@@ -11,7 +10,6 @@ import { formatDuration, formatInteger } from '@/src/sysex/quantities';
 import type { TransferDraft } from '@/src/transfer/review/draft';
 import { NO_DESTINATION_TEXT } from '@/src/transfer/review/draftProblems';
 import type { ReviewSession, ReviewState } from '@/src/transfer/review/reviewSession';
-
 import { DestinationBand } from './DestinationBand';
 import { ItemOptions } from './ItemOptions';
 import { PlanStepLines, PlanSummaryLines } from './PlanLines';

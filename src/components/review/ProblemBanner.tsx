@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-
 import { Banner } from '@/src/components/common/Banner';
 import { formatInteger } from '@/src/sysex/quantities';
 

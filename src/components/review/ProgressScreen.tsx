@@ -1,6 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
@@ -13,7 +12,6 @@ import { announceMessage } from '@/src/services/announce';
 import { formatByteCount, formatDuration, formatInteger } from '@/src/sysex/quantities';
 import type { TransferPlan } from '@/src/transfer/plan';
 import type { TransferProgress } from '@/src/transfer/runner/TransferRun';
-
 import { useCloseAction } from './useCloseAction';
 
 /** Cancel takes the position of Confirm, so it ignores the second half of a double tap. */

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { LoadingState } from '@/src/components/common/LoadingState';
 import { ProgressBar } from '@/src/components/common/ProgressBar';
 import { Screen } from '@/src/components/common/Screen';
 import { usePortDirectory } from '@/src/context/ports';
-
 import { REVIEW_TITLE, useCloseAction } from './useCloseAction';
 
 export const BUILD_FAILURE = {

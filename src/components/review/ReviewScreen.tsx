@@ -1,12 +1,10 @@
 import { router, useLocalSearchParams, useNavigation, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-
 import { ReceiptScreen } from '@/src/components/receipts/ReceiptScreen';
 import { StoredReceiptScreen } from '@/src/components/receipts/StoredReceiptScreen';
 import { useReviewSession, type ReviewParams } from '@/src/hooks/useReviewSession';
 import type { ReviewRequest } from '@/src/transfer/review/reviewRequest';
 import type { Receipt } from '@/src/transfer/types';
-
 import { BUILD_FAILURE, PreparingScreen, UnavailableScreen } from './ReviewNotices';
 import { ReviewSessionScreen } from './ReviewSessionScreen';
 import { useCloseAction } from './useCloseAction';

@@ -3,14 +3,12 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
-
 import { describeReceipt, OUTCOME_LABELS } from '@/src/components/receipts/receiptLabels';
 import { dismissToast, showToast } from '@/src/context/toast';
 import { announceMessage } from '@/src/services/announce';
 import { playHaptic } from '@/src/services/haptics';
 import type { ReviewSession } from '@/src/transfer/review/reviewSession';
 import type { Receipt } from '@/src/transfer/types';
-
 import { PlanScreen } from './PlanScreen';
 import { ProgressScreen } from './ProgressScreen';
 import { BUILD_FAILURE, PreparingScreen, UnavailableScreen } from './ReviewNotices';

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/src/components/common/Banner';
 import type { ReviewParams } from '@/src/hooks/useReviewSession';
 import type { DraftItem } from '@/src/transfer/review/draft';

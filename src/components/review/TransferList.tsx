@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Badge } from '@/src/components/common/Badge';
 import { CardSegment } from '@/src/components/common/Card';
@@ -12,7 +11,6 @@ import { formatCount } from '@/src/sysex/quantities';
 import { layoutStyles, spacing } from '@/src/theme/layout';
 import { describePacing } from '@/src/transfer/review/summaries';
 import type { PortPacing } from '@/src/transfer/types';
-
 import { listTransferRows, type TransferRow } from './transferRows';
 
 interface TransferListItem {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-
 import { ActionBar } from '@/src/components/common/ActionBar';
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { ActionBar } from '@/src/components/common/ActionBar';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
@@ -13,7 +12,6 @@ import { usePorts } from '@/src/context/ports';
 import { useWorkspaceState } from '@/src/context/workspace';
 import { useSendSet } from '@/src/hooks/useSendSet';
 import { layoutStyles } from '@/src/theme/layout';
-
 import { ItemOptionsCard } from './ItemOptionsCard';
 import { describeDestination, resolveItems } from './sendSetItems';
 import { useItemActions } from './useItemActions';

@@ -2,14 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-
 import { CardBand } from '@/src/components/common/Card';
 import { Icon } from '@/src/components/common/Icon';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import { playHaptic } from '@/src/services/haptics';
 import { formatCount } from '@/src/sysex/quantities';
 import { sizes, spacing } from '@/src/theme/layout';
-
 import { ItemRow } from './ItemRow';
 import type { ResolvedItem } from './sendSetItems';
 

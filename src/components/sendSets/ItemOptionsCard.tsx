@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import { Stepper } from '@/src/components/common/Stepper';

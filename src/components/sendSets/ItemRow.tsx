@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Badge } from '@/src/components/common/Badge';
 import { CardSegment } from '@/src/components/common/Card';
@@ -8,7 +7,6 @@ import { Row } from '@/src/components/common/Row';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { layoutStyles } from '@/src/theme/layout';
 import { getModelLabel } from '@/src/workspace/search/libraryFilters';
-
 import { describeRouting, type ResolvedItem } from './sendSetItems';
 
 interface ItemRowProps {

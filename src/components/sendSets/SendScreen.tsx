@@ -2,7 +2,6 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { Card, CardBand, CardSegment } from '@/src/components/common/Card';
@@ -16,7 +15,6 @@ import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
 import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { layoutStyles } from '@/src/theme/layout';
 import type { SendSet } from '@/src/workspace/entities';
-
 import { promptSendSetName } from './promptSendSetName';
 import { resolveItems } from './sendSetItems';
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
@@ -13,7 +12,6 @@ import { usePorts } from '@/src/context/ports';
 import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
 import { useSendSet } from '@/src/hooks/useSendSet';
 import type { SendSet } from '@/src/workspace/entities';
-
 import { EntryPicker } from './EntryPicker';
 import { ItemForm } from './ItemForm';
 import { ItemList } from './ItemList';

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
@@ -8,7 +7,6 @@ import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import { formatCount } from '@/src/sysex/quantities';
 import type { SendSet } from '@/src/workspace/entities';
-
 import { promptSendSetName } from './promptSendSetName';
 
 function pickSendSet(sendSets: readonly SendSet[]): Promise<SendSet | 'new' | undefined> {

@@ -2,7 +2,6 @@ import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import { announceMessage } from '@/src/services/announce';
 import type { SendSetItem } from '@/src/workspace/entities';
-
 import { insertItem, omitItem, type ResolvedItem } from './sendSetItems';
 
 interface ItemActions {

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-
 import { useGoBack } from '@/src/components/navigation/useGoBack';
 import { confirmAction } from '@/src/components/overlays/confirmAction';
 import type { MenuItem } from '@/src/components/overlays/openMenu';
@@ -7,7 +6,6 @@ import { copyShortcutLink } from '@/src/components/shortcuts/copyShortcutLink';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import type { SendSet } from '@/src/workspace/entities';
-
 import { promptSendSetName } from './promptSendSetName';
 
 export function useSendSetMenu(sendSet: SendSet): MenuItem[] {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Banner } from '@/src/components/common/Banner';
 import { Card, CardBody } from '@/src/components/common/Card';

@@ -1,6 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { LastBackupRow } from '@/src/components/backup/LastBackupRow';
 import { Card } from '@/src/components/common/Card';
 import { FactRow } from '@/src/components/common/FactRow';

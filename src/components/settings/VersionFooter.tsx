@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { AppText } from '@/src/components/common/AppText';
 import { useServices } from '@/src/context/services';
 import { spacing } from '@/src/theme/layout';

@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
-
 import { showToast } from '@/src/context/toast';
 import { getShortcutPath, LINK_PREFIX, type ShortcutTarget } from '@/src/services/shortcuts/shortcutLinks';
 

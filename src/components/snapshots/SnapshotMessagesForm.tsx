@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { ActionBar } from '@/src/components/common/ActionBar';
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';

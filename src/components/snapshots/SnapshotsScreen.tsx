@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 import { Button } from '@/src/components/common/Button';
 import { CardSegment } from '@/src/components/common/Card';
@@ -12,7 +11,6 @@ import { Screen } from '@/src/components/common/Screen';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import { useWorkspaceState } from '@/src/context/workspace';
 import { formatByteCount, formatCount } from '@/src/sysex/quantities';
-
 import { useSnapshotMenu } from './useSnapshotMenu';
 
 export function SnapshotsScreen(): ReactElement {

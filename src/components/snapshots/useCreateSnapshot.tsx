@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-
 import { openSheet } from '@/src/components/overlays/openSheet';
 import { promptText } from '@/src/components/overlays/promptText';
 import { useRunTask } from '@/src/context/foregroundTask';
@@ -10,7 +9,6 @@ import { createSubtask } from '@/src/sysex/task';
 import { ComparedSide } from '@/src/workspace/comparison/ComparedSide';
 import { createEntrySnapshot } from '@/src/workspace/comparison/sources';
 import { MAX_NAME_LENGTH, type Entry, type NewMessage, type Snapshot } from '@/src/workspace/entities';
-
 import { SnapshotMessagesForm, type SnapshotSelection } from './SnapshotMessagesForm';
 
 export type SnapshotContent =

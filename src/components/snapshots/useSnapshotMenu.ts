@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-
 import { confirmAction } from '@/src/components/overlays/confirmAction';
 import { openMenu } from '@/src/components/overlays/openMenu';
 import { promptText } from '@/src/components/overlays/promptText';

@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useExportBackup } from '@/src/components/backup/useExportBackup';
 import { Banner } from '@/src/components/common/Banner';
 import { showToast } from '@/src/context/toast';

@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-
 import { Card } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { FactRow } from '@/src/components/common/FactRow';

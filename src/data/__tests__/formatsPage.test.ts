@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
-
 import { ALL_FORMATS } from '@/src/sysex/formats/allFormats';
 import { listInstruments } from '@/src/sysex/instruments/instruments';
-
 import { INSTRUMENT_FEATURES } from '../instrumentFeatures';
 
 /** Returns the rows of the table under a heading of docs/formats.md, without its separator and its padding. */

@@ -1,5 +1,4 @@
 import { listInstruments } from '@/src/sysex/instruments/instruments';
-
 import { searchInstruments } from '../instrumentSearch';
 
 const searchIds = (query: string) => searchInstruments(listInstruments(), query).map(({ id }) => id);

@@ -1,5 +1,3 @@
-import { assembleBank } from '@/src/sysex/patches/banks';
-import { writeChecksums } from '@/src/sysex/inspection/checksums';
 import { encodePayload } from '@/src/sysex/codecs/PayloadCodec';
 import { SEVEN_IN_EIGHT_CODEC } from '@/src/sysex/codecs/sevenInEight';
 import { createAsciiName } from '@/src/sysex/formats/commonFields';
@@ -7,9 +5,10 @@ import { buildMessage } from '@/src/sysex/formats/messageBuilders';
 import { DX7_VOICE_FORMAT_BYTE } from '@/src/sysex/formats/yamaha/dx7Voice';
 import { ACED_TAG, FOUR_OP_VOICE_FORMAT_BYTE } from '@/src/sysex/formats/yamaha/fourOpVoice';
 import { buildBulkMessage } from '@/src/sysex/formats/yamaha/frame';
+import { writeChecksums } from '@/src/sysex/inspection/checksums';
+import { assembleBank } from '@/src/sysex/patches/banks';
 import { encodeName } from '@/src/sysex/patches/names';
 import { recognizeMessage } from '@/src/sysex/registry';
-
 import { encodeDx7Voice, packDx7Voice, type Dx7Design } from './dx7Design';
 import { DX7_BANK_DESIGNS } from './dx7Sounds';
 

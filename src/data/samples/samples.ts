@@ -1,7 +1,6 @@
 import type { PipelineInput } from '@/src/transfer/checks/pipelineCheck';
 import type { ReviewRequest } from '@/src/transfer/review/reviewRequest';
 import type { NewMessage } from '@/src/workspace/entities';
-
 import { DX7_BANK_DESIGNS, GLASS_PIANO, POCKET_BASS, TEMPLE_BELL } from './dx7Sounds';
 import {
   buildDx7Bank,

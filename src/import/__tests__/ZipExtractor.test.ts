@@ -1,7 +1,5 @@
 import { deflateRawSync } from 'node:zlib';
-
 import { runSteps } from '@/src/sysex/steps';
-
 import { ZipExtractor } from '../zip/ZipExtractor';
 
 const MEBIBYTE = 2 ** 20;

@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { createSafeFileName, createUniqueFileNames } from '../fileNames';
 
 test.each([

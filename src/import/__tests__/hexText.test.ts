@@ -1,8 +1,6 @@
 import * as fc from 'fast-check';
-
 import { joinMessages, parseHex } from '@/dev/fixtures/bytes';
 import { formatHexBytes, formatHexOffset } from '@/src/sysex/hex';
-
 import { readFileContent } from '../fileContent';
 import { parsePastedBytes } from '../hexText/parsePastedBytes';
 

@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { encodeText, joinMessages, parseHex } from '@/dev/fixtures/bytes';
 import {
   buildChunk,
@@ -9,7 +8,6 @@ import {
   buildTrack,
 } from '@/dev/fixtures/midiFile';
 import { formatHexBytes } from '@/src/sysex/hex';
-
 import { writeMidiFile } from '../export/writeMidiFile';
 import { readFileContent } from '../fileContent';
 

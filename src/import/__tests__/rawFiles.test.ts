@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import {
   corruptChecksum,
   createRandomIntegers,
@@ -10,7 +9,6 @@ import {
 import { buildDx7Bank, buildDx7Voice, buildDx7VoiceData, buildPackedDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
 import { getFramingProblem } from '@/src/sysex/framing/framingProblem';
-
 import { readFileContent } from '../fileContent';
 
 const BANK = buildDx7Bank();

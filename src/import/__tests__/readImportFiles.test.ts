@@ -1,9 +1,7 @@
 import { strToU8, Zip, ZipDeflate, zipSync } from 'fflate';
-
 import { joinMessages, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { BLOCKING_TASK, TaskCancelledError } from '@/src/sysex/task';
-
 import { createMemoryFile, createUnreadableFile } from '../fileAccess';
 import { readImportFiles } from '../readImportFiles';
 import { computeCrc32 } from '../zip/crc32';

@@ -1,8 +1,6 @@
 import { strToU8 } from 'fflate';
-
 import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
 import { SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
-
 import { createDataView } from '../fileAccess';
 import {
   DEFAULT_MICROSECONDS_PER_BEAT,

@@ -1,5 +1,4 @@
 import { SYSEX_START } from '@/src/sysex/framing/statusBytes';
-
 import { createDataView } from '../fileAccess';
 import { ImportError } from '../ImportError';
 import { hasSignature } from '../signatures';

@@ -1,7 +1,6 @@
 import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
 import { findStatusByte, MAX_DATA_BYTE, SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import type { Steps } from '@/src/sysex/steps';
-
 import { ImportError } from '../ImportError';
 import { MAX_FILE_BYTES } from '../limits';
 import { DumpRowReader } from './DumpRowReader';

@@ -1,6 +1,5 @@
 import { SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { runSteps } from '@/src/sysex/steps';
-
 import { ImportError } from '../ImportError';
 import { parseHexText } from './parseHexText';
 import { quoteToken } from './tokens';

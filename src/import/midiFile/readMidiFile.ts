@@ -1,6 +1,5 @@
 import { formatCount } from '@/src/sysex/quantities';
 import { isStepEnd, scaleSteps, type Steps } from '@/src/sysex/steps';
-
 import { ContentBuilder } from '../ContentBuilder';
 import { createDataView } from '../fileAccess';
 import { ImportError } from '../ImportError';

@@ -1,7 +1,6 @@
 import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
 import { MAX_DATA_BYTE, SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import type { Steps } from '@/src/sysex/steps';
-
 import { ImportError } from '../ImportError';
 import { MAX_FILE_MESSAGES } from '../limits';
 import { END_OF_TRACK_TYPE, META_STATUS, TEMPO_TYPE } from './constants';

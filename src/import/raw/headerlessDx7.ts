@@ -4,7 +4,6 @@ import { findStatusByte, MAX_DATA_BYTE, SYSEX_START } from '@/src/sysex/framing/
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { extractPatch } from '@/src/sysex/patches/patchOperations';
 import { formatCount } from '@/src/sysex/quantities';
-
 import { MAX_FILE_MESSAGES } from '../limits';
 import type { FileContent } from '../types';
 

@@ -1,7 +1,6 @@
 import { SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { formatCount } from '@/src/sysex/quantities';
 import type { Steps } from '@/src/sysex/steps';
-
 import { ContentBuilder } from '../ContentBuilder';
 import type { FileContent } from '../types';
 import { readHeaderlessDx7 } from './headerlessDx7';

@@ -1,5 +1,5 @@
-import { verifyChecksums } from '@/src/sysex/inspection/checksums';
 import { findStatusByte, MAX_DATA_BYTE, SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
+import { verifyChecksums } from '@/src/sysex/inspection/checksums';
 import { recognizeMessage } from '@/src/sysex/registry';
 
 const YAMAHA_ID = 0x43;

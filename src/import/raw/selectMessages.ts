@@ -1,7 +1,6 @@
 import { findStatusByte, MAX_DATA_BYTE, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { countMessageBytes } from '@/src/sysex/quantities';
 import { findMessageType, getExpectedLengths } from '@/src/sysex/registry';
-
 import type { LocatedMessage } from './splitMessages';
 
 /** The shortest real messages, such as a Yamaha request, have five bytes. */

@@ -1,6 +1,5 @@
 import { createSysexParser, type FramedMessage } from '@/src/sysex/framing/sysexParser';
 import type { Steps } from '@/src/sysex/steps';
-
 import { ImportError } from '../ImportError';
 import { MAX_FILE_MESSAGES } from '../limits';
 import { findVerbatimEnd } from './findVerbatimEnd';

@@ -1,5 +1,4 @@
 import { areBytesEqual } from '@/src/sysex/framing/ByteBuffer';
-
 import type { ImportedFile } from '../types';
 import type { ZipMember } from './zipDirectory';
 

@@ -1,8 +1,6 @@
 import { Inflate, inflateSync } from 'fflate';
-
 import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
 import type { Steps } from '@/src/sysex/steps';
-
 import { readFileRange } from '../fileAccess';
 import { ImportError } from '../ImportError';
 import { MAX_FILE_BYTES, MAX_ZIP_EXPANDED_BYTES, MEBIBYTE } from '../limits';

@@ -1,7 +1,6 @@
 // fflate's unzipSync cannot be paused and fails as a whole on one damaged member, so the central directory
 // is read here and fflate inflates each member.
 import { strFromU8 } from 'fflate';
-
 import { createDataView, readFileRange } from '../fileAccess';
 import { ImportError } from '../ImportError';
 import { MAX_FILE_BYTES, MAX_ZIP_MEMBERS } from '../limits';

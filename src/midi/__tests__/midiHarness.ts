@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { FakeMidiTransport } from '@/dev/FakeMidiTransport';
-
 import { createMidiInput } from '../midiInput';
 import { createPortDirectory } from '../portDirectory';
 

@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
-
 import { SimulatedDx7 } from '@/dev/instruments/SimulatedDx7';
-
 import { LOOPBACK_DESTINATION, LoopbackTransport } from '../LoopbackTransport';
 import { createMidiHarness, createTestMessage, toHex } from './midiHarness';
 

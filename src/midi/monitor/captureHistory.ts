@@ -1,7 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { countMessageBytes } from '@/src/sysex/quantities';
-
 import type { Clock } from '../Clock';
 import type { IncomingMessage } from '../midiInput';
 import {

@@ -1,7 +1,6 @@
 import type { InspectedDump, InspectedMessage, Inspection } from '@/src/sysex/inspection/inspection';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { formatCount, formatInteger, pluralizeNoun } from '@/src/sysex/quantities';
-
 import type { IncomingMessage } from '../midiInput';
 
 /** After a longer silence on a source, its next message starts a new capture. */

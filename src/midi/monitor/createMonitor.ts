@@ -1,8 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { ChannelField } from '@/src/sysex/descriptors/instrumentDescriptor';
 import type { Instrument } from '@/src/sysex/instruments/instruments';
-
 import type { AppLifecycle } from '../AppLifecycle';
 import type { Clock } from '../Clock';
 import type { MidiInput } from '../midiInput';

@@ -1,8 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-
 import { getExpectedLengths } from '@/src/sysex/registry';
-
 import type { Clock } from '../Clock';
 import type { MidiInput } from '../midiInput';
 import type { ConnectedPort } from '../portKeys';

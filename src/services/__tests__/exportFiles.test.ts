@@ -1,11 +1,9 @@
 import { unzipSync } from 'fflate';
-
 import { joinMessages } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { readFileContent } from '@/src/import/fileContent';
 import { BLOCKING_TASK } from '@/src/sysex/task';
-
 import { createMessageFile, writeEntriesZip } from '../exportFiles';
 
 const VOICE = buildDx7Voice();

@@ -1,5 +1,4 @@
 import { File, Paths } from 'expo-file-system';
-
 import type { WorkspaceData } from '@/src/workspace/entities';
 
 /** Writes the names that the Shortcuts app offers. plugins/appIntents/IntentCatalog.swift reads the file. */

@@ -1,5 +1,4 @@
 import { getLinkingURL } from 'expo-linking';
-
 import { resolveSystemUrl } from './shortcutLinks';
 
 /** Leaves the router time to subscribe to link events. */

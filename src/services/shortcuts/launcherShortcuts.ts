@@ -1,7 +1,5 @@
 import type { Action } from 'expo-quick-actions';
-
 import type { Entry, SendSet } from '@/src/workspace/entities';
-
 import { getShortcutPath, type ShortcutTarget } from './shortcutLinks';
 
 /** iOS and most Android launchers show four. */

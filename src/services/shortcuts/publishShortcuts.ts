@@ -1,10 +1,8 @@
 import type { Action } from 'expo-quick-actions';
-
 import type { AppLifecycle } from '@/src/midi/AppLifecycle';
 import type { Clock } from '@/src/midi/Clock';
 import type { Unsubscribe } from '@/src/midi/MidiTransport';
 import type { Workspace, WorkspaceState } from '@/src/workspace/Workspace';
-
 import { listLauncherShortcuts } from './launcherShortcuts';
 
 const LAUNCHER_DEBOUNCE_MS = 1000;

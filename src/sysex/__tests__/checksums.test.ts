@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { sumDataBytes } from '../inspection/checksums';
 
 test('sumDataBytes equals a plain sum at every alignment and length', () => {

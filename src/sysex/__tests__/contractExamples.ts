@@ -1,9 +1,8 @@
 import { computeComplementChecksum, createRandomIntegers } from '@/dev/fixtures/bytes';
-
-import { writeChecksums, writeUint14 } from '../inspection/checksums';
 import { resolveValue } from '../descriptors/descriptor';
-import { ALL_FORMATS } from '../formats/allFormats';
 import { compileHeaderPattern } from '../descriptors/headerPattern';
+import { ALL_FORMATS } from '../formats/allFormats';
+import { writeChecksums, writeUint14 } from '../inspection/checksums';
 import { findMessageType, getTypeLengths, recognizeMessage } from '../registry';
 
 const PREFIX_LENGTH = 20;

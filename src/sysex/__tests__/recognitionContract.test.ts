@@ -1,13 +1,12 @@
 import * as fc from 'fast-check';
-
-import { setDeviceChannel } from '../transformations/deviceChannel';
-import { getFieldAt } from '../inspection/fields';
 import { ALL_FORMATS } from '../formats/allFormats';
+import { getFieldAt } from '../inspection/fields';
 import { inspectMessages } from '../inspection/inspectMessages';
 import { listInstruments } from '../instruments/instruments';
+import { listSounds } from '../patches/sounds';
 import { listRegisteredTypes, matchesType } from '../registry';
 import { listRepairs } from '../repair/repairs';
-import { listSounds } from '../patches/sounds';
+import { setDeviceChannel } from '../transformations/deviceChannel';
 import { buildExampleMessage } from './contractExamples';
 
 const EXAMPLES = ALL_FORMATS.map((format) => [

@@ -2,7 +2,6 @@ import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
-
 import { listRepairs } from '../repair/repairs';
 
 const BANK = buildDx7Bank();

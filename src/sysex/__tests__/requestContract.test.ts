@@ -1,8 +1,8 @@
 import { compileHeaderPattern } from '../descriptors/headerPattern';
 import { inspectMessages } from '../inspection/inspectMessages';
 import { listInstruments } from '../instruments/instruments';
-import { findMessageType } from '../registry';
 import { buildRequestSteps, matchesReply } from '../instruments/requests';
+import { findMessageType } from '../registry';
 
 const INSTRUMENTS = listInstruments().filter(({ requests }) => requests.length > 0);
 

@@ -1,6 +1,5 @@
 import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
-
 import { summarizeMessages } from '../inspection/summarizeMessages';
 
 const BANK = buildDx7Bank();

@@ -2,8 +2,6 @@ import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
-
-import { setDeviceChannel } from '../transformations/deviceChannel';
 import { inspectMessages } from '../inspection/inspectMessages';
 import {
   convertToEditBuffer,
@@ -11,6 +9,7 @@ import {
   findPatchNameProblem,
   renamePatch,
 } from '../patches/patchOperations';
+import { setDeviceChannel } from '../transformations/deviceChannel';
 import { convertForVolca } from '../transformations/volca';
 
 const listChecksumResults = (messages) => inspectMessages(messages).messages.map(({ checksum }) => checksum);

@@ -1,6 +1,6 @@
 import type { PayloadCodec } from '../codecs/PayloadCodec';
-import type { InstrumentDefinition } from './instrumentDescriptor';
 import type { BankFamily, Recognition } from '../inspection/summary';
+import type { InstrumentDefinition } from './instrumentDescriptor';
 
 /** A constant, or a function of the message. The function must accept truncated and corrupt messages. */
 export type PerMessage<Value> = Value | ((bytes: Uint8Array) => Value);

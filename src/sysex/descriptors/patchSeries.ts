@@ -1,6 +1,6 @@
-import { resolveValue, type PatchLocation, type RecognizedMessage } from './descriptor';
 import { decodeNames } from '../patches/names';
 import { getAvailableDataLength, isPatchIntact, isPatchListed, readPatchName } from '../patches/patchData';
+import { resolveValue, type PatchLocation, type RecognizedMessage } from './descriptor';
 
 type Messages = readonly RecognizedMessage[];
 

@@ -1,5 +1,4 @@
 import type { Task } from '@/src/sysex/task';
-
 import type { ChangedRange } from './editScript';
 import { estimateSimilarity } from './messageSimilarity';
 import { findUnmatchedRuns } from './unmatchedRuns';

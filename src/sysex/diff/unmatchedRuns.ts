@@ -1,5 +1,4 @@
 import type { Task } from '@/src/sysex/task';
-
 import { appendRange, findShortestEditScript, type ChangedRange } from './editScript';
 
 type Anchor = readonly [beforeIndex: number, afterIndex: number];

@@ -1,7 +1,7 @@
-import { getChecksumLayout, verifyChecksums } from '../inspection/checksums';
 import type { RecognizedMessage } from '../descriptors/descriptor';
 import { listFramingProblems } from '../framing/framingProblem';
 import { formatHexBytes } from '../hex';
+import { getChecksumLayout, verifyChecksums } from '../inspection/checksums';
 import { findByteCountMismatch, hasWrongLength } from '../inspection/lengthChecks';
 import { describeFramingProblem, listMessageWarnings } from '../inspection/messageWarnings';
 import { recognizeMessage } from '../registry';

@@ -1,6 +1,5 @@
 import type { Inspection } from '@/src/sysex/inspection/inspection';
 import { getVoiceParameters } from '@/src/sysex/patches/voiceParameters';
-
 import { DX7_ALGORITHMS, FOUR_OPERATOR_ALGORITHMS, type FmAlgorithm } from './algorithms';
 import { computeDx7Envelope, computeFourOperatorEnvelope, type EnvelopeShape } from './envelopes';
 import { formatDx7Frequency, formatFourOperatorFrequency } from './frequencies';

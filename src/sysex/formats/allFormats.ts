@@ -1,5 +1,4 @@
 import type { SysexFormat } from '@/src/sysex/descriptors/descriptor';
-
 import { VIRUS_FORMAT } from './access/virus';
 import { DEEPMIND_FORMAT } from './behringer/deepMind';
 import { ELEKTRON_FORMATS } from './elektron/elektronFormats';

@@ -1,5 +1,4 @@
 import { compileHeaderPattern, matchesHeader } from '@/src/sysex/descriptors/headerPattern';
-
 import { listModelCodes, SEQUENTIAL_MODELS } from './sequential/models';
 
 /** The manufacturer ID and the family code, or its start, as they appear from byte 5 of an identity reply. */

@@ -1,5 +1,5 @@
-import { SYSEX_END } from '@/src/sysex/framing/statusBytes';
 import { compileHeaderPattern } from '@/src/sysex/descriptors/headerPattern';
+import { SYSEX_END } from '@/src/sysex/framing/statusBytes';
 import { formatHexBytes } from '@/src/sysex/hex';
 
 /** Builds a framed message from a header pattern, whose wildcard nibbles become 0, and the bytes that follow it. */

@@ -6,7 +6,6 @@ import {
   type SlotField,
 } from '@/src/sysex/descriptors/instrumentDescriptor';
 import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
-
 import { buildMessage, extendHeader } from './messageBuilders';
 
 /** For instruments that count their device IDs from 0, whereas a channel field counts from 1. */

@@ -6,11 +6,11 @@ import {
   type PatchLocation,
   type RecognizedMessage,
 } from '../descriptors/descriptor';
-import { readDeviceValue } from '../transformations/deviceChannel';
-import { ALL_FORMATS } from '../formats/allFormats';
 import { appendPatch, appendRecords, expandSeries, type PatchSeries } from '../descriptors/patchSeries';
+import { ALL_FORMATS } from '../formats/allFormats';
 import { getEffectKind, recognizeMessage } from '../registry';
 import type { Task } from '../task';
+import { readDeviceValue } from '../transformations/deviceChannel';
 
 const UNKNOWN_MESSAGE_LABEL = 'Unknown message';
 

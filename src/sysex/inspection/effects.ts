@@ -1,7 +1,7 @@
 import type { EffectKind, PatchLocation } from '../descriptors/descriptor';
-import type { MessageEffect } from './inspection';
 import { formatPatchSlot } from '../patches/patchData';
 import { pluralizeNoun } from '../quantities';
+import type { MessageEffect } from './inspection';
 
 const EFFECT_DESCRIPTIONS: Record<EffectKind, string> = {
   stored: 'Replaces data in stored memory',

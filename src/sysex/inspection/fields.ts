@@ -1,10 +1,10 @@
-import { getChecksumLayout, listChecksumRanges } from './checksums';
 import { PLAIN_CODEC } from '../codecs/PayloadCodec';
 import { resolveValue, type FieldInfo, type PatchKind } from '../descriptors/descriptor';
-import { getDeviceField } from '../transformations/deviceChannel';
 import { SYSEX_END, SYSEX_START } from '../framing/statusBytes';
-import type { InspectedMessage, Inspection } from './inspection';
 import { getSegmentByteRange } from '../patches/patchData';
+import { getDeviceField } from '../transformations/deviceChannel';
+import { getChecksumLayout, listChecksumRanges } from './checksums';
+import type { InspectedMessage, Inspection } from './inspection';
 
 export interface MessageField extends FieldInfo {
   /** The patch whose data holds the byte; null for a byte of the frame. */

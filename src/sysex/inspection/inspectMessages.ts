@@ -1,4 +1,3 @@
-import { getChecksumLayout, getChecksumResult, verifyChecksums } from './checksums';
 import {
   resolveValue,
   type EffectKind,
@@ -6,10 +5,16 @@ import {
   type PatchLocation,
   type RecognizedMessage,
 } from '../descriptors/descriptor';
+import { expandSeries, readSeriesNames } from '../descriptors/patchSeries';
+import { formatByteOffset } from '../hex';
+import { getPatchCapabilities } from '../patches/patchCapabilities';
+import { formatPatchSlot, getPatchMessageIndex, getSoundType, readPatchName } from '../patches/patchData';
+import { getEffectKind, getModel, getRecognition, getTypeLengths, recognizeMessage } from '../registry';
+import { isStepEnd, runSteps, type Steps } from '../steps';
 import { getDeviceChannel, getDeviceChannelCount } from '../transformations/deviceChannel';
+import { getChecksumLayout, getChecksumResult, verifyChecksums } from './checksums';
 import { getMessageLabel, outlineDump, type DumpOutline } from './dumps';
 import { describeEffect } from './effects';
-import { formatByteOffset } from '../hex';
 import type {
   ChecksumCheck,
   InspectedDump,
@@ -19,11 +24,6 @@ import type {
 } from './inspection';
 import { getManufacturerName, readManufacturerId } from './manufacturers';
 import { createIncompleteDumpWarning, listMessageWarnings } from './messageWarnings';
-import { getPatchCapabilities } from '../patches/patchCapabilities';
-import { formatPatchSlot, getPatchMessageIndex, getSoundType, readPatchName } from '../patches/patchData';
-import { expandSeries, readSeriesNames } from '../descriptors/patchSeries';
-import { getEffectKind, getModel, getRecognition, getTypeLengths, recognizeMessage } from '../registry';
-import { isStepEnd, runSteps, type Steps } from '../steps';
 
 const UNKNOWN_FORMAT_GAP: Gap = { ms: 100, source: 'suggested' };
 

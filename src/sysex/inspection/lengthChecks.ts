@@ -1,6 +1,6 @@
-import { readUint14 } from './checksums';
 import { resolveValue, type RecognizedMessage } from '../descriptors/descriptor';
 import { getTypeLengths } from '../registry';
+import { readUint14 } from './checksums';
 
 export interface ByteCountMismatch {
   byteOffset: number;

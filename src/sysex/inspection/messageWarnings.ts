@@ -1,10 +1,10 @@
 import type { RecognizedMessage } from '../descriptors/descriptor';
 import { getFramingProblem, type FramingProblem } from '../framing/framingProblem';
 import { formatByteOffset, formatHexByte, formatHexOffset } from '../hex';
-import type { ChecksumCheck, MessageWarning } from './inspection';
-import { findByteCountMismatch, hasWrongLength } from './lengthChecks';
 import { getTypeLengths } from '../registry';
 import { hasVolcaOperatorMask } from '../transformations/volca';
+import type { ChecksumCheck, MessageWarning } from './inspection';
+import { findByteCountMismatch, hasWrongLength } from './lengthChecks';
 
 export function describeFramingProblem(bytes: Uint8Array, { kind, byteOffset }: FramingProblem): string {
   if (kind === 'missing-f0') return 'The message does not start with F0.';

@@ -1,12 +1,12 @@
-import { getChecksumResult, verifyChecksums } from './checksums';
 import type { RecognizedMessage } from '../descriptors/descriptor';
-import { outlineDump } from './dumps';
-import { getFramingProblem } from '../framing/framingProblem';
-import { findByteCountMismatch, hasWrongLength } from './lengthChecks';
-import { formatPatchSlot, getPatchMessageIndex } from '../patches/patchData';
 import { expandSeries, readSeriesNames, type PatchSeries } from '../descriptors/patchSeries';
+import { getFramingProblem } from '../framing/framingProblem';
+import { formatPatchSlot, getPatchMessageIndex } from '../patches/patchData';
 import { getModel, getRecognition, recognizeCheckedMessage, type CheckedMessage } from '../registry';
 import { isStepEnd, runSteps, scaleSteps, type Steps } from '../steps';
+import { getChecksumResult, verifyChecksums } from './checksums';
+import { outlineDump } from './dumps';
+import { findByteCountMismatch, hasWrongLength } from './lengthChecks';
 import type { ChecksumResult, SysexSummary, VoiceRun } from './summary';
 
 /** Increment it whenever a summary or a sound fingerprint of the same bytes can change: stored ones are rebuilt. */

@@ -1,6 +1,6 @@
 import type { PatchKind, SysexFormat } from '../descriptors/descriptor';
-import { ALL_FORMATS } from '../formats/allFormats';
 import type { FormatCapabilities, RequestPreset } from '../descriptors/instrumentDescriptor';
+import { ALL_FORMATS } from '../formats/allFormats';
 import { getWritableLength } from '../patches/names';
 
 export interface Instrument {

@@ -1,16 +1,16 @@
-import { verifyChecksums, writeChecksums } from '../inspection/checksums';
 import type { MessageType } from '../descriptors/descriptor';
-import { readSlotIndex } from '../inspection/dumps';
 import { compileHeaderPattern, matchesHeader, type HeaderPattern } from '../descriptors/headerPattern';
-import type { Inspection } from '../inspection/inspection';
 import type {
   ExpectedReply,
   RequestParameters,
   RequestPreset,
   RequestStep,
 } from '../descriptors/instrumentDescriptor';
-import { listInstruments } from './instruments';
+import { verifyChecksums, writeChecksums } from '../inspection/checksums';
+import { readSlotIndex } from '../inspection/dumps';
+import type { Inspection } from '../inspection/inspection';
 import { getExpectedLengths, recognizeMessage } from '../registry';
+import { listInstruments } from './instruments';
 
 function assertInRange(name: string, value: number, min: number, max: number): void {
   if (!Number.isInteger(value) || value < min || value > max) {

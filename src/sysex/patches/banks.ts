@@ -16,9 +16,9 @@ import {
 import { buildBulkMessage } from '../formats/yamaha/frame';
 import { findStatusByte } from '../framing/statusBytes';
 import type { Inspection } from '../inspection/inspection';
+import type { BankFamily } from '../inspection/summary';
 import { decodeName } from './names';
 import { readSegments } from './patchData';
-import type { BankFamily } from '../inspection/summary';
 
 interface BankLayout {
   formatByte: number;

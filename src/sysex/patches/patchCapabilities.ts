@@ -1,9 +1,9 @@
 import { resolveValue, type PatchLocation, type RecognizedMessage } from '../descriptors/descriptor';
 import type { PatchCapabilities } from '../inspection/inspection';
 import { hasWrongLength } from '../inspection/lengthChecks';
+import { getEffectKind } from '../registry';
 import { getWritableLength } from './names';
 import { isPatchIntact, readPatchName } from './patchData';
-import { getEffectKind } from '../registry';
 
 type Messages = readonly RecognizedMessage[];
 

@@ -1,7 +1,6 @@
-import { writeChecksums } from '../inspection/checksums';
 import { PLAIN_CODEC, writeRange } from '../codecs/PayloadCodec';
 import type { PatchContent, PatchLocation } from '../descriptors/descriptor';
-import { readDeviceValue, writeDeviceValue } from '../transformations/deviceChannel';
+import { writeChecksums } from '../inspection/checksums';
 import type {
   ChecksumCheck,
   InspectedMessage,
@@ -9,10 +8,11 @@ import type {
   Inspection,
   PatchCapabilities,
 } from '../inspection/inspection';
+import { recognizeMessage } from '../registry';
+import { readDeviceValue, writeDeviceValue } from '../transformations/deviceChannel';
 import { encodeName, findNameProblem, getWritableLength } from './names';
 import { isSinglePatchDump } from './patchCapabilities';
 import { getSegmentByteRange, readSegments, sliceSegments } from './patchData';
-import { recognizeMessage } from '../registry';
 
 interface PatchSource {
   patch: InspectedPatch;

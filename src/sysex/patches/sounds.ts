@@ -1,9 +1,9 @@
 import type { PatchLocation, RecognizedMessage } from '../descriptors/descriptor';
-import { groupDumps } from '../inspection/dumps';
 import { areBytesEqual } from '../framing/ByteBuffer';
+import { groupDumps } from '../inspection/dumps';
 import type { Inspection } from '../inspection/inspection';
-import { getPatchMessageIndex, getSoundType, isPatchIntact, readSegments } from './patchData';
 import { recognizeMessage } from '../registry';
+import { getPatchMessageIndex, getSoundType, isPatchIntact, readSegments } from './patchData';
 
 /** A patch without its name, slot, channel, unused bits and packing. Equal fields mean the same sound. */
 export interface Sound {

@@ -1,3 +1,5 @@
+import { resolveValue, type PatchKind, type RecognizedMessage } from '../descriptors/descriptor';
+import { MAX_DATA_BYTE, SYSEX_END } from '../framing/statusBytes';
 import {
   getChecksumLayout,
   getChecksumResult,
@@ -5,8 +7,6 @@ import {
   writeChecksums,
   writeUint14,
 } from '../inspection/checksums';
-import { resolveValue, type PatchKind, type RecognizedMessage } from '../descriptors/descriptor';
-import { MAX_DATA_BYTE, SYSEX_END } from '../framing/statusBytes';
 import { findByteCountMismatch, hasWrongLength } from '../inspection/lengthChecks';
 import { getTypeLengths, recognizeMessage } from '../registry';
 

@@ -1,9 +1,9 @@
 import type { RecognizedMessage } from '../descriptors/descriptor';
 import { SYSEX_END } from '../framing/statusBytes';
-import { repairMessage, type FixKind } from './messageRepair';
 import { formatCount } from '../quantities';
 import { recognizeMessage } from '../registry';
 import { hasVolcaOperatorMask } from '../transformations/volca';
+import { repairMessage, type FixKind } from './messageRepair';
 
 export interface ByteChange {
   messageIndex: number;

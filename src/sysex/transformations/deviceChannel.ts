@@ -1,5 +1,5 @@
-import { verifyChecksums, writeChecksums } from '../inspection/checksums';
 import type { DeviceField, RecognizedMessage } from '../descriptors/descriptor';
+import { verifyChecksums, writeChecksums } from '../inspection/checksums';
 import { recognizeMessage } from '../registry';
 
 const DEFAULT_CHANNEL_COUNT = 16;

@@ -1,8 +1,6 @@
 import * as fc from 'fast-check';
-
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { FakeMidiTransport } from '@/dev/FakeMidiTransport';
-
 import { buildAuditionMessages, createAudition } from '../audition';
 
 const MIDDLE_C = { type: 'note', note: 60 };

@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
-
 import { addLoopbackDevice } from '@/dev/createDevRig';
-
 import {
   buildTestStep,
   compareEcho,

@@ -2,7 +2,6 @@ import { parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
-
 import { createTransferHarness, DX7, TX81Z } from './transferHarness';
 
 const BANK = buildDx7Bank();

@@ -1,6 +1,5 @@
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
-
 import { resolveChunkBytes, resolveGap, STANDARD_PACING } from '../pacing';
 import { buildMessage, createTransferHarness, DX7 } from './transferHarness';
 

@@ -3,7 +3,6 @@ import { buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { nodeCrypto } from '@/dev/nodeCrypto';
 import { LoopbackTransport } from '@/src/midi/LoopbackTransport';
-
 import { runPipelineCheck } from '../checks/pipelineCheck';
 
 const messages = [buildDx7Voice({ name: 'BELL' }), ...buildRefaceDxVoice({ name: 'Keys' })];

@@ -1,6 +1,5 @@
 import { createMonitor } from '@/src/midi/monitor/createMonitor';
 import { findInstrument, listInstruments } from '@/src/sysex/instruments/instruments';
-
 import { buildPresetRequest } from '../requests/presetRequest';
 import {
   findInstrumentByModel,

@@ -2,10 +2,9 @@ import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { findInstrument } from '@/src/sysex/instruments/instruments';
-
+import { createReadBackRequest, loadReadBackScope } from '../checks/readBack';
 import { buildBackupRequest } from '../instrumentBackup/backupRequest';
 import { createInstrumentBackup } from '../instrumentBackup/instrumentBackup';
-import { createReadBackRequest, loadReadBackScope } from '../checks/readBack';
 import {
   buildMessage,
   createTransferHarness,

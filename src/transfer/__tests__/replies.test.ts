@@ -1,5 +1,4 @@
 import { parseHex } from '@/dev/fixtures/bytes';
-
 import { buildMessage, createTransferHarness } from './transferHarness';
 
 const REQUEST = parseHex('F0 7D 7F F7');

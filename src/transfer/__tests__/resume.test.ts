@@ -1,7 +1,6 @@
 import { parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
-
 import { findResumeStepIndex } from '../receiptSteps';
 import { buildMessage, createTransferHarness, DX7, REFACE_DX } from './transferHarness';
 

@@ -1,11 +1,9 @@
 import { createHash } from 'node:crypto';
-
 import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { listInstruments } from '@/src/sysex/instruments/instruments';
-
 import { buildRequestItem, getRememberedChannel } from '../requests/requestTargets';
 import { buildPresetSteps } from '../review/reviewRequest';
 import { summarizeEffects } from '../review/summaries';

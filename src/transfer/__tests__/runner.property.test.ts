@@ -1,9 +1,7 @@
 import { createHash } from 'node:crypto';
 import * as fc from 'fast-check';
-
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { FakeMidiTransport } from '@/dev/FakeMidiTransport';
-
 import { buildMessage, createTransferHarness } from './transferHarness';
 
 const PORT_NAMES = ['A', 'B', 'C'];

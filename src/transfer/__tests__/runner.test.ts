@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
-
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
-
 import { buildMessage, createTransferHarness, DX7, TX81Z } from './transferHarness';
 
 const THREE_MESSAGES = [1, 2, 3].map((marker) => buildMessage(100, marker));

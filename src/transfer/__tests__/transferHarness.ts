@@ -9,9 +9,8 @@ import type { MidiCapabilities } from '@/src/midi/MidiTransport';
 import { createPortDirectory } from '@/src/midi/portDirectory';
 import { createTask } from '@/src/services/createTask';
 import { createReviewLibrary, createReviewSettings } from '@/src/workspace/reviewAdapters';
-
-import { loadLibraryRequest, type LibraryTarget } from '../review/libraryRequests';
 import { STANDARD_PACING, type PacingSettings } from '../pacing';
+import { loadLibraryRequest, type LibraryTarget } from '../review/libraryRequests';
 import type { ReviewRequest } from '../review/reviewRequest';
 import { createReviewSession, type ReviewSession } from '../review/reviewSession';
 import { createTransferRunner } from '../runner/transferRunner';

@@ -3,7 +3,6 @@ import { SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { formatHexByte } from '@/src/sysex/hex';
 import type { MessageEffect } from '@/src/sysex/inspection/inspection';
 import { formatInteger } from '@/src/sysex/quantities';
-
 import { SLOW_PACING, STANDARD_PACING, type PacingSettings } from '../pacing';
 import type { ReviewRequest, SysexReviewStep } from '../review/reviewRequest';
 

@@ -2,17 +2,16 @@ import { LoopbackTransport } from '@/src/midi/LoopbackTransport';
 import { createMidiInput } from '@/src/midi/midiInput';
 import type { MidiTransport } from '@/src/midi/MidiTransport';
 import { createPortDirectory } from '@/src/midi/portDirectory';
-import { formatByteCount, formatCount, formatDuration } from '@/src/sysex/quantities';
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
+import { formatByteCount, formatCount, formatDuration } from '@/src/sysex/quantities';
 import { BLOCKING_TASK } from '@/src/sysex/task';
-
-import { buildTestStep, compareEcho, describeCableCheck } from './cableTest';
-import { buildTransferDraft, type TransferDraft } from '../review/draft';
 import { freezeTransferPlan, type TransferPlan } from '../plan';
+import { buildTransferDraft, type TransferDraft } from '../review/draft';
 import type { ReviewStep } from '../review/reviewRequest';
 import type { RunnerDependencies } from '../runner/TransferRun';
 import { createTransferRunner } from '../runner/transferRunner';
 import type { TransferStore } from '../types';
+import { buildTestStep, compareEcho, describeCableCheck } from './cableTest';
 
 export const PIPELINE_STAGES = [
   { id: 'hash', label: 'Hashing' },

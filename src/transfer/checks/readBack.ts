@@ -3,11 +3,10 @@ import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { findReadBackRequest, type ReadBackRequest } from '@/src/sysex/instruments/requests';
 import { areSoundsEqual, getSound } from '@/src/sysex/patches/sounds';
 import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
-
-import { buildItemContent } from '../review/itemContent';
-import { loadReceiptItem, type ReviewLibrary } from '../review/libraryRequests';
 import { groupReceiptSteps } from '../receiptSteps';
 import { getRememberedChannel } from '../requests/requestTargets';
+import { buildItemContent } from '../review/itemContent';
+import { loadReceiptItem, type ReviewLibrary } from '../review/libraryRequests';
 import {
   buildPresetSteps,
   MAX_UNANSWERED_REQUEST_COUNT,

@@ -1,8 +1,7 @@
 import { createCapturedMessage } from '@/src/midi/capturedMessage';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { countMessageBytes } from '@/src/sysex/quantities';
 import { convertToStoredForm } from '@/src/sysex/instruments/requests';
-
+import { countMessageBytes } from '@/src/sysex/quantities';
 import { buildRequestItem } from '../requests/requestTargets';
 import {
   buildPresetSteps,

@@ -1,7 +1,6 @@
 import type { CapturedMessage } from '@/src/midi/capturedMessage';
 import type { RequestPreset } from '@/src/sysex/descriptors/instrumentDescriptor';
 import { pluralizeNoun } from '@/src/sysex/quantities';
-
 import type { RequestTarget } from '../requests/requestTargets';
 
 /** `ambiguous`: the reply may be that of another slot. `unselected`: Program Change had no effect. */

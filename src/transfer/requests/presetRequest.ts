@@ -1,8 +1,7 @@
 import type { Monitor } from '@/src/midi/monitor/createMonitor';
 import type { RequestPreset } from '@/src/sysex/descriptors/instrumentDescriptor';
-
-import { buildRequestItem, type RequestTarget } from './requestTargets';
 import { buildPresetSteps, type ReviewRequest } from '../review/reviewRequest';
+import { buildRequestItem, type RequestTarget } from './requestTargets';
 
 /** Builds the review of one request. monitor captures the reply on any source, or reports that none came. */
 export function buildPresetRequest(

@@ -1,6 +1,5 @@
 import type { RequestPreset } from '@/src/sysex/descriptors/instrumentDescriptor';
 import { listInstruments, type Instrument } from '@/src/sysex/instruments/instruments';
-
 import { getItemModel } from '../review/itemContent';
 import { buildPresetSteps, type ReviewItem, type ReviewStep } from '../review/reviewRequest';
 import { findSendChoice } from '../review/sendChoices';

@@ -9,9 +9,6 @@ import {
 } from '@/src/midi/portKeys';
 import { countMessageBytes } from '@/src/sysex/quantities';
 import type { Task } from '@/src/sysex/task';
-
-import { listBlockers, listWarnings } from './draftProblems';
-import { buildItemContent, type ContentStep, type ItemContent } from './itemContent';
 import {
   computeWireTimeMs,
   findPacingProfile,
@@ -21,8 +18,10 @@ import {
   type PacingSettings,
   type ResolvedGap,
 } from '../pacing';
-import type { ReviewRequest } from './reviewRequest';
 import type { PacingProfile, PortPacing, SendOptions } from '../types';
+import { listBlockers, listWarnings } from './draftProblems';
+import { buildItemContent, type ContentStep, type ItemContent } from './itemContent';
+import type { ReviewRequest } from './reviewRequest';
 
 /** What the user can edit about one item. */
 export interface ItemSelection {

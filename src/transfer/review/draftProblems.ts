@@ -1,7 +1,6 @@
 import type { MidiCapabilities } from '@/src/midi/MidiTransport';
 import type { MessageWarning } from '@/src/sysex/inspection/inspection';
 import { formatByteCount, formatCount, formatInteger } from '@/src/sysex/quantities';
-
 import type { DraftItem } from './draft';
 import { listOverwriteWarnings } from './overwrites';
 

@@ -1,5 +1,4 @@
 import type { Gap } from '@/src/sysex/descriptors/descriptor';
-import { setDeviceChannel } from '@/src/sysex/transformations/deviceChannel';
 import type {
   InspectedMessage,
   Inspection,
@@ -7,14 +6,14 @@ import type {
   MessageWarning,
 } from '@/src/sysex/inspection/inspection';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { convertToEditBuffer } from '@/src/sysex/patches/patchOperations';
 import { getMaxReplyMessageLength } from '@/src/sysex/instruments/requests';
+import { convertToEditBuffer } from '@/src/sysex/patches/patchOperations';
+import { setDeviceChannel } from '@/src/sysex/transformations/deviceChannel';
 import { convertForVolca } from '@/src/sysex/transformations/volca';
-
 import { describeAddressing } from '../requests/addressing';
+import { programChangeSchema, type ItemSource, type SendOptions } from '../types';
 import { listPatchWrites, type PatchWrite } from './overwrites';
 import type { ProgramChangeReviewStep, ReplyExpectation, ReviewItem, ReviewStep } from './reviewRequest';
-import { programChangeSchema, type ItemSource, type SendOptions } from '../types';
 
 export const PROGRAM_CHANGE_STATUS = 0xc0;
 export const NO_TRANSFORMATIONS: SendOptions = { deviceChannel: null, toEditBuffer: false, forVolca: false };

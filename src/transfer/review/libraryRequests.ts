@@ -1,9 +1,8 @@
 import type { Gap } from '@/src/sysex/descriptors/descriptor';
 import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
-
 import { findResumeStepIndex } from '../receiptSteps';
-import type { ReviewItem, ReviewRequest, ReviewStep } from './reviewRequest';
 import type { ItemSource, ProgramChange, Receipt, ReceiptItem } from '../types';
+import type { ReviewItem, ReviewRequest, ReviewStep } from './reviewRequest';
 
 const PROGRAM_CHANGE_GAP: Gap = { ms: 100, source: 'suggested' };
 

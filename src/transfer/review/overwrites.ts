@@ -1,6 +1,5 @@
 import type { InspectedMessage, Inspection } from '@/src/sysex/inspection/inspection';
 import { formatCount, pluralizeNoun } from '@/src/sysex/quantities';
-
 import type { DraftItem } from './draft';
 
 /** A stored slot or an edit buffer that a step fills with a patch. */

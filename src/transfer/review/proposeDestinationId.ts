@@ -1,8 +1,7 @@
 import { getOnlyPortKey, getPortKeyName, type ConnectedPort } from '@/src/midi/portKeys';
-
 import { findInstrumentByPortName } from '../requests/requestTargets';
-import { findSendChoice } from './sendChoices';
 import type { SendChoice } from '../types';
+import { findSendChoice } from './sendChoices';
 
 function isNamedAfterOtherModel(destinationId: string, model: string | null): boolean {
   const instrument = findInstrumentByPortName(getPortKeyName(destinationId));

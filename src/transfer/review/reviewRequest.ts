@@ -1,13 +1,12 @@
 import type { IncomingMessage } from '@/src/midi/midiInput';
 import type { Gap } from '@/src/sysex/descriptors/descriptor';
-import type { MessageEffect } from '@/src/sysex/inspection/inspection';
 import type {
   ExpectedReply,
   RequestParameters,
   RequestPreset,
 } from '@/src/sysex/descriptors/instrumentDescriptor';
+import type { MessageEffect } from '@/src/sysex/inspection/inspection';
 import { buildRequestSteps } from '@/src/sysex/instruments/requests';
-
 import type { PacingSettings } from '../pacing';
 import type { ItemSource, ProgramChange, Receipt, SendOptions } from '../types';
 

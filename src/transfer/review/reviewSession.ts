@@ -1,19 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { Clock } from '@/src/midi/Clock';
 import type { MidiCapabilities, Unsubscribe } from '@/src/midi/MidiTransport';
 import type { PortDirectory } from '@/src/midi/portDirectory';
 import type { Task } from '@/src/sysex/task';
-
 import type { CryptoService } from '../CryptoService';
+import { computeMessageShas, freezeTransferPlan, type TransferPlan, type TransferState } from '../plan';
+import type { TransferRunner } from '../runner/transferRunner';
+import type { PacingProfile, Receipt, SendChoice, SendOptions } from '../types';
 import { buildTransferDraft, type ItemSelection, type TransferDraft } from './draft';
 import { getItemModel } from './itemContent';
-import { computeMessageShas, freezeTransferPlan, type TransferPlan, type TransferState } from '../plan';
 import { proposeDestinationId } from './proposeDestinationId';
 import type { ReviewRequest } from './reviewRequest';
-import type { TransferRunner } from '../runner/transferRunner';
 import { findSendChoice, getChoiceKey, recordSendChoices } from './sendChoices';
-import type { PacingProfile, Receipt, SendChoice, SendOptions } from '../types';
 
 export interface ReviewSettings {
   getProfiles(): readonly PacingProfile[];

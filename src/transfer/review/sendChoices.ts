@@ -1,5 +1,5 @@
-import type { DraftItem } from './draft';
 import type { SendChoice } from '../types';
+import type { DraftItem } from './draft';
 
 const MAX_SEND_CHOICE_COUNT = 200;
 

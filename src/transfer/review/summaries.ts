@@ -1,6 +1,5 @@
 import type { MessageEffect } from '@/src/sysex/inspection/inspection';
 import { formatByteCount, formatCount, formatInteger } from '@/src/sysex/quantities';
-
 import type { ResolvedGap } from '../pacing';
 import type { GapSource, PortPacing, SendOptions } from '../types';
 

@@ -1,7 +1,6 @@
 import type { Clock } from '@/src/midi/Clock';
 import { MidiError, type MidiTransport } from '@/src/midi/MidiTransport';
 import { SYSEX_END, SYSEX_START } from '@/src/sysex/framing/statusBytes';
-
 import { computeWireTimeMs } from '../pacing';
 import type { PlanItem, PlanStep } from '../plan';
 import type { OsResult } from '../types';

@@ -2,9 +2,8 @@ import type { Clock } from '@/src/midi/Clock';
 import type { IncomingMessage, MidiInput } from '@/src/midi/midiInput';
 import type { Unsubscribe } from '@/src/midi/MidiTransport';
 import type { ConnectedPort } from '@/src/midi/portKeys';
-import { countMessageBytes } from '@/src/sysex/quantities';
 import { matchesReply } from '@/src/sysex/instruments/requests';
-
+import { countMessageBytes } from '@/src/sysex/quantities';
 import type { ReplyExpectation } from '../review/reviewRequest';
 import type { Waiter } from './Waiter';
 

@@ -4,7 +4,6 @@ import type { MidiInput } from '@/src/midi/midiInput';
 import type { MidiTransport, Unsubscribe } from '@/src/midi/MidiTransport';
 import type { PortDirectory } from '@/src/midi/portDirectory';
 import type { ConnectedPort } from '@/src/midi/portKeys';
-
 import type { CryptoService } from '../CryptoService';
 import { computeWireTimeMs, DIN_BYTES_PER_SECOND } from '../pacing';
 import type { PlanStep, TransferPlan } from '../plan';

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { isFrozenPlan, type TransferPlan } from '../plan';
 import type { TransferListener } from '../review/reviewRequest';
 import type { Receipt } from '../types';

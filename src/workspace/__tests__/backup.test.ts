@@ -1,9 +1,7 @@
 import { createHash } from 'node:crypto';
-
 import { buildReceipt, exportBackupBytes } from '@/dev/fixtures/workspace';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { TaskCancelledError } from '@/src/sysex/task';
-
 import {
   buildNoiseEntries,
   createCancellingTask,

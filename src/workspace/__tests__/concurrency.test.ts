@@ -1,11 +1,9 @@
 import * as fc from 'fast-check';
-
 import { buildNewEntry, buildNoiseMessage, exportBackupBytes } from '@/dev/fixtures/workspace';
 import { MemoryStorage } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import type { BackupPreview } from '@/src/workspace/backup/types';
 import type { Workspace } from '@/src/workspace/Workspace';
-
 import { buildNoiseEntries, dumpWorkspace, previewBackupBytes, restartWorkspace } from './support';
 
 let preview: BackupPreview;

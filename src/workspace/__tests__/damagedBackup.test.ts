@@ -1,11 +1,9 @@
 import { gzipSync } from 'node:zlib';
-
 import { setBackupVersion } from '@/dev/fixtures/backupVersion';
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { exportBackupBytes } from '@/dev/fixtures/workspace';
 import { createCountingCrypto } from '@/dev/nodeCrypto';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
-
 import {
   buildNoiseEntries,
   dumpWorkspace,

@@ -1,12 +1,10 @@
 import { createHash } from 'node:crypto';
-
 import { joinMessages } from '@/dev/fixtures/bytes';
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { buildNewEntry, buildNoiseMessage } from '@/dev/fixtures/workspace';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { TaskCancelledError } from '@/src/sysex/task';
-
 import {
   buildNoiseEntries,
   createCancellingTask,

@@ -1,12 +1,10 @@
 import * as fc from 'fast-check';
-
 import { buildNewEntry, buildNoiseMessage, buildReceipt, exportBackupBytes } from '@/dev/fixtures/workspace';
 import type { MemoryStorage } from '@/dev/MemoryStorage';
 import { createCountingCrypto } from '@/dev/nodeCrypto';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import type { BackupPreview } from '@/src/workspace/backup/types';
 import type { Workspace } from '@/src/workspace/Workspace';
-
 import { FAULT_MODES, FaultyStorage } from './FaultyStorage';
 import {
   buildNoiseEntries,

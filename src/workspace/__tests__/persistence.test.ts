@@ -1,7 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-
 import * as fc from 'fast-check';
-
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildNewEntry, buildNoiseMessage, exportBackupBytes } from '@/dev/fixtures/workspace';
@@ -10,7 +8,6 @@ import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { createStorageActions } from '@/src/workspace/storageActions';
 import { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
-
 import { FaultyStorage } from './FaultyStorage';
 import {
   buildNoiseEntries,

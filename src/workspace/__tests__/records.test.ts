@@ -1,6 +1,5 @@
 import { buildReceipt } from '@/dev/fixtures/workspace';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
-
 import { openPopulatedWorkspace, restartWorkspace } from './support';
 
 describe('receipts', () => {

@@ -4,7 +4,6 @@ import { MemoryRecoveryFiles, MemoryStorage } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { MissingContentError } from '@/src/workspace/storage/errors';
 import type { Workspace } from '@/src/workspace/Workspace';
-
 import { FaultyStorage } from './FaultyStorage';
 import {
   buildNoiseEntries,

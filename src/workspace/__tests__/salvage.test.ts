@@ -5,7 +5,6 @@ import { openMemoryWorkspace, type MemoryDependencies } from '@/dev/openMemoryWo
 import { encodeRecord } from '@/src/workspace/storage/recordFormat';
 import { encodeShard, salvageShard } from '@/src/workspace/storage/shardFormat';
 import { ValueStore } from '@/src/workspace/storage/ValueStore';
-
 import {
   dumpWorkspace,
   listEntryNames,

@@ -1,5 +1,4 @@
 import { fromByteArray } from 'base64-js';
-
 import { buildNewEntry, buildNoiseMessage, populateWorkspace } from '@/dev/fixtures/workspace';
 import { MemoryStorage } from '@/dev/MemoryStorage';
 import { nodeCrypto } from '@/dev/nodeCrypto';

@@ -1,12 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { parseHex } from '@/dev/fixtures/bytes';
 import { MemoryStorage } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import type { Workspace } from '@/src/workspace/Workspace';
-
 import { dumpWorkspace, findEntry, previewBackupBytes } from './support';
 
 // Users hold data in these formats. Never regenerate the fixtures: change the code until it opens them.

@@ -1,5 +1,4 @@
 import type { CryptoService } from '@/src/transfer/CryptoService';
-
 import { BackupChecksum } from './BackupChecksum';
 import {
   BACKUP_SECTIONS,

@@ -1,7 +1,6 @@
 import { BLOCKING_TASK } from '@/src/sysex/task';
 import { startSummaryRebuild } from '@/src/workspace/rebuildSummaries';
 import type { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
-
 import { exportBackup } from './exportBackup';
 import { mergeWorkspaces } from './mergeWorkspaces';
 import { readBackupData } from './readBackupData';

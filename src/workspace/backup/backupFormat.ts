@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-
 import { pacingProfileSchema, receiptSchema } from '@/src/transfer/types';
 import { ENTRY_ORIGINS } from '@/src/workspace/entities';
 import {

@@ -4,7 +4,6 @@ import { loadReceiptDetails } from '@/src/workspace/receiptActions';
 import { deriveMessageId, type MessageList } from '@/src/workspace/storage/messageList';
 import { getContentSize, visitStoredMessages, type ContentOwner } from '@/src/workspace/storage/visitContent';
 import type { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
-
 import { BACKUP_VERSION } from './backupFormat';
 import { BackupWriter } from './BackupWriter';
 import type { BackupExport } from './types';

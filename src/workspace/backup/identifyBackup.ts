@@ -1,5 +1,4 @@
 import type { ImportFile } from '@/src/import/types';
-
 import { BACKUP_VERSION } from './backupFormat';
 import { BackupRefusedError, type BackupSource } from './types';
 

@@ -2,7 +2,6 @@ import type { ImportFile } from '@/src/import/types';
 import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
 import type { CryptoService } from '@/src/transfer/CryptoService';
 import { MAX_RECEIPT_COUNT } from '@/src/transfer/types';
-
 import { createNewerVersionError, identifyBackup } from './identifyBackup';
 import { MAX_LISTED_PROBLEM_COUNT, scanBackup, type BackupScan } from './scanBackup';
 import type { BackupPreview, BackupProblem, PlannedMessage, PlannedOwner, RestorePlan } from './types';

@@ -1,5 +1,4 @@
 import { toByteArray } from 'base64-js';
-
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
 import {
@@ -17,7 +16,6 @@ import { buildSnapshot } from '@/src/workspace/recordActions';
 import type { MessageRecord } from '@/src/workspace/storage/messageList';
 import { describeRecoveredEntry, listLossNotes } from '@/src/workspace/storage/recoverEntries';
 import type { WorkspaceCore } from '@/src/workspace/WorkspaceCore';
-
 import { parseBackupLine } from './backupFormat';
 import { readLines, type Line } from './readLines';
 import type { BackupPreview, PlannedMessage } from './types';

@@ -3,7 +3,6 @@ import { ByteBuffer } from '@/src/sysex/framing/ByteBuffer';
 import type { Task } from '@/src/sysex/task';
 import { MAX_STORED_MESSAGE_BYTES } from '@/src/workspace/entities';
 import { splitIntoBatches } from '@/src/workspace/storage/batches';
-
 import { createLayoutRestorer } from './lineLayout';
 import type { BackupSource } from './types';
 

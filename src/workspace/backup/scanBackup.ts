@@ -1,8 +1,6 @@
 import { toByteArray } from 'base64-js';
-
 import type { Task } from '@/src/sysex/task';
 import type { CryptoService } from '@/src/transfer/CryptoService';
-
 import { BackupChecksum } from './BackupChecksum';
 import { parseBackupLine, type BackupHeader, type BackupLine, type RecordFields } from './backupFormat';
 import { readLines, type Line } from './readLines';

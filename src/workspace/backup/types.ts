@@ -1,6 +1,5 @@
 import type { ImportFile } from '@/src/import/types';
 import type { Task } from '@/src/sysex/task';
-
 import type { RecordFields } from './backupFormat';
 
 export type BackupRefusalCause = 'newer_version' | 'not_backup';

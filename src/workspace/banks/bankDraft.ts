@@ -1,14 +1,12 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-
+import { BANK_VOICE_COUNT } from '@/src/sysex/formats/yamaha/dx7Voice';
+import type { BankFamily } from '@/src/sysex/inspection/summary';
 import {
   assembleBank,
   createInitVoice,
   readPackedVoiceName,
   type PackedVoice,
 } from '@/src/sysex/patches/banks';
-import { BANK_VOICE_COUNT } from '@/src/sysex/formats/yamaha/dx7Voice';
-import type { BankFamily } from '@/src/sysex/inspection/summary';
-
 import type { BankDraft, BankDraftVoice, NewEntry } from '../entities';
 
 export const BANK_FAMILY_LABELS: Record<BankFamily, string> = { dx7: 'DX7', 'four-op': '4-op' };

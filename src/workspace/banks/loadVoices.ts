@@ -1,12 +1,11 @@
-import { getPackedVoice } from '@/src/sysex/patches/banks';
 import { BANK_VOICE_COUNT } from '@/src/sysex/formats/yamaha/dx7Voice';
 import type { Inspection } from '@/src/sysex/inspection/inspection';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import type { BankFamily } from '@/src/sysex/inspection/summary';
+import { getPackedVoice } from '@/src/sysex/patches/banks';
 import { hasBadChecksum, hasDx7iiData } from '@/src/sysex/patches/patchContext';
 import { formatCount } from '@/src/sysex/quantities';
-import type { BankFamily } from '@/src/sysex/inspection/summary';
 import type { Task } from '@/src/sysex/task';
-
 import { suggestCopyName } from '../createEntryCopy';
 import type { BankDraft, BankDraftVoice, Entry } from '../entities';
 import type { EntryActions } from '../Workspace';

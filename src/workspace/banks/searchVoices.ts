@@ -1,5 +1,4 @@
 import type { BankFamily } from '@/src/sysex/inspection/summary';
-
 import type { Entry } from '../entities';
 import { getMetadataText } from '../search/searchEntries';
 import { listEntryPatches, searchPatches, type EntryPatch } from '../search/searchPatches';

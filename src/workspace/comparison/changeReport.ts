@@ -1,6 +1,5 @@
 import { formatHexBytes } from '@/src/sysex/hex';
 import type { Task } from '@/src/sysex/task';
-
 import type { ComparedMessage, ComparedPatch } from './ComparedSide';
 import type { Comparison, MessageChange } from './compareMessages';
 

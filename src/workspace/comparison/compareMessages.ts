@@ -2,7 +2,6 @@ import { alignMessages, type MessageDifference } from '@/src/sysex/diff/alignMes
 import { countChangedBytes, findChangedRanges } from '@/src/sysex/diff/changedRanges';
 import type { ChangedRange } from '@/src/sysex/diff/editScript';
 import { createSubtask, type Task } from '@/src/sysex/task';
-
 import { ComparedSide, type ComparedMessage, type ComparedPatch, type StoredMessage } from './ComparedSide';
 
 export interface AffectedPatches {

@@ -1,7 +1,6 @@
 import { createSubtask, type Task } from '@/src/sysex/task';
 import type { Entry, Message, Snapshot } from '@/src/workspace/entities';
 import type { Workspace } from '@/src/workspace/Workspace';
-
 import type { ComparisonSource } from './changeReport';
 import { compareMessages, type Comparison } from './compareMessages';
 

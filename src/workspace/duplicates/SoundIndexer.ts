@@ -3,7 +3,6 @@ import type { Entry } from '@/src/workspace/entities';
 import { splitIntoBatches } from '@/src/workspace/storage/batches';
 import { SerialQueue } from '@/src/workspace/storage/SerialQueue';
 import type { Workspace } from '@/src/workspace/Workspace';
-
 import { extendSoundTable } from './extendSoundTable';
 import { EMPTY_SOUND_TABLE, groupEntriesByContent, type SoundIndex, type SoundTable } from './soundIndex';
 import { loadSoundTable, saveSoundTable } from './soundTableCache';

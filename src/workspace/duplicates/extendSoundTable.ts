@@ -3,7 +3,6 @@ import { areSoundsEqual, computeFingerprint, readSound, type Sound } from '@/src
 import { createSubtask, type Task } from '@/src/sysex/task';
 import type { Entry } from '@/src/workspace/entities';
 import type { Workspace } from '@/src/workspace/Workspace';
-
 import { getContentKey, NO_SOUND, type SoundIndex, type SoundTable } from './soundIndex';
 
 type MessageSource = Pick<Workspace, 'visitEntryMessages'>;

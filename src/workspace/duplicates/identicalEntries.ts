@@ -1,7 +1,6 @@
 import type { Task } from '@/src/sysex/task';
 import type { Entry } from '@/src/workspace/entities';
 import type { DuplicateMerge, Workspace } from '@/src/workspace/Workspace';
-
 import { groupEntriesByContent } from './soundIndex';
 
 /** Two or more entries with the same bytes. The first is the one to keep by default. */

@@ -1,7 +1,6 @@
 import type { Task } from '@/src/sysex/task';
 import type { Entry } from '@/src/workspace/entities';
 import { listEntryPatches, type EntryPatch } from '@/src/workspace/search/searchPatches';
-
 import { getContentKey, NO_SOUND, type SoundIndex } from './soundIndex';
 
 /** Keeps the search for a name short when one sound, such as an initial patch, has a name per slot. */

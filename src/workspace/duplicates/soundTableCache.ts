@@ -1,6 +1,5 @@
 import { RECOGNIZER_VERSION } from '@/src/sysex/inspection/summarizeMessages';
 import type { Workspace } from '@/src/workspace/Workspace';
-
 import { EMPTY_SOUND_TABLE, type SoundTable } from './soundIndex';
 
 const CACHE_NAME = 'sounds';

@@ -1,7 +1,6 @@
 import { readImportFiles } from '@/src/import/readImportFiles';
 import type { ImportedFile, ImportFile } from '@/src/import/types';
 import { createSubtask, type Task } from '@/src/sysex/task';
-
 import type { NewEntry } from '../entities';
 import type { Workspace } from '../Workspace';
 import type { ImportItem } from './importReport';

@@ -1,6 +1,5 @@
 import type { ImportedFile, SkippedFile } from '@/src/import/types';
 import { formatCount } from '@/src/sysex/quantities';
-
 import type { Entry } from '../entities';
 import { hasProblems } from '../search/libraryFilters';
 

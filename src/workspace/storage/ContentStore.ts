@@ -1,5 +1,4 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-
 import { concatenateBytes } from '@/src/sysex/framing/ByteBuffer';
 import type { Task } from '@/src/sysex/task';
 import type { CryptoService } from '@/src/transfer/CryptoService';
@@ -9,7 +8,6 @@ import {
   type MessageMetadata,
   type NewMessage,
 } from '@/src/workspace/entities';
-
 import { splitIntoBatches } from './batches';
 import { decodeMessageList, encodeMessageList, type MessageList, type MessageRecord } from './messageList';
 import { PackStore } from './PackStore';

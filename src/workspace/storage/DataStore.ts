@@ -1,7 +1,6 @@
 import type { Clock } from '@/src/midi/Clock';
 import type { CryptoService } from '@/src/transfer/CryptoService';
 import type { WorkspaceData } from '@/src/workspace/entities';
-
 import { decodeManifest, EMPTY_MANIFEST, encodeManifest, MANIFEST_KEYS, type Manifest } from './manifest';
 import {
   EMPTY_STORED_DATA,

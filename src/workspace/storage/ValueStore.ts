@@ -1,7 +1,6 @@
 import type { Clock } from '@/src/midi/Clock';
 import type { CryptoService } from '@/src/transfer/CryptoService';
 import type { KeyValueStorage, RecoveryFileStore } from '@/src/workspace/storageInterfaces';
-
 import { splitIntoBatches } from './batches';
 import { getErrorMessage, StorageAccessError } from './errors';
 import { MAX_BATCH_KEY_COUNT, MAX_BATCH_LENGTH, MAX_PART_LENGTH } from './limits';

@@ -1,5 +1,4 @@
 import type { WorkspaceData } from '@/src/workspace/entities';
-
 import type { ContentOwner } from './visitContent';
 
 /** Returns the current version of each committed owner. A deleted one stays while its only copy is unsaved. */

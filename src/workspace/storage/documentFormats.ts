@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-
 import { pacingProfileSchema } from '@/src/transfer/types';
 import type { WorkspaceData } from '@/src/workspace/entities';
 import {
@@ -9,7 +8,6 @@ import {
   snapshotSchema,
   storedReceiptSchema,
 } from '@/src/workspace/schemas';
-
 import { parseJson } from './parseJson';
 import { encodeRecord, salvageRecords, splitRecords, type StoredRecord } from './recordFormat';
 

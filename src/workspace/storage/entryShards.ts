@@ -1,5 +1,4 @@
 import type { Entry } from '@/src/workspace/entities';
-
 import { MAX_SHARD_LENGTH } from './limits';
 import { encodeShard } from './shardFormat';
 

@@ -1,5 +1,4 @@
 import type { ContentReference, WorkspaceData } from '@/src/workspace/entities';
-
 import type { ContentStore, PackStoreName } from './ContentStore';
 
 export type LiveHashes = Record<PackStoreName, Set<string>>;

@@ -1,7 +1,5 @@
 import * as z from 'zod/mini';
-
 import type { CryptoService } from '@/src/transfer/CryptoService';
-
 import { StorageAccessError } from './errors';
 import { parseJson } from './parseJson';
 import { computeTextSha256 } from './textDigest';

@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-
 import { splitIntoBatches } from './batches';
 import { TARGET_PACK_LENGTH } from './limits';
 import { SHA256_HEX_LENGTH } from './textDigest';

@@ -1,12 +1,10 @@
 import { toByteArray } from 'base64-js';
-
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import type { SysexSummary } from '@/src/sysex/inspection/summary';
+import { formatCount, formatInteger } from '@/src/sysex/quantities';
 import { RECOVERED_TAG, type Entry } from '@/src/workspace/entities';
 import { buildEntry } from '@/src/workspace/entryFields';
-
 import type { ContentStore } from './ContentStore';
 import type { LiveHashes } from './liveHashes';
 import { decodeMessageList, decodeMetadata, type MessageList } from './messageList';

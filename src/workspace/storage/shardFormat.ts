@@ -1,5 +1,4 @@
 import { RECOVERED_TAG, type Entry, type MessageMetadata } from '@/src/workspace/entities';
-
 import { decodeMetadata } from './messageList';
 import { encodeRecord, salvageRecords, splitRecords, type StoredRecord } from './recordFormat';
 import { decodeSummary, type StoredSummary } from './storedSummary';

@@ -1,5 +1,4 @@
 import { EMPTY_WORKSPACE_DATA, type Entry, type WorkspaceData } from '@/src/workspace/entities';
-
 import { DOCUMENT_FORMATS, type DocumentName } from './documentFormats';
 import { planShards, type Shard } from './entryShards';
 import { decodeShard, salvageShard } from './shardFormat';

@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-
 import { RECOGNIZER_VERSION } from '@/src/sysex/inspection/summarizeMessages';
 import type { SysexSummary } from '@/src/sysex/inspection/summary';
 

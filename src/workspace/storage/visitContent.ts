@@ -1,8 +1,6 @@
 import { toByteArray } from 'base64-js';
-
 import type { Task } from '@/src/sysex/task';
 import type { Entry, Message, Snapshot } from '@/src/workspace/entities';
-
 import { splitIntoBatches } from './batches';
 import type { ContentStore } from './ContentStore';
 import { MissingContentError } from './errors';

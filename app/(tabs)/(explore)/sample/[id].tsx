@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { SampleScreen } from '@/src/components/explore/SampleScreen';
 
 export default function SampleRoute(): ReactElement {

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { PatchScreen } from '@/src/components/patch/PatchScreen';
 
 export default function PatchRoute(): ReactElement {

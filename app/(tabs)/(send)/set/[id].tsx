@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { SendSetScreen } from '@/src/components/sendSets/SendSetScreen';
 
 export default function SendSetRoute(): ReactElement {

@@ -1,7 +1,6 @@
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { BLOCKING_TASK } from '@/src/sysex/task';
 import { compareMessages } from '@/src/workspace/comparison/compareMessages';
-
 import { listComparisonItems } from '../comparisonItems';
 
 test('a patch with more than three ranges lists them only when it is expanded', async () => {

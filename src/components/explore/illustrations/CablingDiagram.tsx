@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Icon } from '@/src/components/common/Icon';
 import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/layout';
-
 import { FigureText } from './FigureText';
 import { SynthDrawing } from './SynthDrawing';
 

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-
 import { AppText } from '@/src/components/common/AppText';
 
 /** A label inside a drawing. It keeps its size, because the drawing does not grow with the system font. */

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { colors } from '@/src/theme/colors';
 import { radii, sizes, spacing } from '@/src/theme/layout';
 

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/layout';
-
 import { FigureText } from './FigureText';
 
 const FIELDS = [

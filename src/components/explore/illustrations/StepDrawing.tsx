@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-
 import { Card } from '@/src/components/common/Card';
 import { ProgressBar } from '@/src/components/common/ProgressBar';
 import { Row } from '@/src/components/common/Row';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import type { WalkthroughStep } from '@/src/data/walkthrough';
-
 import { CablingDiagram } from './CablingDiagram';
 import { FigureText } from './FigureText';
 import { MessageAnatomy } from './MessageAnatomy';

@@ -1,6 +1,5 @@
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-
 import { describeByte } from '../describeByte';
 
 test('describes a byte by its patch and field', () => {

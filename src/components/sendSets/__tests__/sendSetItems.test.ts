@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
-
 import { identifyPorts } from '@/src/midi/portKeys';
-
 import { describeRouting, insertItem, resolveItems } from '../sendSetItems';
 
 let connectionCount = 0;

@@ -1,10 +1,9 @@
 import { SEVEN_IN_EIGHT_CODEC } from '@/src/sysex/codecs/sevenInEight';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { readSegments } from '@/src/sysex/patches/patchData';
 import { convertToEditBuffer } from '@/src/sysex/patches/patchOperations';
 import { computeFingerprint, listSounds } from '@/src/sysex/patches/sounds';
-import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
-
 import { encodeDx7Voice } from '../dx7Design';
 import { DX7_BANK_DESIGNS } from '../dx7Sounds';
 import { findSample, SAMPLES } from '../samples';

@@ -1,7 +1,6 @@
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { createDevRig, DROPPED_BYTE_FAULT } from '@/dev/createDevRig';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
-
 import { createMidiHarness, createTestMessage, toHex } from '../../__tests__/midiHarness';
 import { Emitter } from '../../Emitter';
 import { findLatestTransmission, getCaptureTitle } from '../captures';

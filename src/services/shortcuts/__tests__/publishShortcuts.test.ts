@@ -1,8 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { Emitter } from '@/src/midi/Emitter';
-
 import { listLauncherShortcuts } from '../launcherShortcuts';
 import { publishShortcuts } from '../publishShortcuts';
 

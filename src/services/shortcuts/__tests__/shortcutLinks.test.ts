@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { getShortcutPath, resolveSystemUrl } from '../shortcutLinks';
 
 const INTENT_DIRECTORY = 'file:///private/var/App/tmp/ShortcutImports/0B9A2C4E-1111-4222-8333-A1B2C3D4E5F6';

@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { BIT_STREAM_CODEC } from '../bitStream';
 import { NIBBLE_CODEC } from '../nibbles';
 import { decodeRange, encodePayload, writeRange } from '../PayloadCodec';

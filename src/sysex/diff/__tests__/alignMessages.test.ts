@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
-
 import { BLOCKING_TASK, TaskCancelledError } from '@/src/sysex/task';
-
 import { alignMessages } from '../alignMessages';
 
 const { imul } = Math;

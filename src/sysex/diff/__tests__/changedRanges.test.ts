@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { countChangedBytes, findChangedRanges } from '../changedRanges';
 
 const createBytes = (length) => Uint8Array.from({ length }, (_, index) => (index * 37 + (index >> 7)) & 0x7f);

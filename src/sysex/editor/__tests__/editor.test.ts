@@ -1,8 +1,6 @@
 import * as fc from 'fast-check';
-
 import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Voice } from '@/dev/fixtures/dx7';
-
 import { formatHexBytes, parseOffset } from '../../hex';
 import { listByteProblems } from '../byteProblems';
 import { createEditorState, reduceEditorState } from '../editorState';

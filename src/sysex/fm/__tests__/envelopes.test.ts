@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { computeDx7Envelope, computeFourOperatorEnvelope } from '../envelopes';
 
 const listLevels = (points) => points.map(({ y }) => y);

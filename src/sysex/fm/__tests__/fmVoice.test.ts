@@ -4,7 +4,6 @@ import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { buildYamahaDump } from '@/dev/fixtures/yamaha';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-
 import { describeOperator, readFmVoice } from '../fmVoice';
 
 const readVoice = (messages, patchIndex = 0) => readFmVoice(inspectMessages(messages), patchIndex);

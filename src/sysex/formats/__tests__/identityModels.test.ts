@@ -1,5 +1,4 @@
 import { parseHex } from '@/dev/fixtures/bytes';
-
 import { findIdentityModel } from '../identityModels';
 
 it.each([

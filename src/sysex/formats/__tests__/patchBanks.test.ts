@@ -8,8 +8,8 @@ import {
   packSevenInEight,
 } from '@/dev/fixtures/payloads';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { convertToEditBuffer, extractPatch } from '@/src/sysex/patches/patchOperations';
 import { findReadBackRequest } from '@/src/sysex/instruments/requests';
+import { convertToEditBuffer, extractPatch } from '@/src/sysex/patches/patchOperations';
 
 const listNames = (count: number) => Array.from({ length: count }, (_, index) => `P ${index}`);
 

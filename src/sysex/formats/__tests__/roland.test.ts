@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { encodeText, parseHex } from '@/dev/fixtures/bytes';
 import {
   buildRolandMessage,
@@ -9,8 +8,8 @@ import {
   packNibbles,
 } from '@/dev/fixtures/payloads';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { convertToEditBuffer, extractPatch, renamePatch } from '@/src/sysex/patches/patchOperations';
 import { buildRequestSteps, findReadBackRequest } from '@/src/sysex/instruments/requests';
+import { convertToEditBuffer, extractPatch, renamePatch } from '@/src/sysex/patches/patchOperations';
 import { listSounds } from '@/src/sysex/patches/sounds';
 
 const inspectMessage = (bytes: Uint8Array) => inspectMessages([bytes]).messages[0];

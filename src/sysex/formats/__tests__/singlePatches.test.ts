@@ -7,11 +7,11 @@ import {
   packNibbles,
   packSevenInEight,
 } from '@/dev/fixtures/payloads';
-import { setDeviceChannel } from '@/src/sysex/transformations/deviceChannel';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { convertToEditBuffer, findPatchNameProblem, renamePatch } from '@/src/sysex/patches/patchOperations';
 import { findReadBackRequest } from '@/src/sysex/instruments/requests';
+import { convertToEditBuffer, findPatchNameProblem, renamePatch } from '@/src/sysex/patches/patchOperations';
 import { listSounds } from '@/src/sysex/patches/sounds';
+import { setDeviceChannel } from '@/src/sysex/transformations/deviceChannel';
 
 type Names = Record<number, string>;
 type BuildPatch = (header: string, names: Names) => Uint8Array;

@@ -1,4 +1,3 @@
-import { sumDataBytes } from '@/src/sysex/inspection/checksums';
 import type {
   ChecksumAlgorithm,
   MessageType,
@@ -13,6 +12,7 @@ import {
   type SimpleRequest,
 } from '@/src/sysex/formats/simpleRequests';
 import { createBankedFormatter, formatLetter, type SlotFormatter } from '@/src/sysex/formats/slotLabels';
+import { sumDataBytes } from '@/src/sysex/inspection/checksums';
 
 // Header: F0 40 <channel> <function> 00 <model> <area> <number>. Each record ends in its own checksum.
 

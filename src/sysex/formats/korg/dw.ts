@@ -2,7 +2,6 @@ import type { MessageType, SysexFormat } from '@/src/sysex/descriptors/descripto
 import { createFallbackType, createSuggestedGap, createWriteLayout } from '@/src/sysex/formats/commonFields';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';
 import { formatOctalSlot } from '@/src/sysex/formats/slotLabels';
-
 import { KORG_DEVICE, KORG_SETUP_STEPS } from './korgCommon';
 
 const CONTEXT = { gap: createSuggestedGap(75), device: KORG_DEVICE };

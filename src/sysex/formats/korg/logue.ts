@@ -5,7 +5,6 @@ import { replaceHeader } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';
 import { formatOrdinal } from '@/src/sysex/formats/slotLabels';
 import { ASCII_CHARSET } from '@/src/sysex/patches/names';
-
 import { createStatusTypes, KORG_CHANNEL_STEP, KORG_DEVICE } from './korgCommon';
 
 interface LogueModel {

@@ -5,7 +5,6 @@ import { createAsciiName, createFallbackType, createSuggestedGap } from '@/src/s
 import { buildMessage } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';
 import { createBankedFormatter, padNumber } from '@/src/sysex/formats/slotLabels';
-
 import { KORG_DEVICE, KORG_SETUP_STEPS } from './korgCommon';
 
 const M1_HEADER = 'F0 42 3g 19';

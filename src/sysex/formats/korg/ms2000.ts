@@ -9,7 +9,6 @@ import {
 } from '@/src/sysex/formats/commonFields';
 import { buildMessage } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';
-
 import { KORG_DEVICE, KORG_SETUP_STEPS } from './korgCommon';
 
 const HEADER = 'F0 42 3g 58';

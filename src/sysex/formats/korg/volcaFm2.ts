@@ -5,7 +5,6 @@ import { replaceHeader } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, listRequestTypes } from '@/src/sysex/formats/simpleRequests';
 import { formatOrdinal } from '@/src/sysex/formats/slotLabels';
 import { DX7_PACKED_VOICE } from '@/src/sysex/formats/yamaha/dx7Voice';
-
 import { createStatusTypes, KORG_CHANNEL_STEP, KORG_DEVICE } from './korgCommon';
 
 const HEADER = 'F0 42 3g 00 01 2F';

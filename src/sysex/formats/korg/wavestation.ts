@@ -6,7 +6,6 @@ import { createFallbackType, DEFAULT_GAP, NUL_TERMINATED_CHARSET } from '@/src/s
 import { buildMessage } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest, type SimpleRequest } from '@/src/sysex/formats/simpleRequests';
 import { createBankedFormatter, padNumber, splitSlotIndex } from '@/src/sysex/formats/slotLabels';
-
 import { KORG_DEVICE, KORG_SETUP_STEPS } from './korgCommon';
 
 const HEADER = 'F0 42 3g 28';

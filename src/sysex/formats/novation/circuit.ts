@@ -1,4 +1,5 @@
 import type { Gap, MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
+import type { RequestPreset } from '@/src/sysex/descriptors/instrumentDescriptor';
 import { createAsciiName, createFallbackType, createSuggestedGap } from '@/src/sysex/formats/commonFields';
 import { buildMessage, extendHeader, replaceHeader } from '@/src/sysex/formats/messageBuilders';
 import {
@@ -7,7 +8,6 @@ import {
   type SimpleRequest,
 } from '@/src/sysex/formats/simpleRequests';
 import { formatOrdinal } from '@/src/sysex/formats/slotLabels';
-import type { RequestPreset } from '@/src/sysex/descriptors/instrumentDescriptor';
 
 const CIRCUIT_HEADER = 'F0 00 20 29 01 60';
 const MONO_STATION_HEADER = 'F0 00 20 29 01 61';

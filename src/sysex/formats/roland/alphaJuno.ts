@@ -9,7 +9,6 @@ import type {
   SysexFormat,
 } from '@/src/sysex/descriptors/descriptor';
 import { formatOctalSlot } from '@/src/sysex/formats/slotLabels';
-
 import { OPCODE_FORMAT_FIELDS } from './opcodeFormats';
 
 const BANK_SIZE = 64;

@@ -1,14 +1,13 @@
 import type { DumpLayout, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
-import { createAsciiName } from '@/src/sysex/formats/commonFields';
-import { extendHeader } from '@/src/sysex/formats/messageBuilders';
-import { formatOrdinal } from '@/src/sysex/formats/slotLabels';
 import type {
   InstrumentDefinition,
   RequestPreset,
   RequestStep,
 } from '@/src/sysex/descriptors/instrumentDescriptor';
 import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
-
+import { createAsciiName } from '@/src/sysex/formats/commonFields';
+import { extendHeader } from '@/src/sysex/formats/messageBuilders';
+import { formatOrdinal } from '@/src/sysex/formats/slotLabels';
 import {
   buildDataRequest,
   createFrameTypes,

@@ -1,8 +1,7 @@
 import type { PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
-import { formatOctalSlot } from '@/src/sysex/formats/slotLabels';
 import { MIDI_CHANNEL_FIELD } from '@/src/sysex/descriptors/instrumentDescriptor';
 import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
-
+import { formatOctalSlot } from '@/src/sysex/formats/slotLabels';
 import { buildDataRequest, createFrameTypes, DATA_SET_GAP, getDataSetHeader, ROLAND_DEVICE } from './frame';
 import { buildAreaPatch, createAreaGrouping, createMemoryArea, type MemoryArea } from './memoryAreas';
 

@@ -1,8 +1,8 @@
-import { createComplementChecksum } from '@/src/sysex/inspection/checksums';
 import { encodeAddress } from '@/src/sysex/codecs/addressMap';
 import type { ChecksumLayout, DeviceField, Gap, MessageType } from '@/src/sysex/descriptors/descriptor';
-import { buildMessage } from '@/src/sysex/formats/messageBuilders';
 import type { ChannelField } from '@/src/sysex/descriptors/instrumentDescriptor';
+import { buildMessage } from '@/src/sysex/formats/messageBuilders';
+import { createComplementChecksum } from '@/src/sysex/inspection/checksums';
 
 // Frame: F0 41 <device ID> <model ID> <command> <address> <data or size> <checksum> F7.
 

@@ -1,7 +1,6 @@
 import type { PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createAsciiName } from '@/src/sysex/formats/commonFields';
 import { formatOctalSlot } from '@/src/sysex/formats/slotLabels';
-
 import { createFrameTypes, DATA_SET_GAP, ROLAND_DEVICE, ROLAND_SETUP_STEPS } from './frame';
 import { buildAreaPatch, createAreaGrouping, createMemoryArea, type MemoryArea } from './memoryAreas';
 

@@ -8,7 +8,6 @@ import type {
   SysexFormat,
 } from '@/src/sysex/descriptors/descriptor';
 import { SYSEX_END } from '@/src/sysex/framing/statusBytes';
-
 import { buildDataSet, createRolandType, getDataSetHeader, ROLAND_DEVICE } from './frame';
 
 // Models with a one-byte ID and three-byte addresses, whose messages need not start or end with a patch.

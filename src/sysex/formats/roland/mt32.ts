@@ -1,10 +1,9 @@
 import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
+import type { RequestPreset, RequestStep } from '@/src/sysex/descriptors/instrumentDescriptor';
+import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
 import { createAsciiName, createSuggestedGap } from '@/src/sysex/formats/commonFields';
 import { extendHeader } from '@/src/sysex/formats/messageBuilders';
 import { formatGroupedOctalSlot, padNumber } from '@/src/sysex/formats/slotLabels';
-import type { RequestPreset, RequestStep } from '@/src/sysex/descriptors/instrumentDescriptor';
-import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
-
 import {
   buildDataRequest,
   createFrameTypes,

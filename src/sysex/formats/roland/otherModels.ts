@@ -1,6 +1,5 @@
 import type { MessageType, SysexFormat } from '@/src/sysex/descriptors/descriptor';
 import { createSuggestedGap } from '@/src/sysex/formats/commonFields';
-
 import {
   createFrameTypes,
   createRolandType,

@@ -8,7 +8,6 @@ import {
   type SimpleRequestDefinition,
 } from '@/src/sysex/formats/simpleRequests';
 import { splitSlotIndex } from '@/src/sysex/formats/slotLabels';
-
 import { createSlotFormatter } from './models';
 import { SEQUENTIAL_GAP, SEQUENTIAL_SETUP_STEPS } from './protocol';
 

@@ -4,7 +4,6 @@ import { createAsciiName } from '@/src/sysex/formats/commonFields';
 import { replaceHeader } from '@/src/sysex/formats/messageBuilders';
 import { createSimpleRequest } from '@/src/sysex/formats/simpleRequests';
 import { createBankedFormatter, padNumber } from '@/src/sysex/formats/slotLabels';
-
 import { SEQUENTIAL_GAP, type ModelExtension } from './protocol';
 
 const TETRA_VOICE_LENGTH = 256;

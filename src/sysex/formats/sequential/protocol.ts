@@ -1,5 +1,6 @@
 import { SEVEN_IN_EIGHT_CODEC } from '@/src/sysex/codecs/sevenInEight';
 import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
+import type { InstrumentDefinition } from '@/src/sysex/descriptors/instrumentDescriptor';
 import { createAsciiName, createFallbackType, createSuggestedGap } from '@/src/sysex/formats/commonFields';
 import { buildMessage, extendHeader } from '@/src/sysex/formats/messageBuilders';
 import {
@@ -8,8 +9,6 @@ import {
   type SimpleRequest,
 } from '@/src/sysex/formats/simpleRequests';
 import { splitSlotIndex } from '@/src/sysex/formats/slotLabels';
-import type { InstrumentDefinition } from '@/src/sysex/descriptors/instrumentDescriptor';
-
 import { createSlotFormatter, listModelCodes, type SequentialModel } from './models';
 
 export const SEQUENTIAL_GAP = createSuggestedGap(150);

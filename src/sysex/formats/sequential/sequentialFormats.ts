@@ -1,5 +1,4 @@
 import type { SysexFormat } from '@/src/sysex/descriptors/descriptor';
-
 import { EVOLVER_FORMAT } from './evolver';
 import { MODEL_EXTENSIONS } from './extensions';
 import { SEQUENTIAL_MODELS } from './models';

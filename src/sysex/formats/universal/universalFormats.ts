@@ -5,11 +5,11 @@ import type {
   PatchKind,
   SysexFormat,
 } from '@/src/sysex/descriptors/descriptor';
+import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
 import { findIdentityModel } from '@/src/sysex/formats/identityModels';
 import { formatHexBytes } from '@/src/sysex/hex';
 import { getManufacturerName } from '@/src/sysex/inspection/manufacturers';
 import { ASCII_CHARSET } from '@/src/sysex/patches/names';
-import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
 
 const ALL_DEVICES = 0x7f;
 const IDENTITY_REPLY_HEADER = 'F0 7E xx 06 02';

@@ -8,7 +8,6 @@ import {
   listRequestTypes,
 } from '@/src/sysex/formats/simpleRequests';
 import { createBankedFormatter, formatLetter, padNumber } from '@/src/sysex/formats/slotLabels';
-
 import { WALDORF_CONTEXT, WALDORF_FIELDS } from './waldorfCommon';
 
 const HEADER = 'F0 3E 00 dd';

@@ -8,7 +8,6 @@ import {
   listRequestTypes,
 } from '@/src/sysex/formats/simpleRequests';
 import { createLetterBankFormatter, splitSlotIndex } from '@/src/sysex/formats/slotLabels';
-
 import { WALDORF_CONTEXT, WALDORF_FIELDS } from './waldorfCommon';
 
 // The Blofeld and the Microwave II address a sound by bank and program, and the edit buffer by a special bank.

@@ -1,10 +1,10 @@
 import { NIBBLE_CODEC } from '@/src/sysex/codecs/nibbles';
 import { encodePayload } from '@/src/sysex/codecs/PayloadCodec';
 import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
-import { formatHexByte } from '@/src/sysex/hex';
 import type { RequestPreset } from '@/src/sysex/descriptors/instrumentDescriptor';
-import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
+import { formatHexByte } from '@/src/sysex/hex';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 import {
   BANK_GAP,
   BLOCK_OVERHEAD,

@@ -1,4 +1,3 @@
-import { createComplementChecksum, writeUint14 } from '@/src/sysex/inspection/checksums';
 import type {
   ChecksumLayout,
   ChecksumRange,
@@ -7,10 +6,11 @@ import type {
   MessageType,
   NameCharset,
 } from '@/src/sysex/descriptors/descriptor';
-import { formatHexByte, formatHexBytes } from '@/src/sysex/hex';
 import { MIDI_CHANNEL_FIELD, type RequestPreset } from '@/src/sysex/descriptors/instrumentDescriptor';
-import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
+import { formatHexByte, formatHexBytes } from '@/src/sysex/hex';
+import { createComplementChecksum, writeUint14 } from '@/src/sysex/inspection/checksums';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 
 export const YAMAHA_CHECKSUM = createComplementChecksum('Yamaha');
 const YAMAHA_DEVICE: DeviceField = { offset: 2, mask: 0x0f };

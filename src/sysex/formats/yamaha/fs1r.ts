@@ -1,8 +1,8 @@
 import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
-import { formatHexByte, formatHexBytes } from '@/src/sysex/hex';
 import type { ChannelField, RequestPreset, RequestStep } from '@/src/sysex/descriptors/instrumentDescriptor';
-import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
+import { formatHexByte, formatHexBytes } from '@/src/sysex/hex';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 import { buildRequestBytes, replaceAddress, YAMAHA_FORMAT_DEFAULTS } from './frame';
 import { XG_BULK_GAP, XG_FRAME } from './xg';
 

@@ -1,5 +1,5 @@
-import { readUint14 } from '@/src/sysex/inspection/checksums';
 import type { ChecksumRange, SysexFormat } from '@/src/sysex/descriptors/descriptor';
+import { readUint14 } from '@/src/sysex/inspection/checksums';
 import { YAMAHA_CHECKSUM, YAMAHA_FORMAT_DEFAULTS } from './frame';
 import { GROUP_7F1C_FRAME } from './refaceDx';
 import { XG_FRAME } from './xg';

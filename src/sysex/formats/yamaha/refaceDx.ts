@@ -4,8 +4,8 @@ import {
   type RequestPreset,
   type RequestStep,
 } from '@/src/sysex/descriptors/instrumentDescriptor';
-import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
+import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 import { buildRequestBytes, replaceAddress, YAMAHA_CHECKSUM, YAMAHA_FORMAT_DEFAULTS } from './frame';
 import { REFACE_DX_FIELDS } from './refaceDxFields';
 

@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
-
 import { parseHex } from '@/dev/fixtures/bytes';
-
 import { formatHexBytes } from '../../hex';
 import { getFramingProblem, listFramingProblems } from '../framingProblem';
 import { findStatusByte } from '../statusBytes';

@@ -2,7 +2,6 @@ import { DROPPED_BYTE_FAULT } from '@/dev/createDevRig';
 import { createMonitor } from '@/src/midi/monitor/createMonitor';
 import { findInstrument, listInstruments } from '@/src/sysex/instruments/instruments';
 import { loadInstrumentBackup, saveInstrumentBackup } from '@/src/workspace/instrumentBackups';
-
 import { createTransferHarness } from '../../__tests__/transferHarness';
 import { buildBackupRequest } from '../backupRequest';
 import { countMissingParts, createInstrumentBackup, listMissingRanges } from '../instrumentBackup';

@@ -1,12 +1,10 @@
 import * as fc from 'fast-check';
-
 import { corruptChecksum, encodeText, parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
 import { buildYamahaDump } from '@/dev/fixtures/yamaha';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { BLOCKING_TASK } from '@/src/sysex/task';
-
 import { addVoices, buildBankEntry, createBankDraft, fillWithInitVoices, moveSlot } from '../bankDraft';
 import { loadDraftVoices, loadEntryDrafts } from '../loadVoices';
 import { listVoiceEntries, searchFavouriteVoices, searchVoices } from '../searchVoices';

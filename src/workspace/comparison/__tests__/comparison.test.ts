@@ -1,11 +1,9 @@
 import { createHash } from 'node:crypto';
-
 import { parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { BLOCKING_TASK } from '@/src/sysex/task';
-
 import { writeChangeReport } from '../changeReport';
 import { compareMessages } from '../compareMessages';
 import { groupRangesByPatch } from '../rangeGroups';

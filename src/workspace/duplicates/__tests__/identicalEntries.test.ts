@@ -1,7 +1,6 @@
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { BLOCKING_TASK } from '@/src/sysex/task';
-
 import { findIdenticalEntries, planMerge } from '../identicalEntries';
 
 const createBankEntry = (name, seed, fields) => ({

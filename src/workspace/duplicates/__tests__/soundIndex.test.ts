@@ -1,12 +1,10 @@
 import * as fc from 'fast-check';
-
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import * as dumps from '@/src/sysex/inspection/dumps';
 import * as sounds from '@/src/sysex/patches/sounds';
 import { BLOCKING_TASK, TaskCancelledError } from '@/src/sysex/task';
-
 import { SoundIndexer } from '../SoundIndexer';
 import { findRenamedSounds, findRepeatedSounds, findSoundLocations, getSoundId } from '../soundQueries';
 

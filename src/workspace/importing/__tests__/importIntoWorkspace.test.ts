@@ -3,7 +3,6 @@ import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { createMemoryFile } from '@/src/import/fileAccess';
 import { BLOCKING_TASK, TaskCancelledError } from '@/src/sysex/task';
-
 import { importIntoWorkspace } from '../importIntoWorkspace';
 import { findSingleCleanEntry, groupImportItems, listImportReasons } from '../importReport';
 

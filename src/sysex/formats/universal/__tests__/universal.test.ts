@@ -1,7 +1,7 @@
 import { corruptChecksum, encodeText, parseHex } from '@/dev/fixtures/bytes';
-import { setDeviceChannel } from '@/src/sysex/transformations/deviceChannel';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
+import { setDeviceChannel } from '@/src/sysex/transformations/deviceChannel';
 
 const inspectOne = (bytes) => inspectMessages([bytes]).messages[0];
 

@@ -3,10 +3,10 @@ import { buildDx7Bank, buildDx7Voice, buildDx7VoiceData } from '@/dev/fixtures/d
 import { buildTaggedDump, buildYamahaDump } from '@/dev/fixtures/yamaha';
 import { getFieldAt } from '@/src/sysex/inspection/fields';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { extractPatch } from '@/src/sysex/patches/patchOperations';
-import { findReadBackRequest } from '@/src/sysex/instruments/requests';
-import { areSoundsEqual, computeFingerprint, listSounds } from '@/src/sysex/patches/sounds';
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
+import { findReadBackRequest } from '@/src/sysex/instruments/requests';
+import { extractPatch } from '@/src/sysex/patches/patchOperations';
+import { areSoundsEqual, computeFingerprint, listSounds } from '@/src/sysex/patches/sounds';
 import { getVoiceParameters } from '@/src/sysex/patches/voiceParameters';
 
 test('a bank reports every Inspector field', () => {

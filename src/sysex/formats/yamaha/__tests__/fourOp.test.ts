@@ -6,12 +6,12 @@ import {
   buildTx81zPerformanceBank,
 } from '@/dev/fixtures/fourOp';
 import { buildTaggedDump, buildYamahaDump } from '@/dev/fixtures/yamaha';
-import { getPackedVoice } from '@/src/sysex/patches/banks';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { extractPatch } from '@/src/sysex/patches/patchOperations';
-import { buildRequestSteps, findReadBackRequest, matchesReply } from '@/src/sysex/instruments/requests';
-import { areSoundsEqual, listSounds } from '@/src/sysex/patches/sounds';
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
+import { buildRequestSteps, findReadBackRequest, matchesReply } from '@/src/sysex/instruments/requests';
+import { getPackedVoice } from '@/src/sysex/patches/banks';
+import { extractPatch } from '@/src/sysex/patches/patchOperations';
+import { areSoundsEqual, listSounds } from '@/src/sysex/patches/sounds';
 
 const buildAced2 = (aftertouch) => buildTaggedDump('8023AE', [...aftertouch, 0, 0, 0, 0, 0, 0]);
 

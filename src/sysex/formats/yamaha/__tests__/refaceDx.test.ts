@@ -2,8 +2,8 @@ import { parseHex } from '@/dev/fixtures/bytes';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { findInstrument } from '@/src/sysex/instruments/instruments';
-import { convertToEditBuffer } from '@/src/sysex/patches/patchOperations';
 import { buildRequestSteps, convertToStoredForm } from '@/src/sysex/instruments/requests';
+import { convertToEditBuffer } from '@/src/sysex/patches/patchOperations';
 import { areSoundsEqual, listSounds } from '@/src/sysex/patches/sounds';
 
 test('the header decides the effect of all seven messages of a voice', () => {
