@@ -8,7 +8,9 @@ export const sizes = {
   touchTarget: 44,
   button: 48,
   header: 52,
-  maxContentWidth: 1200,
+  maxContentWidth: 760,
+  /** Width of a screen that has two columns. */
+  maxWideContentWidth: 1200,
   /** Width of dialogs, sheets and empty states on wide screens. */
   maxDialogWidth: 520,
   /** From this window width on, screens may use two columns. */
@@ -23,5 +25,6 @@ export const layoutStyles = StyleSheet.create({
   wrapRow: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: spacing.small },
   stack: { gap: spacing.gap },
   centeredColumn: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  wideColumn: { maxWidth: sizes.maxWideContentWidth },
   pressed: { opacity: 0.6 },
 });

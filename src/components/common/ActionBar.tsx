@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '@/src/theme/layout';
+import { layoutStyles, spacing } from '@/src/theme/layout';
 
 /** A row of buttons that stays below the scrolling content, within thumb reach. */
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.bar}>{children}</View>;
+  return <View style={[layoutStyles.centeredColumn, styles.bar]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -21,14 +21,7 @@ interface ScreenProps extends ScreenHeaderProps {
 }
 
 /** The frame of every route: header, centred content, footer, safe areas and keyboard avoidance. */
-export function Screen({
-  title,
-  leftAction,
-  rightActions,
-  footer,
-  scroll = true,
-  children,
-}: ScreenProps): ReactElement {
+export function Screen({ footer, scroll = true, children, ...headerProps }: ScreenProps): ReactElement {
   const headerHeight = useHeaderHeight();
   const isHidden = !useIsFocused() && Platform.OS === 'web';
   const isInTab = useNavigation().getParent()?.getState().type === 'tab';
@@ -39,12 +32,12 @@ export function Screen({
       edges={{ top: 'off', left: 'additive', right: 'additive', bottom }}
       style={layoutStyles.fill}
     >
-      <ScreenHeader title={title} leftAction={leftAction} rightActions={rightActions} />
+      <ScreenHeader {...headerProps} />
       <KeyboardAvoidingView
         role="main"
         behavior="padding"
         keyboardVerticalOffset={headerHeight}
-        style={[layoutStyles.fill, layoutStyles.centeredColumn]}
+        style={[layoutStyles.fill, layoutStyles.centeredColumn, headerProps.wide && layoutStyles.wideColumn]}
       >
         <StorageBanner />
         <View style={layoutStyles.fill}>

@@ -68,6 +68,7 @@ function ActiveMonitorScreen(): ReactElement {
   const guide = isEmpty && <CaptureGuide />;
   return (
     <Screen
+      wide
       title="Monitor"
       scroll={false}
       leftAction={{ label: 'Clear', disabled: isEmpty, onPress: clearCaptures }}

@@ -9,7 +9,12 @@ import { HeaderButtons } from './HeaderButtons';
 import { TABS } from './tabs';
 import { useGoBack } from './useGoBack';
 
-export function ScreenHeader({ title, leftAction, rightActions = [] }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  leftAction,
+  rightActions = [],
+  wide,
+}: ScreenHeaderProps): ReactElement {
   const route = useRoute();
   const goBack = useGoBack();
   useFocusEffect(() => {
@@ -22,7 +27,7 @@ export function ScreenHeader({ title, leftAction, rightActions = [] }: ScreenHea
     : [{ label: 'Back', icon: 'chevronLeft', onPress: goBack }];
   return (
     <View role="banner" style={styles.bar}>
-      <View style={[layoutStyles.centeredColumn, styles.content]}>
+      <View style={[layoutStyles.centeredColumn, wide && layoutStyles.wideColumn, styles.content]}>
         <View style={styles.side}>
           <HeaderButtons actions={leftAction ? [leftAction] : backActions} />
         </View>

@@ -11,4 +11,6 @@ export interface ScreenHeaderProps {
   /** Replaces the back button. */
   leftAction?: HeaderAction;
   rightActions?: HeaderAction[];
+  /** Raises the maximum width, for a screen that has two columns in a wide window. */
+  wide?: boolean;
 }
