@@ -8,6 +8,7 @@ import type { HeaderAction, ScreenHeaderProps } from './headerActions';
 import { HeaderButtons } from './HeaderButtons';
 import { TABS } from './tabs';
 import { useGoBack } from './useGoBack';
+import { useScreenFocus } from './useScreenFocus';
 
 export function ScreenHeader({
   title,
@@ -17,6 +18,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const route = useRoute();
   const goBack = useGoBack();
+  const titleRef = useScreenFocus();
   useFocusEffect(() => {
     document.title = `${title} · Sevenbit`;
   });
@@ -31,9 +33,11 @@ export function ScreenHeader({
         <View style={styles.side}>
           <HeaderButtons actions={leftAction ? [leftAction] : backActions} />
         </View>
-        <AppText variant="header" role="heading" aria-level={1} numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
+        <View ref={titleRef} role="heading" aria-level={1} tabIndex={-1} style={styles.title}>
+          <AppText variant="header" numberOfLines={1}>
+            {title}
+          </AppText>
+        </View>
         <View style={[styles.side, styles.rightSide]}>
           <HeaderButtons actions={rightActions} />
         </View>
@@ -52,5 +56,5 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexBasis: 0, minWidth: 'auto', alignItems: 'flex-start' },
   rightSide: { alignItems: 'flex-end' },
-  title: { flexShrink: 1, paddingHorizontal: spacing.tight },
+  title: { flexShrink: 1, paddingHorizontal: spacing.tight, outlineStyle: 'solid', outlineWidth: 0 },
 });
