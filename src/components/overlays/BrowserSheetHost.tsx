@@ -45,7 +45,11 @@ export function BrowserSheetHost(): ReactElement[] {
   const sheets = useSheetStore((state) => state.sheets);
   useEffect(() => {
     window.addEventListener('popstate', removeAllSheets);
-    return () => window.removeEventListener('popstate', removeAllSheets);
+    return () => {
+      window.removeEventListener('popstate', removeAllSheets);
+      // A sheet that threw would throw again when the root error boundary retries.
+      removeAllSheets();
+    };
   }, []);
   return sheets.map((sheet) => <BrowserSheet key={sheet.id} sheet={sheet} />);
 }
