@@ -19,6 +19,9 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      setupFilesAfterEnv: ['<rootDir>/dev/setUpNodeTests.js'],
+      // Looking up a global is slow inside Jest's sandbox.
+      sandboxInjectedGlobals: ['Array', 'Map', 'Math', 'Number', 'Object', 'Set', 'String', 'Uint8Array'],
       roots,
       testMatch: ['**/__tests__/**/*.test.ts', '!**/*.phone.test.ts'],
       moduleNameMapper,
