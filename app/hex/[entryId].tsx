@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EntryMessagesLoader } from '@/src/components/hexEditor/EntryMessagesLoader';
+import { EntryMessagesLoader } from '@/src/components/entry/EntryMessagesLoader';
 import { HEX_EDITOR_TITLE, HexEditor } from '@/src/components/hexEditor/HexEditor';
 
 export default function HexEditorRoute(): ReactElement {

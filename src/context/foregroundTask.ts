@@ -5,7 +5,7 @@ import { type Task, TaskCancelledError } from '@/src/sysex/task';
 import { useServices } from './services';
 import { showToast } from './toast';
 
-export interface TaskLabels {
+interface TaskLabels {
   /** Shown above the progress bar: "Exporting 120 entries". */
   title: string;
   /** Shown when the work throws: "The entries could not be exported." */
@@ -43,7 +43,7 @@ async function runForegroundTask<T>(
 }
 
 /** Runs work behind a progress dialog with Cancel. Resolves to undefined when it is cancelled or fails. */
-export type RunTask = <T>(labels: TaskLabels, work: (task: Task) => Promise<T>) => Promise<T | undefined>;
+type RunTask = <T>(labels: TaskLabels, work: (task: Task) => Promise<T>) => Promise<T | undefined>;
 
 export function useRunTask(): RunTask {
   const { clock } = useServices();

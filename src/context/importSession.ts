@@ -18,7 +18,7 @@ export interface RunningImport {
   cancel(): void;
 }
 
-export type ImportSession =
+type ImportSession =
   | { status: 'idle'; lastOutcome: ImportOutcome | null }
   | RunningImport
   | { status: 'finished'; items: ImportItem[] };

@@ -7,7 +7,7 @@ import { memoizePerServices, useServices } from './services';
 import { getWorkspace } from './workspace';
 
 /** From its first use on, the Monitor listens on every tab. */
-export const getMonitor = memoizePerServices((services) => {
+const getMonitor = memoizePerServices((services) => {
   const monitor = createMonitor({
     ...services,
     directory: getPortDirectory(services),

@@ -8,7 +8,7 @@ export const getPortDirectory = memoizePerServices(({ midi, crypto, lifecycle })
   const directory = createPortDirectory(midi, () => crypto.createUuid());
   // A suspended app receives no port events.
   lifecycle.onChange((isBackground) => {
-    if (!isBackground && directory.store.getState().status === 'ready') void directory.refresh();
+    if (!isBackground && directory.store.getState().status === 'ready') void directory.refreshPorts();
   });
   return directory;
 });

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { announceMessage } from '@/src/services/announce';
 import type { PendingUndo } from '@/src/workspace/Workspace';
 
-export interface Toast {
+interface Toast {
   message: string;
   kind?: 'success' | 'warning' | 'error';
   action?: { label: string; onPress(): void };

@@ -1,6 +1,6 @@
 import type { Instrument } from '@/src/sysex/instruments/instruments';
 
-export interface InstrumentFeature {
+interface InstrumentFeature {
   label: string;
   description: string;
   isSupported(instrument: Instrument): boolean;

@@ -15,12 +15,12 @@ export function useAsyncValue<T>(key: unknown, loadValue: () => Promise<T>): Asy
 
   useEffect(() => {
     let isCurrent = true;
-    const settle = (result: AsyncValue<T>): void => {
+    const storeResult = (result: AsyncValue<T>): void => {
       if (isCurrent) setSettled({ key, attempt, result });
     };
     startLoading().then(
-      (value) => settle({ status: 'ready', value }),
-      (error: unknown) => settle({ status: 'error', error, retry: () => setAttempt(attempt + 1) }),
+      (value) => storeResult({ status: 'ready', value }),
+      (error: unknown) => storeResult({ status: 'error', error, retry: () => setAttempt(attempt + 1) }),
     );
     return () => {
       isCurrent = false;

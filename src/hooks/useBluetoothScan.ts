@@ -10,7 +10,7 @@ import type {
 /** A scan drains the battery, and would otherwise continue in the background. */
 const SCAN_DURATION_MS = 60_000;
 
-export type ScanState =
+type ScanState =
   | { status: 'scanning' | 'finished' | 'connected' }
   | { status: 'connecting'; address: string }
   | { status: 'failed'; errorCode: BluetoothErrorCode };

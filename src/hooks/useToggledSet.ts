@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export interface ToggledSet<T> {
+interface ToggledSet<T> {
   values: ReadonlySet<T>;
   toggleValue(value: T): void;
   replaceValues(values: Iterable<T>): void;

@@ -6,14 +6,14 @@ export class Emitter<Event> {
 
   subscribe(listener: (event: Event) => void): Unsubscribe {
     let isSubscribed = true;
-    const notify = (event: Event): void => {
+    const notifyListener = (event: Event): void => {
       if (isSubscribed) listener(event);
     };
     // The array is replaced, so a listener added during emit() does not receive the current event.
-    this.listeners = [...this.listeners, notify];
+    this.listeners = [...this.listeners, notifyListener];
     return () => {
       isSubscribed = false;
-      this.listeners = this.listeners.filter((candidate) => candidate !== notify);
+      this.listeners = this.listeners.filter((candidate) => candidate !== notifyListener);
     };
   }
 

@@ -12,7 +12,7 @@ const TIMING_CLOCK = 0xf8;
 
 export type ActivityKind = 'sysex' | 'notes' | 'controls' | 'clock' | 'other';
 
-export interface SourceReaderHandlers {
+interface SourceReaderHandlers {
   onMessage(message: FramedMessage): void;
   onOversizedMessage(): void;
   onActivity(kind: ActivityKind): void;

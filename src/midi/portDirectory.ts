@@ -18,7 +18,7 @@ export interface PortDirectory {
   /** Requests MIDI access on the first call; later calls only wait for that result. Never rejects. */
   requestAccess(): Promise<void>;
   /** Lists the ports again, which also retries a failed access request. Never rejects. */
-  refresh(): Promise<void>;
+  refreshPorts(): Promise<void>;
 }
 
 export function isAccessFailure(status: MidiAccessStatus): status is AccessFailure {
@@ -30,7 +30,7 @@ function getFailureStatus(error: unknown): AccessFailure {
   return code === 'denied' || code === 'unsupported' ? code : 'failed';
 }
 
-/** Tracks MIDI access and the connected ports. It does not touch transport before requestAccess() or refresh(). */
+/** Tracks MIDI access and the connected ports. It does not touch transport before requestAccess() or refreshPorts(). */
 export function createPortDirectory(
   transport: MidiTransport,
   createConnectionId: () => string,
@@ -68,7 +68,7 @@ export function createPortDirectory(
     }
   }
 
-  function refresh(): Promise<void> {
+  function refreshPorts(): Promise<void> {
     pendingRefresh ??= loadPorts().finally(() => {
       pendingRefresh = null;
     });
@@ -76,8 +76,8 @@ export function createPortDirectory(
   }
 
   async function requestAccess(): Promise<void> {
-    await (store.getState().status === 'idle' ? refresh() : pendingRefresh);
+    await (store.getState().status === 'idle' ? refreshPorts() : pendingRefresh);
   }
 
-  return { store, requestAccess, refresh };
+  return { store, requestAccess, refreshPorts };
 }

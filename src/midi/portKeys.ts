@@ -135,3 +135,8 @@ export function findReplySources(destination: MidiPort, ports: readonly Connecte
   const pairedSources = sources.filter((source) => isSameDevice(source, destination));
   return pairedSources.length > 0 ? pairedSources : sources;
 }
+
+/** Returns the label of the connected port, otherwise the name in its key. */
+export function getResolutionLabel(resolution: PortResolution): string {
+  return resolution.status === 'connected' ? resolution.port.label : resolution.name;
+}

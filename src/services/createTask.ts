@@ -3,7 +3,7 @@ import { type Task, TaskCancelledError } from '@/src/sysex/task';
 
 const TIME_SLICE_MS = 50;
 
-export interface CancellableTask extends Task {
+interface CancellableTask extends Task {
   cancel(): void;
 }
 

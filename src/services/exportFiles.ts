@@ -1,7 +1,7 @@
 import { createZipWriter } from '@/src/import/export/createZipWriter';
 import { writeMidiFile } from '@/src/import/export/writeMidiFile';
 import { createSafeFileName, createUniqueFileNames, splitExtension } from '@/src/import/fileNames';
-import { concatenateBytes } from '@/src/sysex/framing/ByteBuffer';
+import { concatenateBytes } from '@/src/sysex/bytes';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import type { Task } from '@/src/sysex/task';
 import { DIN_BYTES_PER_SECOND } from '@/src/transfer/pacing';

@@ -45,3 +45,8 @@ export function formatShortList(items: readonly string[]): string {
     ? `${text} and ${formatInteger(items.length - MAX_LISTED_COUNT)} more`
     : text;
 }
+
+/** Joins the parts that are present: "DX7 · 32 voices". */
+export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -10,7 +10,7 @@ import { ALL_FORMATS } from './formats/allFormats';
 import { getFramingProblem } from './framing/framingProblem';
 import type { Recognition } from './inspection/summary';
 
-export interface RegisteredType {
+interface RegisteredType {
   format: SysexFormat;
   type: MessageType;
   pattern: HeaderPattern;

@@ -6,7 +6,6 @@ export const ICONS = {
   arrowDown: ['arrow.down', 'arrow_downward'],
   arrowRight: ['arrow.right', 'arrow_forward'],
   arrowUp: ['arrow.up', 'arrow_upward'],
-  backspace: ['delete.left', 'backspace'],
   backup: ['externaldrive', 'hard_drive'],
   bank: ['square.grid.3x3', 'grid_view'],
   bluetooth: ['dot.radiowaves.left.and.right', 'bluetooth'],

@@ -1,7 +1,7 @@
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
-export const MONO_FONT = 'JetBrainsMono';
+const MONO_FONT = 'JetBrainsMono';
 export const FONT_ASSETS = { [MONO_FONT]: JetBrainsMono_500Medium };
 
 const MONO_STYLE: TextStyle = {

@@ -1,11 +1,12 @@
 import type { AppLifecycle } from '@/src/midi/AppLifecycle';
 import type { Clock } from '@/src/midi/Clock';
 import type { MidiTransport } from '@/src/midi/MidiTransport';
+import { assertInRange } from '@/src/sysex/assertInRange';
 import { PROGRAM_CHANGE_STATUS } from './review/itemContent';
 import { SEND_TIMEOUT_MS } from './runner/MessageSender';
 import { applyTimeout, Waiter } from './runner/Waiter';
 
-export const NOTE_DURATION_MS = 1000;
+const NOTE_DURATION_MS = 1000;
 /** Semitones above the root of a major triad. */
 export const CHORD_INTERVALS = [0, 4, 7];
 
@@ -19,7 +20,7 @@ const RELEASE_VELOCITY = 64;
 export type AuditionAction =
   { type: 'note' | 'chord'; note: number } | { type: 'program'; program: number } | { type: 'allNotesOff' };
 
-export interface AuditionMessages {
+interface AuditionMessages {
   startMessages: Uint8Array[];
   /** One Note Off for each Note On in startMessages. */
   releaseMessages: Uint8Array[];
@@ -40,12 +41,6 @@ interface AuditionDependencies {
   clock: Clock;
   lifecycle: AppLifecycle;
   isTransferRunning(): boolean;
-}
-
-function assertInRange(name: string, value: number, minimum: number, maximum: number): void {
-  if (!Number.isInteger(value) || value < minimum || value > maximum) {
-    throw new RangeError(`${name} must be in ${minimum}..${maximum}, received ${value}`);
-  }
 }
 
 export function listActionNotes(action: AuditionAction): number[] {

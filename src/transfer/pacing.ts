@@ -5,14 +5,14 @@ import { MAX_CHUNK_BYTES, type GapSource, type PacingProfile, type PortPacing } 
 /** A DIN cable carries 31,250 bits per second, at ten bits per byte. */
 export const DIN_BYTES_PER_SECOND = 3125;
 export const DEFAULT_CHUNK_BYTES = 255;
-export const MAX_FILE_PAUSE_MS = 5000;
+const MAX_FILE_PAUSE_MS = 5000;
 
 /** USB carries SysEx in groups of three bytes, and some interfaces lose a chunk's incomplete last group. */
 const USB_GROUP_BYTES = 3;
 
 export type PacingSettings = Omit<PacingProfile, 'destinationName'>;
 
-export interface PacingPreset {
+interface PacingPreset {
   id: 'standard' | 'slow' | 'usb';
   label: string;
   description: string;

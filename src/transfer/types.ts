@@ -9,7 +9,7 @@ export const MAX_BYTES_PER_SECOND = 1_000_000;
 export const MAX_RECEIPT_COUNT = 200;
 
 const countSchema = z.int().check(z.gte(0));
-const timestampSchema = z.iso.datetime({ offset: true });
+export const timestampSchema = z.iso.datetime({ offset: true });
 
 export const pacingProfileSchema = z.object({
   destinationName: z.string(),

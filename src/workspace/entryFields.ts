@@ -20,7 +20,7 @@ export function normalizeName(name: string): string {
 }
 
 /** Trims tags, and drops blank ones and those that repeat an earlier tag in another case. */
-export function normalizeTags(tags: readonly string[]): string[] {
+function normalizeTags(tags: readonly string[]): string[] {
   const tagsByKey = new Map<string, string>();
   for (const rawTag of tags) {
     const tag = rawTag.replace(/\s+/g, ' ').trim().normalize('NFC');
@@ -29,7 +29,7 @@ export function normalizeTags(tags: readonly string[]): string[] {
   return [...tagsByKey.values()];
 }
 
-export function normalizeEditableFields(
+function normalizeEditableFields(
   fields: Pick<EditableEntryFields, 'name'> & Partial<EditableEntryFields>,
 ): EditableEntryFields {
   const { tags, favouritePatchIndexes } = fields;

@@ -75,12 +75,12 @@ export async function removeEntries(core: WorkspaceCore, entryIds: readonly stri
 }
 
 /** Resolves to the copy whose message list each kept entry must take over, because its own was lost. */
-async function findListDonors(
+async function findMessageListSources(
   core: WorkspaceCore,
   merges: readonly DuplicateMerge[],
 ): Promise<Map<string, Entry>> {
   const { entriesById } = core.getState();
-  const donorsByKeptId = new Map<string, Entry>();
+  const listSourcesByKeptId = new Map<string, Entry>();
   for (const { keptId, removedIds } of merges) {
     const kept = entriesById.get(keptId);
     if (typeof kept?.messageList !== 'string') continue;
@@ -91,17 +91,17 @@ async function findListDonors(
     const [keptList, ...lists] = await core.withContent(() =>
       core.content.loadMessageLists([kept, ...copies]),
     );
-    const donor = copies.find((_, index) => lists[index]);
-    if (!keptList && donor) donorsByKeptId.set(keptId, donor);
+    const listSource = copies.find((_, index) => lists[index]);
+    if (!keptList && listSource) listSourcesByKeptId.set(keptId, listSource);
   }
-  return donorsByKeptId;
+  return listSourcesByKeptId;
 }
 
 export async function removeDuplicates(
   core: WorkspaceCore,
   merges: readonly DuplicateMerge[],
 ): Promise<PendingUndo> {
-  const donorsByKeptId = await findListDonors(core, merges);
+  const listSourcesByKeptId = await findMessageListSources(core, merges);
   const { entries, entriesById, sendSets } = core.getState();
   const updatedAt = core.getTimestamp();
   const keptIds = new Set(merges.map(({ keptId }) => keptId));
@@ -118,11 +118,11 @@ export async function removeDuplicates(
     const merged = removed.some(hasAnnotations)
       ? applyEntryChanges(kept, combineAnnotations([kept, ...removed]), updatedAt)
       : kept;
-    const donor = removed.find(({ id }) => id === donorsByKeptId.get(keptId)?.id);
+    const listSource = removed.find(({ id }) => id === listSourcesByKeptId.get(keptId)?.id);
     keptEntriesById.set(
       keptId,
-      donor
-        ? { ...merged, messageList: donor.messageList, originalFileName: donor.originalFileName }
+      listSource
+        ? { ...merged, messageList: listSource.messageList, originalFileName: listSource.originalFileName }
         : merged,
     );
   }

@@ -1,7 +1,7 @@
 import type { SysexSummary } from '@/src/sysex/inspection/summary';
 
 /** Identifies a patch across recognisers: its name, and the count of earlier patches with that name. */
-export type PatchKey = readonly [name: string, occurrence: number];
+type PatchKey = readonly [name: string, occurrence: number];
 
 function listPatchKeys({ patchNames, patchCount }: SysexSummary): PatchKey[] {
   const countsByName = new Map<string, number>();

@@ -24,7 +24,7 @@ function applySummary(entry: Entry, summary: SysexSummary): Entry {
 }
 
 /** After a replacement of the workspace, an id alone can name other messages. */
-function getContentKey({ id, contentHash }: Entry): string {
+function getEntryKey({ id, contentHash }: Entry): string {
   return `${id} ${contentHash}`;
 }
 
@@ -44,7 +44,7 @@ async function rebuildSummaries(core: WorkspaceCore): Promise<void> {
         core.content,
         batch,
         (entry, { base64Texts }) => {
-          summaries.set(getContentKey(entry), summarizeMessages(base64Texts.map(toByteArray)));
+          summaries.set(getEntryKey(entry), summarizeMessages(base64Texts.map(toByteArray)));
         },
         task,
       ),
@@ -52,7 +52,7 @@ async function rebuildSummaries(core: WorkspaceCore): Promise<void> {
     if (summaries.size === 0) continue;
     await core.updateData(({ entries }) => ({
       entries: entries.map((entry) => {
-        const summary = entry.recognizerVersion !== RECOGNIZER_VERSION && summaries.get(getContentKey(entry));
+        const summary = entry.recognizerVersion !== RECOGNIZER_VERSION && summaries.get(getEntryKey(entry));
         return summary ? applySummary(entry, summary) : entry;
       }),
     }));

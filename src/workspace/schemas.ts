@@ -4,12 +4,12 @@ import {
   programChangeSchema,
   receiptSummarySchema,
   sendChoiceSchema,
+  timestampSchema,
 } from '@/src/transfer/types';
 import type { BankDraft, MessageMetadata, Preferences, SendSet, Snapshot, StoredReceipt } from './entities';
 
 export const nullableStringSchema = z.nullable(z.string());
 export const sha256Schema = z.string().check(z.regex(/^[0-9a-f]{64}$/));
-export const timestampSchema = z.iso.datetime({ offset: true });
 
 export function createListSchema<Item extends z.ZodMiniType>(
   item: Item,

@@ -1,7 +1,7 @@
 import { formatNoteName } from '@/src/sysex/fm/noteNames';
 import { CHORD_INTERVALS, listActionNotes, type AuditionAction } from '@/src/transfer/audition';
 
-export interface AuditionForm {
+interface AuditionForm {
   actionType: AuditionAction['type'];
   channel: number;
   note: number;

@@ -13,7 +13,7 @@ import {
 } from '@/src/workspace/backup/types';
 import type { WorkspaceState } from '@/src/workspace/Workspace';
 
-export interface BackupRestore {
+interface BackupRestore {
   preview: BackupPreview | null;
   refusalCause: BackupRefusalCause | null;
   chooseFile(): Promise<void>;

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { confirmAction } from '@/src/components/overlays/confirmAction';
 import { openSheet } from '@/src/components/overlays/openSheet';
 import { pickOption } from '@/src/components/overlays/pickOption';
@@ -125,7 +126,7 @@ export function useBankActions(draft: BankDraft): BankActions {
       async (task) => workspace.addEntry(buildBankEntry({ ...draft, name }), task),
     );
     if (!entry) return;
-    router.replace({ pathname: '/entry/[id]', params: { id: entry.id } });
+    router.replace(getEntryHref(entry.id));
     showToast({ kind: 'success', message: 'Saved the bank in your library.' });
     await workspace.saveBankDraft(createBankDraft(family));
   }

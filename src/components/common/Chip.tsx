@@ -27,8 +27,8 @@ export function Chip({
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const tone = selected ? 'onAccent' : 'secondary';
-  const face = (
-    <View style={[styles.face, selected && styles.selectedFace]}>
+  const surface = (
+    <View style={[styles.surface, selected && styles.selectedSurface]}>
       {icon && <Icon name={icon} tone={tone} size={15} />}
       <AppText variant="control" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
@@ -44,7 +44,7 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      {face}
+      {surface}
     </Toggle>
   ) : (
     <Pressable
@@ -53,7 +53,7 @@ export function Chip({
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && layoutStyles.pressed]}
     >
-      {face}
+      {surface}
     </Pressable>
   );
 }
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     maxWidth: 240,
     justifyContent: 'center',
   },
-  face: {
+  surface: {
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.control,
   },
-  selectedFace: { backgroundColor: colors.accent },
+  selectedSurface: { backgroundColor: colors.accent },
   label: { flexShrink: 1 },
 });

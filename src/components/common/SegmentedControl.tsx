@@ -35,7 +35,7 @@ export function SegmentedControl<T>({
             }}
             style={styles.segment}
           >
-            <View style={[styles.face, isSelected && styles.selectedFace]}>
+            <View style={[styles.surface, isSelected && styles.selectedSurface]}>
               <AppText variant="control" tone={isSelected ? 'onAccent' : 'secondary'} style={styles.label}>
                 {option.label}
               </AppText>
@@ -50,7 +50,7 @@ export function SegmentedControl<T>({
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.control },
   segment: { flex: 1, minHeight: sizes.touchTarget, padding: 3, borderRadius: radii.card },
-  face: { flexGrow: 1, justifyContent: 'center', padding: spacing.tight, borderRadius: radii.control },
-  selectedFace: { backgroundColor: colors.accent },
+  surface: { flexGrow: 1, justifyContent: 'center', padding: spacing.tight, borderRadius: radii.control },
+  selectedSurface: { backgroundColor: colors.accent },
   label: { textAlign: 'center' },
 });

@@ -1,7 +1,13 @@
 import { formatPatchName, formatPatchTitle } from '@/src/components/patch/patchLabels';
 import type { ChangedRange } from '@/src/sysex/diff/editScript';
 import { formatHexOffset } from '@/src/sysex/hex';
-import { formatByteCount, formatCount, formatInteger, formatShortList } from '@/src/sysex/quantities';
+import {
+  formatByteCount,
+  formatCount,
+  formatInteger,
+  formatShortList,
+  joinDetails,
+} from '@/src/sysex/quantities';
 import type { ComparedMessage, ComparedPatch } from '@/src/workspace/comparison/ComparedSide';
 import type { AffectedPatches } from '@/src/workspace/comparison/compareMessages';
 
@@ -28,7 +34,7 @@ export function formatAffectedPatches({ beforePatches, afterPatches }: AffectedP
 }
 
 export function formatMessageFacts({ model, label, bytes }: ComparedMessage): string {
-  return [model, label, formatByteCount(bytes.length)].filter(Boolean).join(' · ');
+  return joinDetails([model, label, formatByteCount(bytes.length)]);
 }
 
 /** Returns "3 bytes changed at 0086–0088". */

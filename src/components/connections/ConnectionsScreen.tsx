@@ -45,7 +45,7 @@ export function ConnectionsScreen(): ReactElement {
   return (
     <Screen
       title="Connections"
-      rightActions={[{ label: 'Refresh', icon: 'retry', onPress: directory.refresh }]}
+      rightActions={[{ label: 'Refresh', icon: 'retry', onPress: directory.refreshPorts }]}
     >
       <MidiAccessBanner />
       {status === 'requesting' && <LoadingState label="Waiting for MIDI access…" />}

@@ -7,7 +7,8 @@ import { EmptyState } from '@/src/components/common/EmptyState';
 import { IconButton } from '@/src/components/common/IconButton';
 import { CheckRow } from '@/src/components/common/Row';
 import { ScreenList } from '@/src/components/common/ScreenList';
-import { formatCount } from '@/src/sysex/quantities';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
+import { formatCount, joinDetails } from '@/src/sysex/quantities';
 import type { IdenticalGroup } from '@/src/workspace/duplicates/identicalEntries';
 import type { Entry } from '@/src/workspace/entities';
 import type { DuplicateMerge } from '@/src/workspace/Workspace';
@@ -37,9 +38,11 @@ function describeCopy({ path, createdAt, tags, favourite }: Entry): string {
     ?.split('/')
     .slice(-1 - MAX_DIRECTORY_COUNT, -1)
     .join(' / ');
-  return [directories || `Added ${formatDateTime(createdAt)}`, favourite && 'Favourite', tags.join(', ')]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([
+    directories || `Added ${formatDateTime(createdAt)}`,
+    favourite && 'Favourite',
+    tags.join(', '),
+  ]);
 }
 
 interface IdenticalFilesViewProps {
@@ -74,7 +77,7 @@ export function IdenticalFilesView({ groups, removal, query }: IdenticalFilesVie
               icon="chevronRight"
               tone="secondary"
               label={`Open ${copy.name}`}
-              onPress={() => router.push({ pathname: '/entry/[id]', params: { id: copy.id } })}
+              onPress={() => router.push(getEntryHref(copy.id))}
             />
           }
         />

@@ -9,6 +9,7 @@ import { TextField } from '@/src/components/common/TextField';
 import { useEntry, useWorkspace } from '@/src/context/workspace';
 import { useAutosavedText } from '@/src/hooks/useAutosavedText';
 import { type Entry, type EntryOrigin, MAX_NAME_LENGTH } from '@/src/workspace/entities';
+import { getEntryHref } from './getEntryHref';
 import { TagEditor } from './TagEditor';
 
 const ORIGIN_LABELS: Record<EntryOrigin, string> = {
@@ -59,7 +60,7 @@ export function EntryNotes({ entry }: { entry: Entry }): ReactElement {
           <Row
             title={parent.name}
             detail="The original of this entry"
-            onPress={() => router.push({ pathname: '/entry/[id]', params: { id: parent.id } })}
+            onPress={() => router.push(getEntryHref(parent.id))}
           />
         )}
       </Card>

@@ -7,6 +7,7 @@ import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { SearchField } from '@/src/components/common/SearchField';
 import { RECOGNITION_LABELS } from '@/src/components/inspector/verificationStatus';
+import { InstrumentList } from '@/src/components/instruments/InstrumentList';
 import { listMainFeatureLabels } from '@/src/data/instrumentFeatures';
 import { searchInstruments } from '@/src/data/instrumentSearch';
 import { useToggledSet } from '@/src/hooks/useToggledSet';
@@ -14,7 +15,6 @@ import type { Instrument } from '@/src/sysex/instruments/instruments';
 import { layoutStyles } from '@/src/theme/layout';
 import { listInstrumentModels } from '@/src/transfer/requests/requestTargets';
 import { InstrumentDetails } from './InstrumentDetails';
-import { InstrumentList } from './InstrumentList';
 
 export function InstrumentsScreen(): ReactElement {
   const [query, setQuery] = useState('');

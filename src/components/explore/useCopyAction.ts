@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ButtonAction } from '@/src/components/common/Button';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
@@ -35,6 +36,6 @@ export function useCopyAction(sample: Sample): ButtonAction & { disabled?: boole
   if (!copyId) return { label: 'Copy to library', onPress: copySample, disabled: isCopying };
   return {
     label: 'Open my copy',
-    onPress: () => router.push({ pathname: '/entry/[id]', params: { id: copyId } }, { withAnchor: true }),
+    onPress: () => router.push(getEntryHref(copyId), { withAnchor: true }),
   };
 }

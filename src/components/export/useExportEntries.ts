@@ -13,10 +13,10 @@ import type { OutgoingFile } from '@/src/services/FileService';
 import { formatCount } from '@/src/sysex/quantities';
 import type { Workspace } from '@/src/workspace/Workspace';
 
-export type EntryExportFormat = MessageFileFormat | 'original';
+type EntryExportFormat = MessageFileFormat | 'original';
 
 /** Each function opens the share sheet, or downloads in a browser, and reports its own failure. */
-export interface EntryExports {
+interface EntryExports {
   /** `original` requires an entry whose originalFileName is not null. */
   exportEntry(entryId: string, format: EntryExportFormat): Promise<void>;
   exportZip(entryIds: readonly string[]): Promise<void>;

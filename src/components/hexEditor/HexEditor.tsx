@@ -2,6 +2,8 @@ import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useReducer, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/src/components/common/Screen';
+import type { LoadedEntryProps } from '@/src/components/entry/EntryMessagesLoader';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { promptText } from '@/src/components/overlays/promptText';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { useSheetStore } from '@/src/context/sheets';
@@ -18,7 +20,6 @@ import { layoutStyles, spacing } from '@/src/theme/layout';
 import { createEntryCopy } from '@/src/workspace/createEntryCopy';
 import { MAX_NAME_LENGTH, type NewEntry } from '@/src/workspace/entities';
 import { hasProblems } from '@/src/workspace/search/libraryFilters';
-import type { LoadedEntryProps } from './EntryMessagesLoader';
 import { FieldLine } from './FieldLine';
 import { HardwareKeyboard } from './HardwareKeyboard';
 import { HexGrid } from './HexGrid';
@@ -83,7 +84,7 @@ export function HexEditor({
   useEffect(() => {
     if (savedEntryId === undefined) return;
     router.back();
-    router.push(`/entry/${savedEntryId}`, { withAnchor: true });
+    router.push(getEntryHref(savedEntryId), { withAnchor: true });
     showToast({ kind: 'success', message: 'Saved as a new entry.' });
   }, [savedEntryId]);
 

@@ -5,7 +5,7 @@ import { IconButton } from '@/src/components/common/IconButton';
 import { pickOption } from '@/src/components/overlays/pickOption';
 import type { EditorAction } from '@/src/sysex/editor/editorState';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { formatByteCount, formatInteger } from '@/src/sysex/quantities';
+import { formatByteCount, formatInteger, joinDetails } from '@/src/sysex/quantities';
 import { colors } from '@/src/theme/colors';
 
 interface MessageSelectorProps {
@@ -25,13 +25,11 @@ function pickMessageIndex(
     options: messages.map(({ label, bytes, warnings, patchIndexes }, index) => ({
       value: index,
       label: `${index + 1}. ${label}`,
-      detail: [
+      detail: joinDetails([
         patchIndexes.length === 1 && patches[patchIndexes[0]].name,
         formatByteCount(bytes.length),
         warnings[0]?.text,
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ]),
     })),
   });
 }

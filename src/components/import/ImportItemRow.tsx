@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/src/components/common/AppText';
 import { Row } from '@/src/components/common/Row';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { SummaryLine } from '@/src/components/inspector/SummaryLine';
 import { type ImportItem, listImportReasons } from '@/src/workspace/importing/importReport';
 
@@ -23,7 +24,7 @@ export function ImportItemRow({ item }: { item: ImportItem }): ReactElement {
   }
   const reasons = listImportReasons(item);
   return (
-    <Row title={item.fileName} onPress={() => router.push(`/entry/${item.entry.id}`)}>
+    <Row title={item.fileName} onPress={() => router.push(getEntryHref(item.entry.id))}>
       <SummaryLine summary={item.entry.summary} />
       {reasons.length > 0 && <AppText variant="detail">{reasons.join(' ')}</AppText>}
       {directory}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { resetImportSession, runImportSession, useImportStore } from '@/src/context/importSession';
 import { useServices } from '@/src/context/services';
 import { showToast } from '@/src/context/toast';
@@ -42,7 +43,7 @@ async function importFiles(services: Services, files: readonly ImportFile[]): Pr
 
 /** Shows the entry of a single clean file instead of a result. */
 export function openImportedEntry(entryId: string, method: 'push' | 'replace'): void {
-  router[method](`/entry/${entryId}`, { withAnchor: true });
+  router[method](getEntryHref(entryId), { withAnchor: true });
   resetImportSession();
   showToast({ kind: 'success', message: 'Added to your library.' });
 }

@@ -9,7 +9,7 @@ import { type FramingProblem, getFramingProblem } from '@/src/sysex/framing/fram
 import type { Termination } from '@/src/sysex/framing/sysexParser';
 import { formatHexByte, formatHexBytes } from '@/src/sysex/hex';
 import type { InspectedMessage } from '@/src/sysex/inspection/inspection';
-import { formatCount, formatInteger } from '@/src/sysex/quantities';
+import { formatCount, formatInteger, joinDetails } from '@/src/sysex/quantities';
 import type { Message } from '@/src/workspace/entities';
 import { CHECKSUM_STATUSES, RECOGNITION_LABELS } from './verificationStatus';
 
@@ -52,10 +52,7 @@ export function MessageFacts({ message, metadata }: MessageFactsProps): ReactEle
   return (
     <View>
       <FactRow label="Framing" value={<StatusLabel {...getFramingStatus(message.bytes)} />} />
-      <FactRow
-        label="Manufacturer ID"
-        value={[manufacturerId ?? 'None', manufacturerName].filter(Boolean).join(' · ')}
-      />
+      <FactRow label="Manufacturer ID" value={joinDetails([manufacturerId ?? 'None', manufacturerName])} />
       <FactRow label="Model" value={message.model ?? 'Unknown'} />
       <FactRow label="Layout" value={RECOGNITION_LABELS[message.recognition]} />
       {formatByte !== null && <FactRow label="Format byte" value={formatHexByte(formatByte)} />}

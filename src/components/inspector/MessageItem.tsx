@@ -4,7 +4,7 @@ import { CardBand, CardSegment } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import type { Inspection } from '@/src/sysex/inspection/inspection';
-import { formatByteCount, formatCount, formatInteger } from '@/src/sysex/quantities';
+import { formatByteCount, formatCount, formatInteger, joinDetails } from '@/src/sysex/quantities';
 import { type DisplayedMessage, MessageFacts } from './MessageFacts';
 import { CHECKSUM_STATUSES } from './verificationStatus';
 
@@ -54,7 +54,7 @@ export function MessageItem({
         ))}
       <CardSegment isLast={getCardKey(inspection, nextIndex) !== cardKey}>
         <Row title={message.label} expanded={isExpanded} onPress={onToggle}>
-          <AppText variant="monoDetail">{details.filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="monoDetail">{joinDetails(details)}</AppText>
           {message.warnings.map(({ code, text }) => (
             <StatusLabel key={text} tone={code === 'framing' ? 'error' : 'warning'} label={text} />
           ))}

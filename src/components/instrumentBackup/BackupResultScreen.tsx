@@ -8,6 +8,7 @@ import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import { ValueStrip } from '@/src/components/common/ValueStrip';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { SummaryLine } from '@/src/components/inspector/SummaryLine';
 import {
   useInstrumentBackupActions,
@@ -36,7 +37,7 @@ const REASON_LABELS: Record<MissingReason, string> = {
 };
 
 function openEntry(id: string): void {
-  router.push({ pathname: '/entry/[id]', params: { id } }, { withAnchor: true });
+  router.push(getEntryHref(id), { withAnchor: true });
 }
 
 function openBackupForm({ backup: { instrument, destinationId }, returnTo }: BackupSession): void {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
+import { InstrumentSearchList } from '@/src/components/instruments/InstrumentSearchList';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
-import { InstrumentSearchList } from '@/src/components/requests/InstrumentSearchList';
 import type { Instrument } from '@/src/sysex/instruments/instruments';
 import { listInstrumentModels } from '@/src/transfer/requests/requestTargets';
 

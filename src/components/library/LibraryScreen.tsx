@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { Screen } from '@/src/components/common/Screen';
 import { EntryPane } from '@/src/components/entry/EntryPane';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import type { ScreenHeaderProps } from '@/src/components/navigation/headerActions';
 import { useEntry, useWorkspaceState } from '@/src/context/workspace';
 import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
@@ -39,7 +40,7 @@ export function LibraryScreen({ paneEntryId }: { paneEntryId: string | undefined
 
   function openEntry(id: string): void {
     if (isWide) router.setParams({ entry: id });
-    else router.push({ pathname: '/entry/[id]', params: { id } });
+    else router.push(getEntryHref(id));
   }
 
   if (entries.length === 0) {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/common/Button';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { promptText } from '@/src/components/overlays/promptText';
 import { useCreateSnapshot } from '@/src/components/snapshots/useCreateSnapshot';
 import { useRunTask } from '@/src/context/foregroundTask';
@@ -55,8 +56,7 @@ export function CaptureActions({ captures, onSaved }: CaptureActionsProps): Reac
       message: `“${entry.name}” is in your library.`,
       action: {
         label: 'Open',
-        onPress: () =>
-          router.push({ pathname: '/entry/[id]', params: { id: entry.id } }, { withAnchor: true }),
+        onPress: () => router.push(getEntryHref(entry.id), { withAnchor: true }),
       },
     });
   }

@@ -9,20 +9,18 @@ import { Screen } from '@/src/components/common/Screen';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { usePorts } from '@/src/context/ports';
 import { useWorkspaceState } from '@/src/context/workspace';
-import { formatInteger } from '@/src/sysex/quantities';
+import { formatInteger, joinDetails } from '@/src/sysex/quantities';
 import { findPacingPreset, findPacingProfile, type PacingSettings } from '@/src/transfer/pacing';
 import { useEditProfile } from './useEditProfile';
 
 function describeProfile(settings: PacingSettings): string {
   const { gapMs, chunkBytes, bytesPerSecond } = settings;
-  return [
+  return joinDetails([
     findPacingPreset(settings)?.label ?? 'Custom',
     bytesPerSecond === null ? 'no speed limit' : `${formatInteger(bytesPerSecond)} B/s`,
     chunkBytes !== null && `chunks of ${formatInteger(chunkBytes)} B`,
     gapMs !== null && `gap ${formatInteger(gapMs)} ms`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function PacingScreen(): ReactElement {

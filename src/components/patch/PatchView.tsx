@@ -9,6 +9,7 @@ import { IconButton } from '@/src/components/common/IconButton';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { ValueStrip, type StripValue } from '@/src/components/common/ValueStrip';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import type { MenuItem } from '@/src/components/overlays/openMenu';
 import { useWorkspace } from '@/src/context/workspace';
 import { useIsWideScreen } from '@/src/hooks/useIsWideScreen';
@@ -176,7 +177,7 @@ export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): Re
               icon="file"
               title={entry.name}
               detail={`${formatInteger(patchIndex + 1)} of ${formatCount(patches.length, entry.summary.patchNoun)} in this entry`}
-              onPress={() => router.push({ pathname: '/entry/[id]', params: { id: entry.id } })}
+              onPress={() => router.push(getEntryHref(entry.id))}
             />
           </Card>
           {voice ? (

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { useExportEntries } from '@/src/components/export/useExportEntries';
 import { pickOption } from '@/src/components/overlays/pickOption';
 import { promptText } from '@/src/components/overlays/promptText';
@@ -110,8 +111,7 @@ export function usePatchActions(): PatchActions {
         message: `“${copy.name}” saved as its own entry.`,
         action: {
           label: 'Open',
-          onPress: () =>
-            router.push({ pathname: '/entry/[id]', params: { id: copy.id } }, { withAnchor: true }),
+          onPress: () => router.push(getEntryHref(copy.id), { withAnchor: true }),
         },
       });
     },
@@ -135,7 +135,7 @@ export function usePatchActions(): PatchActions {
       const newEntry = createEntryCopy(entry, chosen.messages, renamedMessages, 'edit');
       const copy = await saveCopy(entry.summary.patchCount === 1 ? { ...newEntry, name } : newEntry);
       if (!copy) return;
-      router.push({ pathname: '/entry/[id]', params: { id: copy.id } });
+      router.push(getEntryHref(copy.id));
       showToast({ kind: 'success', message: `Saved as “${copy.name}”.` });
     },
 

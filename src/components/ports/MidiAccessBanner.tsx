@@ -36,7 +36,8 @@ export function MidiAccessBanner(): ReactElement | null {
   if (status === 'denied' && !IS_BROWSER) {
     actions.push({ label: 'Open settings', onPress: () => void Linking.openSettings() });
   }
-  if (status !== 'unsupported') actions.push({ label: 'Try again', onPress: () => void directory.refresh() });
+  if (status !== 'unsupported')
+    actions.push({ label: 'Try again', onPress: () => void directory.refreshPorts() });
   const { title, advice } = ACCESS_PROBLEMS[status];
   return (
     <Banner

@@ -3,7 +3,7 @@ import { Row } from '@/src/components/common/Row';
 import { StatusLabel, type StatusLabelProps } from '@/src/components/common/StatusLabel';
 import { usePorts } from '@/src/context/ports';
 import type { MidiPort } from '@/src/midi/MidiTransport';
-import { resolvePort, type PortResolution } from '@/src/midi/portKeys';
+import { getResolutionLabel, type PortResolution, resolvePort } from '@/src/midi/portKeys';
 import { usePickPort } from './usePickPort';
 
 const STATUS_LABELS: Record<PortResolution['status'], StatusLabelProps> = {
@@ -30,7 +30,7 @@ export function PortRow({ direction = 'destination', portKey, onChange }: PortRo
 
   if (!portKey) return <Row title={`Choose a ${direction}`} tone="accent" onPress={changePort} />;
   const resolution = resolvePort(portKey, direction, [...sources, ...destinations]);
-  const title = resolution.status === 'connected' ? resolution.port.label : resolution.name;
+  const title = getResolutionLabel(resolution);
   const status = STATUS_LABELS[resolution.status];
   return (
     <Row

@@ -9,7 +9,7 @@ import type { MidiPort } from '@/src/midi/MidiTransport';
 import { resolvePort } from '@/src/midi/portKeys';
 import { MidiAccessBanner } from './MidiAccessBanner';
 
-export interface PickPortOptions {
+interface PickPortOptions {
   title?: string;
   /** The current port key. */
   selectedId?: string | null;
@@ -18,7 +18,7 @@ export interface PickPortOptions {
 }
 
 /** Resolves to a port key, to null for the noneLabel option, or to undefined when the sheet is dismissed. */
-export type PickPort = (options?: PickPortOptions) => Promise<string | null | undefined>;
+type PickPort = (options?: PickPortOptions) => Promise<string | null | undefined>;
 
 interface PortListProps extends PickPortOptions {
   direction: MidiPort['direction'];
@@ -62,7 +62,7 @@ function PortList({ direction, selectedId, noneLabel, onPick }: PortListProps): 
 export function usePickPort(direction: MidiPort['direction']): PickPort {
   const directory = usePortDirectory();
   return (options = {}) => {
-    void directory.refresh();
+    void directory.refreshPorts();
     return openSheet<string | null>({
       title: options.title ?? `Choose a ${direction}`,
       renderContent: (close) => <PortList {...options} direction={direction} onPick={close} />,

@@ -7,7 +7,7 @@ import { formatPatchTitle } from '@/src/components/patch/patchLabels';
 import { formatByteOffset, formatHexByte } from '@/src/sysex/hex';
 import { getFieldAt } from '@/src/sysex/inspection/fields';
 import type { Inspection } from '@/src/sysex/inspection/inspection';
-import { formatInteger } from '@/src/sysex/quantities';
+import { formatInteger, joinDetails } from '@/src/sysex/quantities';
 import type { ByteChange } from '@/src/sysex/repair/repairs';
 import { layoutStyles } from '@/src/theme/layout';
 
@@ -32,7 +32,7 @@ export function RepairChangeRow({ change, inspection }: RepairChangeRowProps): R
       <View style={layoutStyles.row}>
         <View style={layoutStyles.grow}>
           <AppText variant="title">{field?.name ?? 'Data'}</AppText>
-          <AppText variant="detail">{location.filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="detail">{joinDetails(location)}</AppText>
         </View>
         <View
           accessible

@@ -7,7 +7,8 @@ import { Card, CardBand, CardBody, CardSegment } from '@/src/components/common/C
 import { CheckRow, Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { ScreenList } from '@/src/components/common/ScreenList';
-import type { LoadedEntryProps } from '@/src/components/hexEditor/EntryMessagesLoader';
+import type { LoadedEntryProps } from '@/src/components/entry/EntryMessagesLoader';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { SummaryLine } from '@/src/components/inspector/SummaryLine';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { showToast } from '@/src/context/toast';
@@ -41,7 +42,7 @@ export function RepairScreen({ entry, messages }: LoadedEntryProps): ReactElemen
     );
     if (!copy) return setIsSaving(false);
     playHaptic('success');
-    router.replace(`/entry/${copy.id}`);
+    router.replace(getEntryHref(copy.id));
     showToast({ kind: 'success', message: 'Saved as a new entry.' });
   }
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
+import { InstrumentSearchList } from '@/src/components/instruments/InstrumentSearchList';
 import { listInstrumentModels, UNIVERSAL_INSTRUMENT_ID } from '@/src/transfer/requests/requestTargets';
-import { InstrumentSearchList } from './InstrumentSearchList';
 
 function openRequests(instrumentId: string): void {
   router.push({ pathname: '/request/[instrumentId]', params: { instrumentId } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/src/components/common/AppText';
 import type { EffectKind } from '@/src/sysex/descriptors/descriptor';
-import { countMessageBytes, formatByteCount } from '@/src/sysex/quantities';
+import { countMessageBytes, formatByteCount, joinDetails } from '@/src/sysex/quantities';
 import type { DraftStep } from '@/src/transfer/review/draft';
 import { describeGaps, summarizeEffects, type EffectSummary } from '@/src/transfer/review/summaries';
 
@@ -22,8 +22,8 @@ export function PlanStepLines({ step, sha }: { step: DraftStep; sha: string | un
   const facts = [sha?.slice(0, SHORT_HASH_LENGTH), formatByteCount(step.bytes.length), describeGaps([step])];
   return (
     <>
-      <EffectLine kind={step.effect.kind} description={effects.filter(Boolean).join(' · ')} />
-      <AppText variant="monoDetail">{facts.filter(Boolean).join(' · ')}</AppText>
+      <EffectLine kind={step.effect.kind} description={joinDetails(effects)} />
+      <AppText variant="monoDetail">{joinDetails(facts)}</AppText>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Card } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { MissingScreen } from '@/src/components/common/MissingScreen';
 import { Screen } from '@/src/components/common/Screen';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { openSheet } from '@/src/components/overlays/openSheet';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
 import { PortRow } from '@/src/components/ports/PortRow';
@@ -48,8 +49,7 @@ function SendSetEditor({ sendSet }: { sendSet: SendSet }): ReactElement {
       layout: 'list',
       renderContent: (close) => <ItemForm setId={setId} itemId={item.id} onClose={close} />,
     });
-    if (result === 'openEntry')
-      router.push({ pathname: '/entry/[id]', params: { id: item.entryId } }, { withAnchor: true });
+    if (result === 'openEntry') router.push(getEntryHref(item.entryId), { withAnchor: true });
   }
 
   const header = (

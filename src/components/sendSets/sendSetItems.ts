@@ -1,4 +1,10 @@
-import { resolveDestination, type ConnectedPort, type PortResolution } from '@/src/midi/portKeys';
+import {
+  type ConnectedPort,
+  getResolutionLabel,
+  type PortResolution,
+  resolveDestination,
+} from '@/src/midi/portKeys';
+import { joinDetails } from '@/src/sysex/quantities';
 import type { Entry, SendSet, SendSetItem } from '@/src/workspace/entities';
 
 /** An item with its entry and destination looked up. */
@@ -49,18 +55,16 @@ export function resolveItems(
 
 export function describeDestination({ item, destination }: ResolvedItem): string {
   if (item.destinationId === null || !destination) return 'Default destination';
-  return destination.status === 'connected' ? destination.port.label : destination.name;
+  return getResolutionLabel(destination);
 }
 
 export function describeRouting(resolvedItem: ResolvedItem): string {
   const { deviceChannel, programChange } = resolvedItem.item;
-  return [
+  return joinDetails([
     !resolvedItem.problem && describeDestination(resolvedItem),
     deviceChannel !== null && `channel ${deviceChannel}`,
     programChange && `then program ${programChange.program}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function omitItem(items: readonly SendSetItem[], itemId: string): SendSetItem[] {

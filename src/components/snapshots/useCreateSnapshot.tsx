@@ -11,8 +11,7 @@ import { createEntrySnapshot } from '@/src/workspace/comparison/sources';
 import { MAX_NAME_LENGTH, type Entry, type NewMessage, type Snapshot } from '@/src/workspace/entities';
 import { SnapshotMessagesForm, type SnapshotSelection } from './SnapshotMessagesForm';
 
-export type SnapshotContent =
-  { entryIds: readonly string[] } | { messages: readonly NewMessage[]; name?: string };
+type SnapshotContent = { entryIds: readonly string[] } | { messages: readonly NewMessage[]; name?: string };
 
 const SHEET_TITLE = 'New snapshot';
 const TASK_LABELS = { title: 'Saving the snapshot', failureMessage: 'The snapshot could not be saved.' };

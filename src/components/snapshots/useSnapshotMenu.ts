@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { confirmAction } from '@/src/components/overlays/confirmAction';
 import { openMenu } from '@/src/components/overlays/openMenu';
 import { promptText } from '@/src/components/overlays/promptText';
@@ -30,7 +31,7 @@ export function useSnapshotMenu(): (snapshot: Snapshot) => Promise<void> {
         return workspace.addEntry({ name, origin: 'recovery', messages }, createSubtask(task, 0.5, 1));
       },
     );
-    if (entry) router.push({ pathname: '/entry/[id]', params: { id: entry.id } });
+    if (entry) router.push(getEntryHref(entry.id));
   }
 
   async function deleteSnapshot({ id, name }: Snapshot): Promise<void> {

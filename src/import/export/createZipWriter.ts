@@ -1,6 +1,6 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
-export interface ZipWriter {
+interface ZipWriter {
   addFile(fileName: string, bytes: Uint8Array): void;
   /** Writes the central directory. */
   finish(): void;

@@ -11,7 +11,7 @@ import {
   TRACK_SIGNATURE,
 } from '../midiFile/constants';
 
-export interface TimedMessage {
+interface TimedMessage {
   bytes: Uint8Array;
   /** Time from the start of this message to the next one, or to the end of the track. */
   pauseAfterMs: number;

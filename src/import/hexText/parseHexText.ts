@@ -14,7 +14,7 @@ import {
   quoteToken,
 } from './tokens';
 
-export interface ParsedText {
+interface ParsedText {
   bytes: Uint8Array;
   notation: 'hexadecimal' | 'decimal';
   /** The first token outside messages and comments that was not read as a byte, or null. */

@@ -4,7 +4,7 @@ import { ImportError } from '../ImportError';
 import { parseHexText } from './parseHexText';
 import { quoteToken } from './tokens';
 
-export type PastedBytes = { bytes: Uint8Array; reason: null } | { bytes: null; reason: string };
+type PastedBytes = { bytes: Uint8Array; reason: null } | { bytes: null; reason: string };
 
 /** Reads any run of bytes. Words are tolerated only around whole messages, where their role is certain. */
 export function parsePastedBytes(text: string): PastedBytes {

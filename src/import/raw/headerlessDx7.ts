@@ -1,4 +1,5 @@
-import { buildBulkMessage } from '@/src/sysex/formats/yamaha/frame';
+import { BANK_VOICE_COUNT, PACKED_VOICE_LENGTH } from '@/src/sysex/formats/yamaha/dx7Voice';
+import { buildBulkMessage, DATA_OFFSET } from '@/src/sysex/formats/yamaha/frame';
 import { getFramingProblem } from '@/src/sysex/framing/framingProblem';
 import { findStatusByte, MAX_DATA_BYTE, SYSEX_START } from '@/src/sysex/framing/statusBytes';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
@@ -9,11 +10,8 @@ import type { FileContent } from '../types';
 
 const VOICE_FORMAT = 0x00;
 const BANK_FORMAT = 0x09;
-const DATA_OFFSET = 6;
-const PACKED_VOICE_BYTES = 128;
-const UNPACKED_VOICE_BYTES = 155;
-const BANK_VOICE_COUNT = 32;
-const BANK_BYTES = BANK_VOICE_COUNT * PACKED_VOICE_BYTES;
+const UNPACKED_VOICE_LENGTH = 155;
+const BANK_BYTES = BANK_VOICE_COUNT * PACKED_VOICE_LENGTH;
 /** In both layouts a voice ends with its transpose value and its name. */
 const NAME_BYTES = 10;
 const MAX_TRANSPOSE = 48;
@@ -81,7 +79,7 @@ function framePackedVoices(bytes: Uint8Array): Uint8Array[] {
   const paddedData = new Uint8Array(BANK_BYTES);
   paddedData.set(remainder);
   const inspection = inspectMessages([frameData(BANK_FORMAT, paddedData)]);
-  for (let patchIndex = 0; patchIndex < remainder.length / PACKED_VOICE_BYTES; patchIndex++) {
+  for (let patchIndex = 0; patchIndex < remainder.length / PACKED_VOICE_LENGTH; patchIndex++) {
     messages.push(...extractPatch(inspection, patchIndex));
   }
   return messages;
@@ -90,13 +88,13 @@ function framePackedVoices(bytes: Uint8Array): Uint8Array[] {
 /** Frames a file that holds only packed or unpacked DX7 voices. Returns null for any other file. */
 export function readHeaderlessDx7(fileBytes: Uint8Array): FileContent | null {
   if (fileBytes[0] === SYSEX_START) return null;
-  const voiceByteCount = [PACKED_VOICE_BYTES, UNPACKED_VOICE_BYTES].find((byteCount) =>
+  const voiceByteCount = [PACKED_VOICE_LENGTH, UNPACKED_VOICE_LENGTH].find((byteCount) =>
     holdsVoices(fileBytes, byteCount),
   );
   if (voiceByteCount === undefined) return null;
 
   const messages =
-    voiceByteCount === PACKED_VOICE_BYTES
+    voiceByteCount === PACKED_VOICE_LENGTH
       ? framePackedVoices(fileBytes)
       : splitEvenly(fileBytes, voiceByteCount).map((data) => frameData(VOICE_FORMAT, data));
   const voices = formatCount(fileBytes.length / voiceByteCount, 'DX7 voice');

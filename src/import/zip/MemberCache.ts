@@ -1,8 +1,8 @@
-import { areBytesEqual } from '@/src/sysex/framing/ByteBuffer';
+import { areBytesEqual } from '@/src/sysex/bytes';
 import type { ImportedFile } from '../types';
 import type { ZipMember } from './zipDirectory';
 
-export interface CachedMember {
+interface CachedMember {
   compressedBytes: Uint8Array;
   expandedByteCount: number;
   result: ImportedFile;

@@ -10,7 +10,7 @@ import { matchesPortKey, type ConnectedPort } from '../portKeys';
 import { createCaptureHistory, type CaptureHistory } from './captureHistory';
 import { createActivityStore, type ActivityStore } from './sourceActivity';
 
-export type ListeningStatus = 'opening' | 'listening' | 'failed';
+type ListeningStatus = 'opening' | 'listening' | 'failed';
 
 export interface UnansweredRequest {
   destinationName: string;

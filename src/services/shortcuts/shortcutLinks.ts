@@ -3,7 +3,7 @@ export const LINK_PREFIX = 'sevenbit://';
 /** A screen that a shortcut opens. None of them sends MIDI by itself. */
 export type ShortcutTarget = { type: 'entry' | 'sendSet'; id: string } | { type: 'import' };
 
-export type ShortcutPath = '/import' | `/entry/${string}` | `/review?setId=${string}`;
+type ShortcutPath = '/import' | `/entry/${string}` | `/review?setId=${string}`;
 
 /** Where ImportFileIntent, in plugins/appIntents/Intents.swift, copies the file that it receives. */
 const INTENT_FILE_PATTERN = /^file:\/\/[^?#]*\/tmp\/ShortcutImports\/[0-9A-F-]{36}\/(?!.*%2F)[^/]+$/i;

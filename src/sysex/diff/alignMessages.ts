@@ -3,7 +3,7 @@ import type { ChangedRange } from './editScript';
 import { estimateSimilarity } from './messageSimilarity';
 import { findUnmatchedRuns } from './unmatchedRuns';
 
-export interface HashedMessage {
+interface HashedMessage {
   sha256: string;
   bytes: Uint8Array;
 }

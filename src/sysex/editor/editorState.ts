@@ -1,4 +1,4 @@
-import { concatenateBytes } from '../framing/ByteBuffer';
+import { concatenateBytes } from '../bytes';
 
 /** One undoable replacement of a byte range. */
 interface Splice {

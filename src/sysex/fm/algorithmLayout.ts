@@ -5,7 +5,7 @@ export interface Point {
   y: number;
 }
 
-export interface OperatorBox {
+interface OperatorBox {
   operator: number;
   isCarrier: boolean;
   left: number;
@@ -14,7 +14,7 @@ export interface OperatorBox {
   height: number;
 }
 
-export interface AlgorithmLayout {
+interface AlgorithmLayout {
   height: number;
   /** Indexed by operator number minus 1. */
   boxes: OperatorBox[];

@@ -3,7 +3,7 @@ import type { Point } from './algorithmLayout';
 /** A schematic envelope: x is compressed time and y is the level, both in 0..1. */
 export type EnvelopeShape = Point[];
 
-export interface FourOperatorEnvelope {
+interface FourOperatorEnvelope {
   attackRate: number;
   decay1Rate: number;
   decay1Level: number;

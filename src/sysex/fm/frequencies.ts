@@ -1,4 +1,4 @@
-export interface OperatorFrequency {
+interface OperatorFrequency {
   isFixed: boolean;
   coarse: number;
   fine: number;

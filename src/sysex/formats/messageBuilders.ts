@@ -1,17 +1,11 @@
+import { concatenateBytes } from '@/src/sysex/bytes';
 import { compileHeaderPattern } from '@/src/sysex/descriptors/headerPattern';
 import { SYSEX_END } from '@/src/sysex/framing/statusBytes';
 import { formatHexBytes } from '@/src/sysex/hex';
 
 /** Builds a framed message from a header pattern, whose wildcard nibbles become 0, and the bytes that follow it. */
 export function buildMessage(header: string, ...parts: readonly ArrayLike<number>[]): Uint8Array {
-  const chunks = [compileHeaderPattern(header).values, ...parts, [SYSEX_END]];
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let byteOffset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, byteOffset);
-    byteOffset += chunk.length;
-  }
-  return bytes;
+  return concatenateBytes([compileHeaderPattern(header).values, ...parts, [SYSEX_END]]);
 }
 
 /** Returns a copy of a framed message with `header` in place of the bytes before `payloadOffset`. */

@@ -10,7 +10,7 @@ export interface FramedMessage {
   termination: Termination;
 }
 
-export interface SysexParserOptions {
+interface SysexParserOptions {
   /** [startOffset, endOffset) is the message's range in all bytes pushed, removed real-time bytes included. */
   onMessage(message: FramedMessage, startOffset: number, endOffset: number): void;
   /**

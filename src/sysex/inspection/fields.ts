@@ -6,7 +6,7 @@ import { getDeviceField } from '../transformations/deviceChannel';
 import { getChecksumLayout, listChecksumRanges } from './checksums';
 import type { InspectedMessage, Inspection } from './inspection';
 
-export interface MessageField extends FieldInfo {
+interface MessageField extends FieldInfo {
   /** The patch whose data holds the byte; null for a byte of the frame. */
   patchIndex: number | null;
 }

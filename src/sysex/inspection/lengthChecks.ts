@@ -2,7 +2,7 @@ import { resolveValue, type RecognizedMessage } from '../descriptors/descriptor'
 import { getTypeLengths } from '../registry';
 import { readUint14 } from './checksums';
 
-export interface ByteCountMismatch {
+interface ByteCountMismatch {
   byteOffset: number;
   storedValue: number;
   /** The count that agrees with the message's length. */

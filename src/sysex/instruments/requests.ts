@@ -1,3 +1,4 @@
+import { assertInRange } from '../assertInRange';
 import type { MessageType } from '../descriptors/descriptor';
 import { compileHeaderPattern, matchesHeader, type HeaderPattern } from '../descriptors/headerPattern';
 import type {
@@ -11,12 +12,6 @@ import { readSlotIndex } from '../inspection/dumps';
 import type { Inspection } from '../inspection/inspection';
 import { getExpectedLengths, recognizeMessage } from '../registry';
 import { listInstruments } from './instruments';
-
-function assertInRange(name: string, value: number, min: number, max: number): void {
-  if (!Number.isInteger(value) || value < min || value > max) {
-    throw new RangeError(`${name} must be in ${min}..${max}, received ${value}`);
-  }
-}
 
 /** Builds the steps of a preset. Throws RangeError for a channel or slot outside the preset's fields. */
 export function buildRequestSteps(preset: RequestPreset, parameters: RequestParameters): RequestStep[] {

@@ -1,5 +1,5 @@
+import { areBytesEqual } from '../bytes';
 import type { PatchLocation, RecognizedMessage } from '../descriptors/descriptor';
-import { areBytesEqual } from '../framing/ByteBuffer';
 import { groupDumps } from '../inspection/dumps';
 import type { Inspection } from '../inspection/inspection';
 import { recognizeMessage } from '../registry';

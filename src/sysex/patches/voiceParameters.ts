@@ -3,7 +3,7 @@ import type { Inspection } from '../inspection/inspection';
 import { readSegments } from './patchData';
 
 /** Unpacked parameters, one per byte, in the order of the single-voice messages. Values are not clamped. */
-export type VoiceParameters =
+type VoiceParameters =
   | { family: 'dx7'; vced: Uint8Array }
   /** `aced` is all zeros for a voice without additional data. */
   | { family: 'four-op'; vced: Uint8Array; aced: Uint8Array };

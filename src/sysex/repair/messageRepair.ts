@@ -106,7 +106,7 @@ const FIXES: readonly (readonly [FixKind, Fix])[] = [
   ['checksum', correctChecksums],
 ];
 
-export interface RepairedMessage {
+interface RepairedMessage {
   bytes: Uint8Array;
   fixes: FixKind[];
 }

@@ -1,3 +1,4 @@
+import { assertInRange } from '../assertInRange';
 import type { DeviceField, RecognizedMessage } from '../descriptors/descriptor';
 import { verifyChecksums, writeChecksums } from '../inspection/checksums';
 import { recognizeMessage } from '../registry';
@@ -41,9 +42,7 @@ export function setDeviceChannel(bytes: Uint8Array, channel: number): Uint8Array
   const message = recognizeMessage(bytes);
   const channelCount = getDeviceChannelCount(message);
   if (channelCount === 0 || !message.isWellFramed) return bytes;
-  if (!Number.isInteger(channel) || channel < 1 || channel > channelCount) {
-    throw new RangeError(`channel must be in 1..${channelCount}, received ${channel}`);
-  }
+  assertInRange('channel', channel, 1, channelCount);
   const copy = { ...message, bytes: new Uint8Array(bytes) };
   writeDeviceValue(copy, channel - 1);
   writeChecksums(copy, verifyChecksums(message));

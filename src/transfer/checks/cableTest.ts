@@ -7,7 +7,7 @@ import { SLOW_PACING, STANDARD_PACING, type PacingSettings } from '../pacing';
 import type { ReviewRequest, SysexReviewStep } from '../review/reviewRequest';
 
 /** They bracket the buffer sizes of common interfaces; 4,104 is the length of a DX7 bank. */
-export const CABLE_TEST_LENGTHS: readonly number[] = [8, 32, 128, 256, 512, 1024, 4104, 8192];
+const CABLE_TEST_LENGTHS: readonly number[] = [8, 32, 128, 256, 512, 1024, 4104, 8192];
 
 const NON_COMMERCIAL_ID = 0x7d;
 const TEST_GAP: Gap = { ms: 50, source: 'suggested' };
@@ -28,7 +28,7 @@ export type CableCheck = { length: number } & (
   | { status: 'changed'; byteOffset: number; sentByte: number; receivedByte: number }
 );
 
-export interface CableTestSetup {
+interface CableTestSetup {
   destinationId: string;
   sourceId: string;
   /** Undefined for a destination without a profile. */

@@ -45,7 +45,7 @@ export interface PipelineInput {
   expectedPatchNames: readonly string[];
 }
 
-export interface PipelineDependencies extends Pick<RunnerDependencies, 'clock' | 'crypto' | 'lifecycle'> {
+interface PipelineDependencies extends Pick<RunnerDependencies, 'clock' | 'crypto' | 'lifecycle'> {
   /** Default: a new LoopbackTransport. */
   loopback?: MidiTransport;
 }

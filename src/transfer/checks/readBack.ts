@@ -2,6 +2,7 @@ import type { Inspection } from '@/src/sysex/inspection/inspection';
 import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { findReadBackRequest, type ReadBackRequest } from '@/src/sysex/instruments/requests';
 import { areSoundsEqual, getSound } from '@/src/sysex/patches/sounds';
+import { joinDetails } from '@/src/sysex/quantities';
 import { BLOCKING_TASK, type Task } from '@/src/sysex/task';
 import { groupReceiptSteps } from '../receiptSteps';
 import { getRememberedChannel } from '../requests/requestTargets';
@@ -130,7 +131,7 @@ function compareReplies(
     for (const patchIndex of target.patchIndexes) {
       const { model, slot, slotLabel, name } = target.inspection.patches[patchIndex];
       const status = comparePatch(target, patchIndex, reply);
-      const label = [model, slot === null ? 'edit buffer' : slotLabel, name].filter(Boolean).join(' · ');
+      const label = joinDetails([model, slot === null ? 'edit buffer' : slotLabel, name]);
       result.uncheckedCount--;
       if (status === 'matched') result.matchedCount++;
       else result.problems.push({ label, status });

@@ -27,7 +27,7 @@ function usesProgramChange({ preset }: BackupPart): boolean {
 }
 
 /** Returns a value that is equal for equal dumps, whichever slots they address. */
-function getContentKey({ preset }: BackupPart, messages: readonly { bytes: Uint8Array }[]): string {
+function getDumpKey({ preset }: BackupPart, messages: readonly { bytes: Uint8Array }[]): string {
   const dump = messages.map(({ bytes }) => bytes);
   return convertToStoredForm(preset, dump, 0).join();
 }
@@ -35,7 +35,7 @@ function getContentKey({ preset }: BackupPart, messages: readonly { bytes: Uint8
 /** Returns one part for each distinct dump among the received parts that use Program Change. */
 function listDistinctParts(parts: readonly BackupPart[]): BackupPart[] {
   const receivedParts = parts.filter((part) => part.status === 'received' && usesProgramChange(part));
-  return [...new Map(receivedParts.map((part) => [getContentKey(part, part.messages), part])).values()];
+  return [...new Map(receivedParts.map((part) => [getDumpKey(part, part.messages), part])).values()];
 }
 
 function createPartRequest(part: BackupPart, channel: number): PartRequest {
@@ -58,7 +58,7 @@ function getReplyStatus({ part, steps, replies, followsTimeout }: PartRequest): 
   if (endedReplies.length < expectedReplyCount) return 'pending';
   if (inspectMessages(messages).messages.some(({ warnings }) => warnings.length > 0)) return 'damaged';
   if (!usesProgramChange(part)) return 'received';
-  const [firstKey, secondKey] = replies.map((reply) => getContentKey(part, reply.messages));
+  const [firstKey, secondKey] = replies.map((reply) => getDumpKey(part, reply.messages));
   // After a timeout, both dumps may be late replies to the requests for the previous slot.
   return firstKey === secondKey && !followsTimeout ? 'received' : 'ambiguous';
 }

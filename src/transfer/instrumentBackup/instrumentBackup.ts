@@ -29,7 +29,7 @@ export interface InstrumentBackup extends RequestTarget {
   parts: readonly BackupPart[];
 }
 
-export interface MissingRange {
+interface MissingRange {
   /** "Programs A005 to A009". */
   label: string;
   reason: MissingReason;

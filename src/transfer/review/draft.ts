@@ -29,7 +29,7 @@ export interface ItemSelection {
   options: SendOptions;
 }
 
-export interface DraftEnvironment {
+interface DraftEnvironment {
   ports: Pick<PortDirectoryState, 'sources' | 'destinations'>;
   capabilities: MidiCapabilities;
   profiles: readonly PacingProfile[];

@@ -76,19 +76,19 @@ function findProgramChangeWarning({ steps, name }: DraftItem): string | null {
     : 'A Program Change discards an unsaved edit on the instrument. Store it first to keep it.';
 }
 
-function removeDuplicates(texts: readonly (string | null)[]): string[] {
+function listDistinctTexts(texts: readonly (string | null)[]): string[] {
   return [...new Set(texts.filter((text) => text !== null))];
 }
 
 /** Lists, for users, what prevents the items from being sent. */
 export function listBlockers(items: readonly DraftItem[], capabilities: MidiCapabilities): string[] {
-  const blockers = removeDuplicates(items.flatMap((item) => listItemBlockers(item, capabilities)));
+  const blockers = listDistinctTexts(items.flatMap((item) => listItemBlockers(item, capabilities)));
   const isEmpty = blockers.length === 0 && items.every((item) => item.steps.length === 0);
   return isEmpty ? ['There is nothing to send.'] : blockers;
 }
 
 export function listWarnings(items: readonly DraftItem[], capabilities: MidiCapabilities): string[] {
-  return removeDuplicates([
+  return listDistinctTexts([
     ...listOverwriteWarnings(items),
     ...items.flatMap((item) => [
       item.warning,

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { pacingProfileSchema, receiptSchema } from '@/src/transfer/types';
+import { pacingProfileSchema, receiptSchema, timestampSchema } from '@/src/transfer/types';
 import { ENTRY_ORIGINS } from '@/src/workspace/entities';
 import {
   bankDraftSchema,
@@ -9,7 +9,6 @@ import {
   preferencesSchema,
   sendSetSchema,
   sha256Schema,
-  timestampSchema,
 } from '@/src/workspace/schemas';
 import { parseJson } from '@/src/workspace/storage/parseJson';
 

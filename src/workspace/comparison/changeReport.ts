@@ -16,7 +16,7 @@ export interface ComparisonSource {
   byteCount: number;
 }
 
-export interface ReportHeader {
+interface ReportHeader {
   createdAt: string;
   before: ComparisonSource;
   after: ComparisonSource;

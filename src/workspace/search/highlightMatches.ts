@@ -1,6 +1,6 @@
 import { normalizeSearchText } from './searchText';
 
-export interface TextRun {
+interface TextRun {
   text: string;
   isMatch: boolean;
 }

@@ -17,7 +17,7 @@ export const NO_FILTERS: LibraryFilters = {
   tags: [],
 };
 
-export const UNKNOWN_MODEL_LABEL = 'Unknown device';
+const UNKNOWN_MODEL_LABEL = 'Unknown device';
 
 export function getModelLabel({ summary }: Pick<Entry, 'summary'>): string {
   return summary.model ?? UNKNOWN_MODEL_LABEL;

@@ -1,5 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import { concatenateBytes } from '@/src/sysex/framing/ByteBuffer';
+import { concatenateBytes } from '@/src/sysex/bytes';
 import type { Task } from '@/src/sysex/task';
 import type { CryptoService } from '@/src/transfer/CryptoService';
 import {

@@ -30,7 +30,7 @@ interface Pack {
   salvagedRecords: Map<string, string> | null;
 }
 
-export interface PackStoreOptions {
+interface PackStoreOptions {
   values: ValueStore;
   /** The first segment of this store's keys. */
   name: string;

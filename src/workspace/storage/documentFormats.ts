@@ -13,7 +13,7 @@ import { encodeRecord, salvageRecords, splitRecords, type StoredRecord } from '.
 
 export type DocumentName = Exclude<keyof WorkspaceData, 'entries'>;
 
-export interface DocumentFormat<Value> {
+interface DocumentFormat<Value> {
   encodeDocument(value: Value): string;
   /** Returns undefined unless all of text is readable. */
   decodeDocument(text: string): Value | undefined;

@@ -4,7 +4,7 @@ import { StorageAccessError } from './errors';
 import { parseJson } from './parseJson';
 import { computeTextSha256 } from './textDigest';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 /** Both keys hold the same text, so that one unreadable value cannot hide all the others. */
 export const MANIFEST_KEYS = ['manifest', 'manifest-copy'];
 

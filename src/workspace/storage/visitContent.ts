@@ -11,7 +11,7 @@ const HASHES_PER_READ = 64;
 
 export type ContentOwner = Entry | Snapshot;
 
-export interface EncodedContent extends MessageList {
+interface EncodedContent extends MessageList {
   /** The bytes of each message. */
   base64Texts: readonly string[];
 }

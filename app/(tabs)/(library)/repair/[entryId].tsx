@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EntryMessagesLoader } from '@/src/components/hexEditor/EntryMessagesLoader';
+import { EntryMessagesLoader } from '@/src/components/entry/EntryMessagesLoader';
 import { RepairScreen } from '@/src/components/repair/RepairScreen';
 
 export default function RepairRoute(): ReactElement {

@@ -18,7 +18,7 @@ const PAYLOAD = { offset: 8 };
 /** A shorter message is a parameter edit, so it does not make its patch an incomplete dump. */
 const MIN_BULK_DATA_LENGTH = 32;
 
-export interface MemoryAreaDefinition {
+interface MemoryAreaDefinition {
   label: string;
   effect: 'stored' | 'edit-buffer';
   address: readonly number[];

@@ -34,10 +34,10 @@ export const DX_CHARSET: NameCharset = {
 };
 
 /** A format byte, or for format 7E the characters that follow "LM  " in the 10-byte tag. */
-export type BulkId = number | string;
+type BulkId = number | string;
 
 const TAGGED_FORMAT_BYTE = 0x7e;
-const DATA_OFFSET = 6;
+export const DATA_OFFSET = 6;
 /** F0 43 0n ff bh bl before the counted bytes; checksum and F7 after them. */
 const FRAME_LENGTH = 8;
 

@@ -1,6 +1,7 @@
 import type { MessageType, PatchKind, SysexFormat } from '@/src/sysex/descriptors/descriptor';
-import type { ChannelField, RequestPreset, RequestStep } from '@/src/sysex/descriptors/instrumentDescriptor';
+import type { RequestPreset, RequestStep } from '@/src/sysex/descriptors/instrumentDescriptor';
 import { createRequestStep } from '@/src/sysex/descriptors/requestSteps';
+import { DEVICE_NUMBER_FIELD } from '@/src/sysex/formats/simpleRequests';
 import { formatHexByte, formatHexBytes } from '@/src/sysex/hex';
 import { ASCII_CHARSET } from '@/src/sysex/patches/names';
 import { buildRequestBytes, replaceAddress, YAMAHA_FORMAT_DEFAULTS } from './frame';
@@ -8,7 +9,6 @@ import { XG_BULK_GAP, XG_FRAME } from './xg';
 
 const DUMP_HEADER = 'F0 43 0n 5E xx xx';
 const ADDRESS_OFFSET = 6;
-const DEVICE_NUMBER_FIELD: ChannelField = { label: 'Device number', count: 16, defaultChannel: 1 };
 
 /** Addresses are high bytes. A voice has one edit buffer per part. */
 const MEMORIES = [

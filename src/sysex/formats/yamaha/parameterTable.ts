@@ -1,7 +1,7 @@
 import type { FieldInfo } from '@/src/sysex/descriptors/descriptor';
 
 /** One parameter and its position in the packed record. Without `bitCount` it fills its byte. */
-export type ParameterRow = readonly [
+type ParameterRow = readonly [
   name: string,
   maxValue: number,
   packedOffset: number,
@@ -10,7 +10,7 @@ export type ParameterRow = readonly [
 ];
 
 /** Converts between the edit-buffer form of a patch, one byte per parameter, and its bit-packed bank form. */
-export interface ParameterTable {
+interface ParameterTable {
   /** Count of parameters. */
   length: number;
   /** Unpacks the first `count` parameters. Unused bits are dropped; values are not clamped. */

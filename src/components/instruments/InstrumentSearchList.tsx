@@ -2,11 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import { SearchField } from '@/src/components/common/SearchField';
-import { InstrumentList } from '@/src/components/explore/InstrumentList';
 import { usePorts } from '@/src/context/ports';
 import { searchInstruments } from '@/src/data/instrumentSearch';
 import type { Instrument } from '@/src/sysex/instruments/instruments';
 import { findInstrumentByPortName } from '@/src/transfer/requests/requestTargets';
+import { InstrumentList } from './InstrumentList';
 
 interface InstrumentSearchListProps {
   instruments: readonly Instrument[];
