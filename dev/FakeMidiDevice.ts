@@ -23,7 +23,7 @@ export interface FakeDeviceOptions {
   dropsChunkRemainder?: boolean;
 }
 
-export interface FakeDeviceHost {
+interface FakeDeviceHost {
   clock: Clock;
   supportsFragments: boolean;
   createDeviceId(): string;

@@ -18,7 +18,7 @@ export type SendFault =
   | { type: 'reject'; code: MidiErrorCode }
   | { type: 'unplug' };
 
-export interface AcceptedSend {
+interface AcceptedSend {
   portId: string;
   bytes: Uint8Array;
   acceptedAtMs: number;

@@ -5,7 +5,7 @@ import type {
   WriterLock,
 } from '@/src/workspace/storageInterfaces';
 
-export type StorageMethod = keyof KeyValueStorage;
+type StorageMethod = keyof KeyValueStorage;
 
 /** An in-memory KeyValueStorage whose methods can be set to throw. */
 export class MemoryStorage implements KeyValueStorage {

@@ -1,4 +1,4 @@
-export interface WebMidiStubOptions {
+interface WebMidiStubOptions {
   /** Each name becomes one input and one output. Default: `['USB MIDI']`. */
   deviceNames?: string[];
   /** Name of the DOMException with which requestMIDIAccess rejects, such as `NotAllowedError`. */

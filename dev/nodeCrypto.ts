@@ -1,8 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { CryptoService } from '@/src/transfer/CryptoService';
+import { computeSha256 } from './fixtures/sha256';
 
 export const nodeCrypto: CryptoService = {
-  computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+  computeSha256: async (bytes) => computeSha256(bytes),
   createUuid: () => randomUUID(),
 };
 

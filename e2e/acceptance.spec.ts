@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { corruptChecksum, joinMessages } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
+import { computeSha256 } from '@/dev/fixtures/sha256';
 import { buildReceipt } from '@/dev/fixtures/workspace';
 import { exportBackup, importBackup } from './support/backup';
 import { saveBank, searchVoicePicker } from './support/bankBuilder';
@@ -182,7 +182,7 @@ test('acceptance 8: with 200 receipts, a completed transfer replaces the oldest'
   await app.pressButton('Open receipts');
   await expect(app.getText('200 receipts')).toBeVisible();
   await app.pressButton(/^Newest/);
-  await expect(app.getText(createHash('sha256').update(buildDx7Voice()).digest('hex'))).toBeVisible();
+  await expect(app.getText(computeSha256(buildDx7Voice()))).toBeVisible();
   await expect(app.getText('operating system’s result only')).toBeVisible();
 });
 

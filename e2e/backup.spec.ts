@@ -8,7 +8,7 @@ import { expect, test } from './support/test';
 const FRIDAY_BANK = buildDx7Bank({ names: ['WARM PAD'], seed: 1 });
 const SUNDAY_BANK = buildDx7Bank({ names: ['GLASS EP'], seed: 2 });
 
-async function expectEntryNames(app: AppDriver, names: string[]) {
+async function expectLibraryEntries(app: AppDriver, names: string[]) {
   await app.openTabRoot('Library');
   await expect(app.page.getByTestId('entry-row').filter({ visible: true })).toHaveCount(names.length);
   for (const name of names) await expect(app.getEntryRow(name)).toBeVisible();
@@ -41,13 +41,13 @@ test('Replace returns to the backup, and the previous workspace comes back after
   await app.pressButton('Replace…');
   await app.pressDialogButton('Replace');
   await expect(app.getText('Restored 1 entry.')).toBeVisible();
-  await expectEntryNames(app, ['Friday bank']);
+  await expectLibraryEntries(app, ['Friday bank']);
 
   await page.reload();
   await openBackupScreen(app);
   await app.pressButton(/^Restore previous workspace/);
   await app.pressDialogButton('Restore');
-  await expectEntryNames(app, ['Friday bank', 'Sunday bank']);
+  await expectLibraryEntries(app, ['Friday bank', 'Sunday bank']);
   await app.openEntry('Sunday bank');
   await expect(app.getText('GLASS EP').first()).toBeVisible();
 });
@@ -70,7 +70,7 @@ test('Merge adds the entries of a backup and keeps the others', async ({ app, pa
   await importBackup(app, backup);
   await app.pressButton('Merge');
   await expect(app.getText('1 entry added')).toBeVisible();
-  await expectEntryNames(app, ['Friday bank', 'Sunday bank']);
+  await expectLibraryEntries(app, ['Friday bank', 'Sunday bank']);
 });
 
 test('a failed write keeps the entry, exports it, and stores it on Retry', async ({ app, page }) => {
@@ -98,7 +98,7 @@ test('a failed write keeps the entry, exports it, and stores it on Retry', async
   await app.pressButton('Retry');
   await expect(app.getText('Your latest changes are not saved')).toHaveCount(0);
   await page.reload();
-  await expectEntryNames(app, ['Friday bank']);
+  await expectLibraryEntries(app, ['Friday bank']);
 });
 
 test('a second tab opens the library only after the first has closed', async ({ app, page, context }) => {
@@ -125,7 +125,7 @@ test('damaged storage is copied to a recovery file, and its sounds come back', a
 
   await page.reload();
   await expect(app.getText('Part of your library was damaged')).toBeVisible();
-  await expectEntryNames(app, ['Recovered DX7 WARM PAD']);
+  await expectLibraryEntries(app, ['Recovered DX7 WARM PAD']);
   await app.openTabRoot('Settings');
   const recoveryFile = await app.captureDownload(() => app.pressButton(/^Share .*entries/));
   expect(Buffer.from(recoveryFile.bytes).toString()).toBe('[["damaged');

@@ -3,7 +3,7 @@ import { createAcceleratedClock } from '../clocks/createAcceleratedClock';
 import { ManualClock } from '../clocks/ManualClock';
 import { FakeMidiTransport } from '../FakeMidiTransport';
 
-async function setUp(deviceOptions = {}, capabilities = {}) {
+async function createFixture(deviceOptions = {}, capabilities = {}) {
   const clock = new ManualClock();
   const transport = new FakeMidiTransport(clock, capabilities);
   const device = transport.addDevice({ name: 'Interface', ...deviceOptions });
@@ -12,7 +12,7 @@ async function setUp(deviceOptions = {}, capabilities = {}) {
 }
 
 it('accepts at once and drains at 3,125 bytes per second', async () => {
-  const { clock, device, sendBytes } = await setUp();
+  const { clock, device, sendBytes } = await createFixture();
   await sendBytes(createTestMessage(3125));
   await sendBytes(createTestMessage(625));
   await clock.advance(999);
@@ -25,7 +25,7 @@ it('accepts at once and drains at 3,125 bytes per second', async () => {
 });
 
 it('loses what exceeds the free space of its buffer', async () => {
-  const { clock, device, sendBytes } = await setUp({ bufferBytes: 128 });
+  const { clock, device, sendBytes } = await createFixture({ bufferBytes: 128 });
   await sendBytes(createTestMessage(100));
   await clock.advance(16);
   await sendBytes(createTestMessage(100));
@@ -35,7 +35,7 @@ it('loses what exceeds the free space of its buffer', async () => {
 });
 
 it('drops the remainder of non-final chunks only', async () => {
-  const { clock, device, sendBytes } = await setUp({ dropsChunkRemainder: true });
+  const { clock, device, sendBytes } = await createFixture({ dropsChunkRemainder: true });
   for (const chunk of [
     [0xf0, 1, 2, 3],
     [4, 0xf7],
@@ -50,7 +50,7 @@ it.each([
   ['drop', [0xf0, 10, 11, 13, 0xf7]],
   ['change', [0xf0, 10, 11, 13, 13, 0xf7]],
 ])('applies a %s fault at its offset across chunks', async (type, expectedBytes) => {
-  const { clock, device, sendBytes } = await setUp();
+  const { clock, device, sendBytes } = await createFixture();
   device.outputCable.fault = { type, byteOffset: 3 };
   await sendBytes(Uint8Array.of(0xf0, 10));
   await sendBytes(Uint8Array.of(11, 12, 13, 0xf7));
@@ -59,7 +59,7 @@ it.each([
 });
 
 it('delays, rejects, stalls and unplugs the scheduled sends', async () => {
-  const { clock, transport, sendBytes } = await setUp();
+  const { clock, transport, sendBytes } = await createFixture();
   const message = createTestMessage(4);
   transport.scheduleSendFault({ type: 'delay', delayMs: 300 }, 1);
   transport.scheduleSendFault({ type: 'reject', code: 'io_error' }, 2);
@@ -74,7 +74,7 @@ it('delays, rejects, stalls and unplugs the scheduled sends', async () => {
 });
 
 it('refuses fragments when it imitates Web MIDI', async () => {
-  const { sendBytes } = await setUp({}, { supportsFragments: false });
+  const { sendBytes } = await createFixture({}, { supportsFragments: false });
   await expect(sendBytes(Uint8Array.of(0xf0, 0x7d))).rejects.toMatchObject({ code: 'io_error' });
   await expect(sendBytes(Uint8Array.of(0xc0, 0x01))).resolves.toBeUndefined();
 });

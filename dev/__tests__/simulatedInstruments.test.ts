@@ -1,11 +1,11 @@
 import { ManualClock } from '../clocks/ManualClock';
 import { createDevRig, DROPPED_BYTE_FAULT } from '../createDevRig';
+import { parseHex } from '../fixtures/bytes';
 import { getFactoryPatchName } from '../instruments/factoryPatches';
 
-const parseHex = (text) => Uint8Array.from(text.split(' '), (digits) => parseInt(digits, 16));
 const getLengths = (messages) => messages.map((message) => message.length);
 
-function setUp(instrumentName) {
+function createFixture(instrumentName) {
   const clock = new ManualClock();
   const { transport, instruments } = createDevRig(clock, { supportsFragments: false });
   const instrument = instruments[instrumentName];
@@ -29,7 +29,7 @@ it('gives every factory patch its own name', () => {
 });
 
 it('DX7 stores a bank only on its channel and with a valid checksum, and answers no request', async () => {
-  const { instrument, exchangeMessages } = setUp('dx7');
+  const { instrument, exchangeMessages } = createFixture('dx7');
   const factoryBank = instrument.bankDump;
   const buildBank = (device, checksum) =>
     Uint8Array.from([0xf0, 0x43, device, 9, 0x20, 0, ...new Uint8Array(4096), checksum, 0xf7]);
@@ -40,7 +40,7 @@ it('DX7 stores a bank only on its channel and with a valid checksum, and answers
 });
 
 it('TX81Z answers requests on its channel with the documented lengths', async () => {
-  const { instrument, exchangeMessages } = setUp('tx81z');
+  const { instrument, exchangeMessages } = createFixture('tx81z');
   instrument.channel = 2;
   const taggedRequests = ['41 45', '50 45', '50 4D'].map(
     (suffix) => `F0 43 21 7E 4C 4D 20 20 38 39 37 36 ${suffix} F7`,
@@ -55,7 +55,7 @@ it('TX81Z answers requests on its channel with the documented lengths', async ()
 });
 
 it('reface DX dumps the voice that Program Change selected, and takes it back into its edit buffer', async () => {
-  const { instrument, exchangeMessages } = setUp('refaceDx');
+  const { instrument, exchangeMessages } = createFixture('refaceDx');
   const replies = await exchangeMessages('C0 05', 'C1 06', 'F0 43 23 7F 1C 05 0E 0F 00 F7');
   expect(getLengths(replies)).toEqual([13, 51, 41, 41, 41, 41, 13]);
   expect(replies[0]).toEqual(parseHex('F0 43 00 7F 1C 00 04 05 0E 0F 00 5E F7'));
@@ -65,7 +65,7 @@ it('reface DX dumps the voice that Program Change selected, and takes it back in
 });
 
 it("Prophet '08 stores a program in its addressed slot unless the cable drops a byte", async () => {
-  const { instrument, exchangeMessages } = setUp('prophet08');
+  const { instrument, exchangeMessages } = createFixture('prophet08');
   const [dump] = await exchangeMessages('F0 01 23 05 01 02 F7');
   expect([dump.length, ...dump.subarray(0, 6)]).toEqual([446, 0xf0, 0x01, 0x23, 0x02, 1, 2]);
   dump[4] = 0;
@@ -78,7 +78,7 @@ it("Prophet '08 stores a program in its addressed slot unless the cable drops a 
 });
 
 it('DeepMind 12 answers program, range and edit-buffer requests for its device ID or broadcast', async () => {
-  const { exchangeMessages } = setUp('deepMind12');
+  const { exchangeMessages } = createFixture('deepMind12');
   const requests = ['01 03', '00 01 07 7F', '7F 09 02 00 01', '00 03'].map(
     (body) => `F0 00 20 32 20 ${body} F7`,
   );

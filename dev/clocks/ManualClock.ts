@@ -1,12 +1,9 @@
 import type { Clock } from '@/src/midi/Clock';
+import { flushMicrotasks } from './flushMicrotasks';
 import { TimerQueue } from './TimerQueue';
 
 /** Event-loop turns that runUntilSettled allows for asynchronous work that uses no timer of this clock. */
 const MAX_IDLE_TURN_COUNT = 10_000;
-
-function flushMicrotasks(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 /** A clock for Jest whose time moves only on request. Promise continuations run between timers. */
 export class ManualClock implements Clock {

@@ -1,4 +1,4 @@
-export interface QueuedTimer {
+interface QueuedTimer {
   dueMs: number;
   callback: () => void;
 }

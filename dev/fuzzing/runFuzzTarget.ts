@@ -9,7 +9,7 @@ export interface FuzzTarget {
   readInput(bytes: Uint8Array): Promise<string | void>;
 }
 
-export interface FuzzOptions {
+interface FuzzOptions {
   runCount: number;
   /** The run index alone determines the input, so a failure repeats from its index. */
   firstRunIndex?: number;

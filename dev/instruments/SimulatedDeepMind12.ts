@@ -1,5 +1,6 @@
+import { packSevenInEight } from '../fixtures/payloads';
 import { createFactoryPatch, FIRST_PATCH_NUMBERS, repeatValues } from './factoryPatches';
-import { hasPrefix, isIdentityRequest, packHighBits } from './messageBytes';
+import { hasPrefix, isIdentityRequest } from './messageBytes';
 import { SimulatedInstrument } from './SimulatedInstrument';
 
 const HEADER = [0xf0, 0x00, 0x20, 0x32, 0x20];
@@ -13,7 +14,9 @@ function createFactoryProgram(slot: number): Uint8Array {
   const patchNumber = FIRST_PATCH_NUMBERS.deepMind12 + slot;
   // The DeepMind pads the last group to eight bytes.
   const payload = new Uint8Array(PACKED_LENGTH);
-  payload.set(packHighBits(createFactoryPatch(patchNumber, PROGRAM_MAX_VALUES, { offset: 223, length: 16 })));
+  payload.set(
+    packSevenInEight(createFactoryPatch(patchNumber, PROGRAM_MAX_VALUES, { offset: 223, length: 16 })),
+  );
   return payload;
 }
 

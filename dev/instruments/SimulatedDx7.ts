@@ -1,5 +1,6 @@
+import { buildYamahaDump } from '../fixtures/yamaha';
 import { createFactoryPatch, FIRST_PATCH_NUMBERS, repeatValues } from './factoryPatches';
-import { buildYamahaDump, readYamahaDump } from './messageBytes';
+import { readYamahaDump } from './messageBytes';
 import { SimulatedInstrument } from './SimulatedInstrument';
 
 const PACKED_VOICE_MAX_VALUES = [
@@ -17,7 +18,7 @@ function createFactoryBank(): Uint8Array {
       slot * 128,
     );
   }
-  return buildYamahaDump(1, 0x09, data);
+  return buildYamahaDump(0x09, data);
 }
 
 /** The original DX7: it stores voices and banks on its channel, and answers no request. */
@@ -28,7 +29,7 @@ export class SimulatedDx7 extends SimulatedInstrument {
   editBufferDump: Uint8Array | null = null;
 
   transmitPanelDump(): void {
-    this.transmitMessages([buildYamahaDump(this.channel, 0x09, this.bankDump.subarray(6, -2))]);
+    this.transmitMessages([buildYamahaDump(0x09, this.bankDump.subarray(6, -2), this.channel)]);
   }
 
   protected handleSysex(message: Uint8Array): void {

@@ -1,5 +1,6 @@
+import { packSevenInEight } from '../fixtures/payloads';
 import { createFactoryPatch, FIRST_PATCH_NUMBERS, repeatValues } from './factoryPatches';
-import { hasPrefix, isIdentityRequest, packHighBits } from './messageBytes';
+import { hasPrefix, isIdentityRequest } from './messageBytes';
 import { SimulatedInstrument } from './SimulatedInstrument';
 
 const HEADER = [0xf0, 0x01, 0x23];
@@ -9,7 +10,8 @@ const PROGRAM_MAX_VALUES = repeatValues([120, 100, 164, 127], 96);
 
 function createFactoryProgram(slot: number): Uint8Array {
   const patchNumber = FIRST_PATCH_NUMBERS.prophet08 + slot;
-  return packHighBits(createFactoryPatch(patchNumber, PROGRAM_MAX_VALUES, { offset: 184, length: 16 }));
+  const data = createFactoryPatch(patchNumber, PROGRAM_MAX_VALUES, { offset: 184, length: 16 });
+  return Uint8Array.from(packSevenInEight(data));
 }
 
 /** Two banks of 128 programs. Its messages have no channel and no checksum; a dump of the wrong length is ignored. */

@@ -1,5 +1,6 @@
+import { computeComplementChecksum } from '../fixtures/bytes';
 import { createFactoryPatch, FIRST_PATCH_NUMBERS, repeatValues } from './factoryPatches';
-import { computeComplementChecksum, hasExactBytes, hasPrefix, isIdentityRequest } from './messageBytes';
+import { hasExactBytes, hasPrefix, isIdentityRequest } from './messageBytes';
 import { SimulatedInstrument } from './SimulatedInstrument';
 
 const COMMON_LENGTH = 38;

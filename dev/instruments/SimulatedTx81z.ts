@@ -1,5 +1,7 @@
+import { encodeText } from '../fixtures/bytes';
+import { buildYamahaDump } from '../fixtures/yamaha';
 import { createFactoryPatch, FIRST_PATCH_NUMBERS, repeatValues } from './factoryPatches';
-import { buildYamahaDump, encodeAscii, hasExactBytes, hasPrefix, readYamahaDump } from './messageBytes';
+import { hasExactBytes, hasPrefix, readYamahaDump } from './messageBytes';
 import { SimulatedInstrument } from './SimulatedInstrument';
 
 type MemoryArea = 'vced' | 'aced' | 'vmem' | 'pced' | 'pmem';
@@ -7,9 +9,9 @@ type MemoryArea = 'vced' | 'aced' | 'vmem' | 'pced' | 'pmem';
 const AREA_FORMATS: Record<MemoryArea, { format: number; tag: number[] }> = {
   vced: { format: 0x03, tag: [] },
   vmem: { format: 0x04, tag: [] },
-  aced: { format: 0x7e, tag: encodeAscii('LM  8976AE') },
-  pced: { format: 0x7e, tag: encodeAscii('LM  8976PE') },
-  pmem: { format: 0x7e, tag: encodeAscii('LM  8976PM') },
+  aced: { format: 0x7e, tag: encodeText('LM  8976AE') },
+  pced: { format: 0x7e, tag: encodeText('LM  8976PE') },
+  pmem: { format: 0x7e, tag: encodeText('LM  8976PM') },
 };
 
 const VCED_MAX_VALUES = [
@@ -78,7 +80,7 @@ export class SimulatedTx81z extends SimulatedInstrument {
     this.transmitMessages(
       areas.map((area) => {
         const { format, tag } = AREA_FORMATS[area];
-        return buildYamahaDump(this.channel, format, Uint8Array.from([...tag, ...this.memory[area]]));
+        return buildYamahaDump(format, [...tag, ...this.memory[area]], this.channel);
       }),
     );
   }

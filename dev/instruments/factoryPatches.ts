@@ -1,4 +1,4 @@
-import { encodeAscii } from './messageBytes';
+import { encodeText } from '../fixtures/bytes';
 
 // At most 5 + 1 + 4 characters, so that every name fits the 10 characters of a Yamaha voice.
 const ADJECTIVES = (
@@ -33,7 +33,7 @@ export function createFactoryPatch(
   nameField: { offset: number; length: number },
 ): Uint8Array {
   const data = createParameters(patchNumber, maxValues);
-  data.set(encodeAscii(getFactoryPatchName(patchNumber), nameField.length), nameField.offset);
+  data.set(encodeText(getFactoryPatchName(patchNumber), nameField.length), nameField.offset);
   return data;
 }
 

@@ -5,6 +5,7 @@ import {
   encodeText,
   joinMessages,
   parseHex,
+  replaceByte,
 } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice, buildDx7VoiceData, buildPackedDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
@@ -17,8 +18,6 @@ const UNKNOWN_MESSAGE = parseHex('F0 7D 01 02 03 F7');
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 150 };
 
 const readMessages = (bytes) => readFileContent(bytes).messages.map((message) => message.bytes);
-const replaceByte = (bytes, byteOffset, value) =>
-  bytes.map((byte, offset) => (offset === byteOffset ? value : byte));
 
 function createNoise(length, seed) {
   const getRandomInteger = createRandomIntegers(seed);

@@ -3,7 +3,7 @@ import { SimulatedDx7 } from '@/dev/instruments/SimulatedDx7';
 import { LOOPBACK_DESTINATION, LoopbackTransport } from '../LoopbackTransport';
 import { createMidiHarness, createTestMessage, toHex } from './midiHarness';
 
-async function setUp() {
+async function createFixture() {
   const harness = createMidiHarness();
   const devices = ['First', 'Second'].map((name) => harness.transport.addDevice({ name }));
   await harness.directory.requestAccess();
@@ -17,7 +17,7 @@ async function setUp() {
 
 describe('framing', () => {
   it('assembles a DX7 bank from fragments of 1 to 64 bytes on two interleaved sources', async () => {
-    const { clock, devices, messages } = await setUp();
+    const { clock, devices, messages } = await createFixture();
     const streams = [new SimulatedDx7(devices[0], clock).bankDump, createTestMessage(4104)];
     const fragmentSizes = fc.array(fc.integer({ min: 1, max: 64 }), { minLength: 1 });
     fc.assert(
@@ -40,14 +40,14 @@ describe('framing', () => {
   });
 
   it.each([300, 1025, 18_108, 307_200])('receives the exact bytes of a %i-byte message', async (length) => {
-    const { clock, device, messages } = await setUp();
+    const { clock, device, messages } = await createFixture();
     device.transmit(createTestMessage(length));
     await clock.runUntilIdle();
     expect(messages).toEqual([['First', toHex(createTestMessage(length)), 'f7']]);
   });
 
   it('removes real-time bytes from a message', async () => {
-    const { device, messages } = await setUp();
+    const { device, messages } = await createFixture();
     device.inject([0xf0, 0x7d, 0x01, 0xfe, 0x02, 0xf8, 0xf7]);
     expect(messages).toEqual([['First', 'f07d0102f7', 'f7']]);
   });
@@ -56,7 +56,7 @@ describe('framing', () => {
     ['a note', [0x90, 0x3c, 0x40]],
     ['the next F0', []],
   ])('reports a message interrupted by %s and keeps the following one intact', async (_, interruption) => {
-    const { device, messages } = await setUp();
+    const { device, messages } = await createFixture();
     device.inject([0xf0, 0x7d, 0x01, ...interruption, 0xf0, 0x7d, 0x02, 0xf7]);
     expect(messages).toEqual([
       ['First', 'f07d01', 'status-interrupt'],
@@ -65,7 +65,7 @@ describe('framing', () => {
   });
 
   it('reports a message over 16 MiB once and receives the next one', async () => {
-    const { input, transport, device, messages } = await setUp();
+    const { input, transport, device, messages } = await createFixture();
     const onOversizedMessage = jest.fn();
     input.onOversizedMessage(onOversizedMessage);
     device.inject([0xf0]);
@@ -79,7 +79,7 @@ describe('framing', () => {
 
 describe('inactivity timeout', () => {
   it('ends a message after 1 s although clock keeps arriving', async () => {
-    const { clock, device, messages } = await setUp();
+    const { clock, device, messages } = await createFixture();
     device.inject([0xf0, 0x7d, 0x01]);
     for (let elapsedMs = 0; elapsedMs < 1000; elapsedMs += 20) {
       expect(messages).toEqual([]);
@@ -90,7 +90,7 @@ describe('inactivity timeout', () => {
   });
 
   it('restarts with each data byte', async () => {
-    const { clock, input, device, messages } = await setUp();
+    const { clock, input, device, messages } = await createFixture();
     for (const byte of [0xf0, 0x7d, 0x01]) {
       device.inject([byte]);
       await clock.advance(999);
@@ -102,7 +102,7 @@ describe('inactivity timeout', () => {
   });
 
   it('lets input that queued behind a blocked thread finish its message', async () => {
-    const { clock, device, messages } = await setUp();
+    const { clock, device, messages } = await createFixture();
     device.inject([0xf0, 0x7d]);
     clock.advanceSuspended(3000);
     await clock.advance(0);
@@ -111,7 +111,7 @@ describe('inactivity timeout', () => {
   });
 
   it('reports the unfinished message of a source that disconnects', async () => {
-    const { device, messages } = await setUp();
+    const { device, messages } = await createFixture();
     device.inject([0xf0, 0x7d, 0x01]);
     device.unplug();
     expect(messages).toEqual([['First', 'f07d01', 'timeout']]);
@@ -120,7 +120,7 @@ describe('inactivity timeout', () => {
 
 describe('open sources', () => {
   it('closes a source after its last release', async () => {
-    const { input, transport, device, messages, release } = await setUp();
+    const { input, transport, device, messages, release } = await createFixture();
     const releaseSecond = await input.openSources();
     release();
     release();
@@ -131,7 +131,7 @@ describe('open sources', () => {
   });
 
   it('ignores a release from before a reconnection under the same id', async () => {
-    const { input, transport, device, release } = await setUp();
+    const { input, transport, device, release } = await createFixture();
     device.unplug();
     device.replug(device.id);
     await input.openSources();
@@ -140,7 +140,7 @@ describe('open sources', () => {
   });
 
   it('rejects when a source cannot be opened, and opens it on a later attempt', async () => {
-    const { input, transport, directory, device, release } = await setUp();
+    const { input, transport, directory, device, release } = await createFixture();
     const [source] = directory.store.getState().sources;
     release();
     device.isBusy = true;
@@ -152,7 +152,7 @@ describe('open sources', () => {
 });
 
 it('classifies activity, running status included', async () => {
-  const { input, device } = await setUp();
+  const { input, device } = await createFixture();
   const kinds = [];
   input.onActivity(({ kind }) => kinds.push(kind));
   for (const bytes of [[0xf8], [0x90, 60, 64], [62, 64], [0xb0, 1, 2], [0xfe], [0xf0, 0x7d], [0x01, 0xf7]]) {

@@ -23,7 +23,7 @@ it.each([
   expect(directory.store.getState().status).toBe(expectedStatus);
 
   transport.accessError = null;
-  await directory.refresh();
+  await directory.refreshPorts();
   expect(directory.store.getState().status).toBe('ready');
   transport.addDevice({ name: 'Rack' });
   expect(directory.store.getState().destinations).toHaveLength(1);

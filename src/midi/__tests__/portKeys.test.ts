@@ -1,7 +1,7 @@
 import { getPortKeyName, findReplySources, resolveDestination, resolvePort } from '../portKeys';
 import { createMidiHarness } from './midiHarness';
 
-async function setUp(...deviceOptions) {
+async function createFixture(...deviceOptions) {
   const { transport, directory } = createMidiHarness();
   const devices = deviceOptions.map((options) => transport.addDevice(options));
   await directory.requestAccess();
@@ -12,7 +12,7 @@ async function setUp(...deviceOptions) {
 
 describe('a unique port', () => {
   it('resolves to the same port after it reconnects with a new id', async () => {
-    const { devices, getDestinations, resolveKey } = await setUp({ name: 'Rack' });
+    const { devices, getDestinations, resolveKey } = await createFixture({ name: 'Rack' });
     const [{ key, id }] = getDestinations();
     devices[0].unplug();
     expect(resolveKey(key)).toEqual({ status: 'disconnected', name: 'Rack' });
@@ -22,7 +22,10 @@ describe('a unique port', () => {
   });
 
   it('stays disconnected when another device takes its id', async () => {
-    const { transport, devices, getDestinations, resolveKey } = await setUp({ name: 'Rack', id: 'output-0' });
+    const { transport, devices, getDestinations, resolveKey } = await createFixture({
+      name: 'Rack',
+      id: 'output-0',
+    });
     const [{ key }] = getDestinations();
     devices[0].unplug();
     transport.addDevice({ name: 'Piano', id: 'output-0' });
@@ -30,20 +33,20 @@ describe('a unique port', () => {
   });
 
   it('resolves after a restart', async () => {
-    const [{ key }] = (await setUp({ name: 'Rack' })).getDestinations();
-    const { resolveKey } = await setUp({ name: 'Piano' }, { name: 'Rack' });
+    const [{ key }] = (await createFixture({ name: 'Rack' })).getDestinations();
+    const { resolveKey } = await createFixture({ name: 'Piano' }, { name: 'Rack' });
     expect(resolveKey(key)).toMatchObject({ status: 'connected', port: { name: 'Rack' } });
   });
 
   it('becomes ambiguous while an identical port is connected', async () => {
-    const { transport, getDestinations, resolveKey } = await setUp({ name: 'USB MIDI' });
+    const { transport, getDestinations, resolveKey } = await createFixture({ name: 'USB MIDI' });
     const [{ key }] = getDestinations();
     transport.addDevice({ name: 'USB MIDI' });
     expect(resolveKey(key)).toEqual({ status: 'ambiguous', name: 'USB MIDI' });
   });
 
   it('does not resolve in the other direction', async () => {
-    const { directory, getDestinations } = await setUp({ name: 'Rack' });
+    const { directory, getDestinations } = await createFixture({ name: 'Rack' });
     const { sources, destinations } = directory.store.getState();
     expect(resolvePort(getDestinations()[0].key, 'source', [...sources, ...destinations]).status).toBe(
       'disconnected',
@@ -58,7 +61,7 @@ describe('two ports named "USB MIDI"', () => {
   ];
 
   it('lets each be chosen', async () => {
-    const { getDestinations, resolveKey } = await setUp(...IDENTICAL_DEVICES);
+    const { getDestinations, resolveKey } = await createFixture(...IDENTICAL_DEVICES);
     expect(getDestinations().map((port) => port.label)).toEqual(['USB MIDI (1)', 'USB MIDI (2)']);
     expect(getDestinations().map((port) => resolveKey(port.key).port.id)).toEqual([
       'a:destination',
@@ -69,7 +72,7 @@ describe('two ports named "USB MIDI"', () => {
   it.each([0, 1])(
     'blocks the choice with one match left after device %i disconnects',
     async (deviceIndex) => {
-      const { devices, getDestinations, resolveKey } = await setUp(...IDENTICAL_DEVICES);
+      const { devices, getDestinations, resolveKey } = await createFixture(...IDENTICAL_DEVICES);
       const [{ key }] = getDestinations();
       devices[deviceIndex].unplug();
       expect(resolveKey(key).status).toBe('ambiguous');
@@ -79,13 +82,15 @@ describe('two ports named "USB MIDI"', () => {
   );
 
   it('blocks the choice after a restart with the same ids', async () => {
-    const [{ key }] = (await setUp(...IDENTICAL_DEVICES)).getDestinations();
-    expect((await setUp(...IDENTICAL_DEVICES)).resolveKey(key).status).toBe('ambiguous');
-    expect((await setUp(IDENTICAL_DEVICES[0])).resolveKey(key).status).toBe('ambiguous');
+    const [{ key }] = (await createFixture(...IDENTICAL_DEVICES)).getDestinations();
+    expect((await createFixture(...IDENTICAL_DEVICES)).resolveKey(key).status).toBe('ambiguous');
+    expect((await createFixture(IDENTICAL_DEVICES[0])).resolveKey(key).status).toBe('ambiguous');
   });
 
   it('keeps the choice when an unrelated device disconnects', async () => {
-    const { devices, getDestinations, resolveKey } = await setUp(...IDENTICAL_DEVICES, { name: 'Piano' });
+    const { devices, getDestinations, resolveKey } = await createFixture(...IDENTICAL_DEVICES, {
+      name: 'Piano',
+    });
     const { key } = getDestinations()[1];
     devices[2].unplug();
     expect(resolveKey(key)).toMatchObject({ status: 'connected', port: { id: 'b:destination' } });
@@ -93,25 +98,25 @@ describe('two ports named "USB MIDI"', () => {
 
   it('tells them apart across restarts by serial number', async () => {
     const devices = ['1', '2'].map((serialNumber) => ({ name: 'USB MIDI', serialNumber }));
-    const { key } = (await setUp(...devices)).getDestinations()[1];
-    expect((await setUp(devices[1], devices[0])).resolveKey(key).port.serialNumber).toBe('2');
-    expect((await setUp(devices[0])).resolveKey(key).status).toBe('disconnected');
+    const { key } = (await createFixture(...devices)).getDestinations()[1];
+    expect((await createFixture(devices[1], devices[0])).resolveKey(key).port.serialNumber).toBe('2');
+    expect((await createFixture(devices[0])).resolveKey(key).status).toBe('disconnected');
   });
 });
 
 it.each(['"quoted", \\ name', '__proto__', '', '鍵盤'])('keeps the port name %j in its key', async (name) => {
-  const { getDestinations, resolveKey } = await setUp({ name });
+  const { getDestinations, resolveKey } = await createFixture({ name });
   const [{ key }] = getDestinations();
   expect(getPortKeyName(key)).toBe(name);
   expect(resolveKey(key).status).toBe('connected');
 });
 
 it.each(['Rack', '{"name":"Rack"}', 'null'])('treats the malformed key %j as disconnected', async (key) => {
-  expect((await setUp({ name: 'Rack' })).resolveKey(key).status).toBe('disconnected');
+  expect((await createFixture({ name: 'Rack' })).resolveKey(key).status).toBe('disconnected');
 });
 
 it('expects replies on the same device, or on every source when the device has none', async () => {
-  const { directory } = await setUp(
+  const { directory } = await createFixture(
     { name: 'Rack' },
     { name: 'Piano' },
     { name: 'Out', directions: ['destination'] },

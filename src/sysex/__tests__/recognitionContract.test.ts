@@ -14,7 +14,7 @@ const EXAMPLES = ALL_FORMATS.map((format) => [
   format.messageTypes.map((type) => ({ type, bytes: buildExampleMessage(type) })),
 ]);
 
-const inspectOne = (bytes) => inspectMessages([bytes]).messages[0];
+const inspectMessage = (bytes) => inspectMessages([bytes]).messages[0];
 
 test('format and instrument ids are unique', () => {
   for (const ids of [ALL_FORMATS, listInstruments()].map((items) => items.map((item) => item.id))) {
@@ -27,17 +27,17 @@ describe.each(EXAMPLES)('%s', (formatId, examples) => {
     expect(examples.filter(({ bytes }) => !bytes).map(({ type }) => type.header)).toEqual([]);
     for (const { bytes } of examples) {
       const matches = listRegisteredTypes().filter((candidate) => matchesType(candidate, bytes));
-      const claimants = matches.filter((match) => match.priority === matches[0].priority);
-      expect([...new Set(claimants.map(({ format }) => format.id))]).toEqual([formatId]);
-      expect(inspectOne(bytes).warnings.filter(({ code }) => code !== 'incomplete-dump')).toEqual([]);
+      const bestMatches = matches.filter((match) => match.priority === matches[0].priority);
+      expect([...new Set(bestMatches.map(({ format }) => format.id))]).toEqual([formatId]);
+      expect(inspectMessage(bytes).warnings.filter(({ code }) => code !== 'incomplete-dump')).toEqual([]);
     }
   });
 
   test('the device channel changes neither the type nor the checksum result', () => {
     for (const { type, bytes } of examples) {
-      const original = inspectOne(bytes);
+      const original = inspectMessage(bytes);
       for (const channel of original.deviceChannelCount > 0 ? [2, original.deviceChannelCount] : [null]) {
-        const message = inspectOne(setDeviceChannel(bytes, channel ?? 2));
+        const message = inspectMessage(setDeviceChannel(bytes, channel ?? 2));
         expect([
           message.type?.header,
           message.type === type,
@@ -53,7 +53,7 @@ describe.each(EXAMPLES)('%s', (formatId, examples) => {
       const longer = new Uint8Array(bytes.length + 1);
       longer.set(bytes.subarray(0, -1));
       longer[bytes.length] = 0xf7;
-      const [original, message] = [bytes, longer].map(inspectOne);
+      const [original, message] = [bytes, longer].map(inspectMessage);
       const hasWarning = message.warnings.some(({ code }) => code === 'length');
       expect([type.header, message.model, hasWarning]).toEqual([
         type.header,
@@ -86,7 +86,7 @@ test('mutated messages never throw, and a repair leaves no fault in the messages
         inspection.patches.map((patch) => patch.capabilities.canCompare),
       );
       for (const repair of listRepairs(messages)) {
-        const { warnings } = inspectOne(repair.messages[repair.changes[0].messageIndex]);
+        const { warnings } = inspectMessage(repair.messages[repair.changes[0].messageIndex]);
         expect(warnings.filter(({ code }) => code !== 'incomplete-dump')).toEqual([]);
       }
     }),

@@ -1,4 +1,4 @@
-import { corruptChecksum, parseHex } from '@/dev/fixtures/bytes';
+import { corruptChecksum, parseHex, replaceByte } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
@@ -8,8 +8,6 @@ const BANK = buildDx7Bank();
 const XG_DUMP = 'F0 43 00 4C 00 06 02 01 10 0D 03 4A 07 40 00 46 F7';
 
 const removeByte = (bytes, byteOffset) => bytes.filter((_, offset) => offset !== byteOffset);
-const replaceByte = (bytes, byteOffset, value) =>
-  bytes.map((byte, offset) => (offset === byteOffset ? value : byte));
 
 test('a wrong checksum is repaired in a copy, and only that byte is listed', () => {
   const messages = [buildDx7Voice(), corruptChecksum(BANK)];

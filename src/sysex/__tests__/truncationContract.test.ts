@@ -20,7 +20,7 @@ function listTruncationLengths(length) {
 test.each(ALL_FORMATS)(
   'a truncated $id message is inspected and summarised alike, with or without F7',
   (format) => {
-    const disagreements = [];
+    const mismatches = [];
     for (const type of format.messageTypes) {
       const bytes = buildExampleMessage(type);
       // In descending order, each F7 overwrites a byte that no later truncation contains.
@@ -33,9 +33,9 @@ test.each(ALL_FORMATS)(
           summary.partialCount > 0 &&
           summary.patchCount === patches.length &&
           summary.patchNames === patches.map((patch) => patch.name ?? '').join('\n');
-        if (!isConsistent) disagreements.push(`${type.header} at ${length}`);
+        if (!isConsistent) mismatches.push(`${type.header} at ${length}`);
       }
     }
-    expect(disagreements).toEqual([]);
+    expect(mismatches).toEqual([]);
   },
 );

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { ManualClock } from '@/dev/clocks/ManualClock';
+import { createFakeLifecycle } from '@/dev/FakeLifecycle';
 import { FakeMidiTransport } from '@/dev/FakeMidiTransport';
 import { buildAuditionMessages, createAudition } from '../audition';
 
@@ -11,14 +12,12 @@ function createFixture() {
   const clock = new ManualClock();
   const transport = new FakeMidiTransport(clock);
   const device = transport.addDevice({ name: 'Synth' });
-  const state = { isBackground: false, isTransferRunning: false, notifyLifecycle: null };
+  const state = { isTransferRunning: false };
+  const lifecycle = createFakeLifecycle();
   const audition = createAudition({
     transport,
     clock,
-    lifecycle: {
-      isBackground: () => state.isBackground,
-      onChange: (listener) => (state.notifyLifecycle = listener),
-    },
+    lifecycle,
     isTransferRunning: () => state.isTransferRunning,
   });
   return {
@@ -29,7 +28,7 @@ function createFixture() {
     audition,
     playAction: (action, channel = 1) => audition.playAction(device.destinationId, channel, action),
     listSentMessages: () => transport.sendLog.map(({ bytes }) => [...bytes]),
-    setBackground: (isBackground) => state.notifyLifecycle((state.isBackground = isBackground)),
+    setBackground: lifecycle.setBackground,
   };
 }
 

@@ -16,7 +16,9 @@ async function startCableTest(harness, portLabel, pacing?) {
     sourceId: harness.getKey(portLabel, 'sources'),
     pacing,
   };
-  const { session, finish } = await harness.start(createCableTestRequest(setup, (value) => (result = value)));
+  const { session, finish } = await harness.startTransfer(
+    createCableTestRequest(setup, (value) => (result = value)),
+  );
   return { session, finish: () => finish().then(() => result) };
 }
 

@@ -25,7 +25,7 @@ async function listWarnings(firstMessages, secondMessages, secondFields = {}, se
     items,
     defaultDestinationId: harness.getKey(DX7),
   });
-  return (await harness.review({ setId: id })).draft.warnings;
+  return (await harness.openReview({ setId: id })).draft.warnings;
 }
 
 test.each([

@@ -21,7 +21,7 @@ test('120 KB to a port that accepts at once causes no overrun, and each gap is o
   const device = harness.transport.addDevice({ name: 'Interface', bufferBytes: 256 });
   const messages = Array.from({ length: 30 }, (_, index) => buildMessage(4000, index));
 
-  const receipt = await harness.send(await harness.addEntry(messages), 'Interface');
+  const receipt = await harness.runTransfer(await harness.addEntry(messages), 'Interface');
 
   expect(receipt.outcome).toBe('completed');
   expect(device.overrunByteCount).toBe(0);
@@ -35,7 +35,7 @@ test('a chunk size of 256 becomes 255, so an interface that drops length % 3 byt
   harness.transport.addDevice({ name: 'Interface', dropsChunkRemainder: true });
   await harness.saveProfile('Interface', { chunkBytes: 256 });
 
-  const receipt = await harness.send(await harness.addEntry([buildDx7Bank()]), 'Interface');
+  const receipt = await harness.runTransfer(await harness.addEntry([buildDx7Bank()]), 'Interface');
 
   expect(receipt.items[0].pacing).toEqual({ bytesPerSecond: 3125, chunkBytes: 255, source: 'profile' });
   expect(harness.getWireMessages('Interface')).toEqual([buildDx7Bank()]);
@@ -48,8 +48,8 @@ test('a 163-byte voice passes a 128-byte buffer with a chunk size of 128, and no
   await harness.saveProfile('Paced', { chunkBytes: 128 });
   const entry = await harness.addEntry([buildDx7Voice()]);
 
-  await harness.send(entry, 'Paced');
-  await harness.send(entry, 'Unpaced');
+  await harness.runTransfer(entry, 'Paced');
+  await harness.runTransfer(entry, 'Unpaced');
 
   expect(pacedDevice.getWireBytes()).toEqual(buildDx7Voice());
   expect(unpacedDevice.overrunByteCount).toBe(35);
@@ -60,9 +60,9 @@ test('a pause of 3 s in a file is kept on the wire and labelled, unless a profil
   const messages = [{ bytes: buildMessage(10), pauseAfterMs: 3000 }, { bytes: buildMessage(12) }];
   const { id: entryId } = await harness.workspace.addEntry({ name: 'Song', origin: 'import', messages });
 
-  const receipt = await harness.send({ entryId }, DX7);
+  const receipt = await harness.runTransfer({ entryId }, DX7);
   await harness.saveProfile(DX7, { gapMs: 40 });
-  const { plan } = await harness.review({ entryId }, DX7);
+  const { plan } = await harness.openReview({ entryId }, DX7);
 
   expect(receipt.steps).toMatchObject([{ gapMs: 3000, gapSource: 'file' }, { gapSource: 'suggested' }]);
   expect(listWireGapsMs(harness.transport.devices[0])[0]).toBeGreaterThanOrEqual(3000);
@@ -89,7 +89,7 @@ test('the gap also applies between two entries of a set', async () => {
     defaultDestinationId: harness.getKey(DX7),
   });
 
-  await harness.send({ setId: set.id });
+  await harness.runTransfer({ setId: set.id });
 
   expect(listWireGapsMs(harness.transport.devices[0])).toEqual([expect.closeTo(700.5, 0)]);
 });
@@ -98,12 +98,12 @@ test('a transfer that follows a cancelled one waits for the rest of its gap', as
   const harness = await createTransferHarness();
   await harness.saveProfile(DX7, { gapMs: 2000 });
   const entry = await harness.addEntry([buildMessage(10), buildMessage(12)]);
-  const { session, finish } = await harness.start(entry, DX7);
+  const { session, finish } = await harness.startTransfer(entry, DX7);
   await harness.clock.advance(100);
   session.cancel();
   await finish();
 
-  await harness.send(entry);
+  await harness.runTransfer(entry);
 
   expect(listWireGapsMs(harness.transport.devices[0])[0]).toBeGreaterThanOrEqual(2000);
 });
@@ -112,7 +112,7 @@ test('a late timer does not shorten the next wait, and an early one does not end
   const clock = new ManualClock();
   const harness = await createTransferHarness({ clock });
   const device = harness.transport.addDevice({ name: 'Interface', bufferBytes: 255 });
-  const { finish } = await harness.start(await harness.addEntry([buildDx7Bank()]), 'Interface');
+  const { finish } = await harness.startTransfer(await harness.addEntry([buildDx7Bank()]), 'Interface');
   const setTimer = clock.setTimer.bind(clock);
   let timerCount = 0;
   clock.setTimer = (callback, delayMs) => setTimer(callback, delayMs * [0.5, 4, 1, 0.7, 1][timerCount++ % 5]);
@@ -151,7 +151,7 @@ test.each([
     let sendCount = 0;
     harness.setSendLatency(() => latenciesMs[sendCount++ % latenciesMs.length]);
 
-    await harness.send(
+    await harness.runTransfer(
       createRequest(Array(100).fill(buildMessage(446)), { ms: 20, source: 'documented' }),
       'Interface',
     );
@@ -176,7 +176,7 @@ test.each([
   ['below the 20 ms documented', {}, { gapMs: 19 }],
 ])('Review warns about a profile: %s', async (expectedText, capabilities, settings) => {
   const harness = await createTransferHarness({ capabilities });
-  const { session, draft } = await harness.review(
+  const { session, draft } = await harness.openReview(
     createRequest([buildDx7Bank()], { ms: 20, source: 'documented' }),
     DX7,
   );

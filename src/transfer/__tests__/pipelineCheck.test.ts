@@ -1,4 +1,5 @@
 import { ManualClock } from '@/dev/clocks/ManualClock';
+import { createFakeLifecycle } from '@/dev/FakeLifecycle';
 import { buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { nodeCrypto } from '@/dev/nodeCrypto';
@@ -6,7 +7,7 @@ import { LoopbackTransport } from '@/src/midi/LoopbackTransport';
 import { runPipelineCheck } from '../checks/pipelineCheck';
 
 const messages = [buildDx7Voice({ name: 'BELL' }), ...buildRefaceDxVoice({ name: 'Keys' })];
-const lifecycle = { isBackground: () => false, onChange: () => () => {} };
+const lifecycle = createFakeLifecycle();
 
 function runCheck({ expectedPatchNames = ['BELL', 'Keys'], ...overrides } = {}) {
   const clock = new ManualClock();

@@ -8,7 +8,7 @@ import {
 } from '../requests/requestTargets';
 import { createTransferHarness, DX7, TX81Z } from './transferHarness';
 
-async function setUp(instrumentId, portLabel) {
+async function createFixture(instrumentId, portLabel) {
   const harness = await createTransferHarness();
   const monitor = createMonitor(harness);
   monitor.setIgnoredSources([harness.getKey(portLabel, 'sources')]);
@@ -23,21 +23,26 @@ async function setUp(instrumentId, portLabel) {
 }
 
 it('reports a request without a reply, and shows the next reply although its source is unchecked', async () => {
-  const { clock, monitor, send, buildRequest, listCapturedLengths } = await setUp('yamaha-tx81z', TX81Z);
-  await send(buildRequest(2));
+  const { clock, monitor, runTransfer, buildRequest, listCapturedLengths } = await createFixture(
+    'yamaha-tx81z',
+    TX81Z,
+  );
+  await runTransfer(buildRequest(2));
   expect(monitor.store.getState().unansweredRequest).toMatchObject({ destinationName: TX81Z, channel: 2 });
 
-  await send(buildRequest(1));
+  await runTransfer(buildRequest(1));
   await clock.runUntilIdle();
   expect(monitor.store.getState().unansweredRequest).toBeNull();
   expect(listCapturedLengths()).toEqual([4104]);
 });
 
 it('requests on the device channel that was chosen for an entry', async () => {
-  const harness = await setUp('yamaha-tx7', DX7);
-  await harness.send(await harness.addEntry([harness.instruments.dx7.bankDump]), DX7, { deviceChannel: 2 });
+  const harness = await createFixture('yamaha-tx7', DX7);
+  await harness.runTransfer(await harness.addEntry([harness.instruments.dx7.bankDump]), DX7, {
+    deviceChannel: 2,
+  });
   const { sendChoices } = harness.workspace.store.getState().preferences;
-  await harness.send(
+  await harness.runTransfer(
     harness.buildRequest(getRememberedChannel(sendChoices, harness.preset, harness.destinationId)),
   );
   expect(harness.getWireMessages(DX7).map((bytes) => [...bytes.subarray(0, 4)])).toEqual([
@@ -47,17 +52,15 @@ it('requests on the device channel that was chosen for an entry', async () => {
 });
 
 it('captures a reply that streams for 33 s after one request, with progress and no timeout', async () => {
-  const { clock, monitor, instruments, start, buildRequest, listCapturedLengths } = await setUp(
-    'yamaha-tx7',
-    DX7,
-  );
+  const { clock, monitor, instruments, startTransfer, buildRequest, listCapturedLengths } =
+    await createFixture('yamaha-tx7', DX7);
   const { device } = instruments.dx7;
   const reply = new Uint8Array(33 * 3125);
   reply.set([0xf0, 0x43, 0x00, 0x09]);
   reply[reply.length - 1] = 0xf7;
   device.onWireMessage(() => device.transmit(reply));
 
-  const { finish } = await start(buildRequest(1));
+  const { finish } = await startTransfer(buildRequest(1));
   await clock.advance(20_000);
   expect(monitor.activityStore.getState().get(device.sourceId).pendingByteCount).toBeGreaterThan(19 * 3125);
   expect((await finish()).steps).toMatchObject([{ replyResult: 'received' }]);
@@ -66,12 +69,12 @@ it('captures a reply that streams for 33 s after one request, with progress and 
 });
 
 it('builds a confirmable review that awaits a reply for the last channel and slot of every preset', async () => {
-  const { monitor, destinationId, review } = await setUp('yamaha-tx7', DX7);
+  const { monitor, destinationId, openReview } = await createFixture('yamaha-tx7', DX7);
   const failedPresetIds = [];
   for (const instrument of listInstruments()) {
     for (const preset of instrument.requests) {
       const target = { instrument, destinationId, channel: preset.channel?.count ?? 1 };
-      const { plan } = await review(
+      const { plan } = await openReview(
         buildPresetRequest(monitor, target, preset, (preset.slots?.count ?? 1) - 1),
       );
       if (!plan?.steps.some(({ reply }) => reply)) failedPresetIds.push(`${instrument.id}/${preset.id}`);

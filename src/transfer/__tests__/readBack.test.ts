@@ -28,13 +28,13 @@ async function startReadBack(receipt) {
     harness.workspace.store.getState().preferences.sendChoices,
     (result) => harness.workspace.saveReadBack(receipt.id, result),
   );
-  const { session, finish } = await harness.start(request);
+  const { session, finish } = await harness.startTransfer(request);
   return { session, finish: () => finish().then(() => harness.workspace.loadReceipt(receipt.id)) };
 }
 
 const runReadBack = async (receipt) => (await (await startReadBack(receipt)).finish()).readBack;
 const sendMessages = async (messages, portLabel, options?) =>
-  harness.send(await harness.addEntry(messages), portLabel, options);
+  harness.runTransfer(await harness.addEntry(messages), portLabel, options);
 const getDevice = (name) => harness.transport.devices.find((device) => device.name === name);
 
 test.each([
@@ -89,7 +89,7 @@ test('a Circuit patch is selected on the channel of its last backup', async () =
     destinationId: harness.getKey('Circuit'),
     channel: 5,
   };
-  await harness.send(buildBackupRequest(createInstrumentBackup(target), () => {}));
+  await harness.runTransfer(buildBackupRequest(createInstrumentBackup(target), () => {}));
   const patch = Uint8Array.of(
     0xf0,
     0x00,

@@ -14,7 +14,7 @@ async function startRequests(stepCount, { reply = {}, request = {}, capabilities
   };
   const replies = [];
   const items = [{ name: 'Requests', steps: Array(stepCount).fill(step), hasFixedBytes: true }];
-  const started = await harness.start(
+  const started = await harness.startTransfer(
     { title: 'Requests', items, onReply: (value) => replies.push(value), ...request },
     'Synth',
   );

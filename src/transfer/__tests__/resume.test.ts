@@ -6,7 +6,7 @@ import { buildMessage, createTransferHarness, DX7, REFACE_DX } from './transferH
 
 /** Cancels during the step with this index, which is then the last one sent. */
 async function cancelAtStep(harness, stepIndex, ...reviewArgs) {
-  const { session, finish } = await harness.start(...reviewArgs);
+  const { session, finish } = await harness.startTransfer(...reviewArgs);
   do await harness.clock.advance(5);
   while (
     harness.runner.getProgress().completedStepCount < stepIndex ||
@@ -17,7 +17,7 @@ async function cancelAtStep(harness, stepIndex, ...reviewArgs) {
 }
 
 async function listRemainingMessages(harness, receipt) {
-  return (await harness.review({ receiptId: receipt.id })).plan.steps.map((step) => step.bytes);
+  return (await harness.openReview({ receiptId: receipt.id })).plan.steps.map((step) => step.bytes);
 }
 
 test('the rest starts at the first incomplete dump, with the same options, also after a second cancel', async () => {
@@ -46,7 +46,7 @@ test('the rest of a set keeps its destinations and Program Changes after the set
   const receipt = await cancelAtStep(harness, 0, { setId: set.id });
   await harness.workspace.deleteSendSet(set.id);
 
-  const finalReceipt = await harness.send({ receiptId: receipt.id });
+  const finalReceipt = await harness.runTransfer({ receiptId: receipt.id });
 
   expect(harness.getWireMessages(DX7)).toEqual([buildDx7Bank(), parseHex('C0 05')]);
   expect(harness.getWireMessages(REFACE_DX)).toEqual([buildMessage(9)]);
@@ -81,7 +81,7 @@ test('the rest is blocked when its entry was deleted', async () => {
   const receipt = await cancelAtStep(harness, 0, entry, DX7);
   await harness.workspace.deleteEntries([entry.entryId]);
 
-  const { draft } = await harness.review({ receiptId: receipt.id });
+  const { draft } = await harness.openReview({ receiptId: receipt.id });
 
   expect(draft.blockers).toEqual([expect.stringContaining('“Gig” is no longer in the library')]);
 });

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import * as fc from 'fast-check';
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { FakeMidiTransport } from '@/dev/FakeMidiTransport';
+import { computeSha256 } from '@/dev/fixtures/sha256';
 import { buildMessage, createTransferHarness } from './transferHarness';
 
 const PORT_NAMES = ['A', 'B', 'C'];
@@ -108,7 +108,7 @@ async function runScenario(scenario) {
   const devices = PORT_NAMES.map((portName) => addDevice(portName));
   const harness = await createTransferHarness({ clock, rig: { transport } });
   const { request, expectedSteps } = buildScenario(scenario, harness.getKey);
-  const { session, plan, finish } = await harness.start(request);
+  const { session, plan, finish } = await harness.startTransfer(request);
   let maxStartedStepCount = Infinity;
 
   for (const { type, delayPercent, portIndex } of scenario.events) {
@@ -160,9 +160,7 @@ test('the bytes sent are a prefix of the confirmed plan, on the right ports, and
       expect(receipts).toHaveLength(1);
       const { outcome, steps, acceptedStepCount } = await workspace.loadReceipt(receipts[0].id);
       expect(steps.map((step) => `${step.destinationName} ${step.sha}`)).toEqual(
-        expectedSteps.map(
-          ({ portName, bytes }) => `${portName} ${createHash('sha256').update(bytes).digest('hex')}`,
-        ),
+        expectedSteps.map(({ portName, bytes }) => `${portName} ${computeSha256(bytes)}`),
       );
       const results = steps.map((step) => `${step.osResult} `).join('');
       steps.forEach((step) => observedCases.add(`${outcome} ${step.osResult}`));

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
+import { computeSha256 } from '@/dev/fixtures/sha256';
 import { buildMessage, createTransferHarness, DX7, TX81Z } from './transferHarness';
 
 const THREE_MESSAGES = [1, 2, 3].map((marker) => buildMessage(100, marker));
@@ -7,7 +7,7 @@ const listResults = (receipt) => receipt.steps.map((step) => step.osResult);
 
 async function startEntry(messages, options?) {
   const harness = await createTransferHarness(options);
-  return { ...harness, ...(await harness.start(await harness.addEntry(messages), DX7)) };
+  return { ...harness, ...(await harness.startTransfer(await harness.addEntry(messages), DX7)) };
 }
 
 async function createTwoPortSet(harness) {
@@ -26,7 +26,7 @@ test('sends the stored bytes, closes the port and stores a receipt with their ha
 
   expect(getWireMessages(DX7)).toEqual([bank]);
   expect(transport.openPortIds.size).toBe(0);
-  const sha = createHash('sha256').update(bank).digest('hex');
+  const sha = computeSha256(bank);
   expect(receipt).toMatchObject({
     outcome: 'completed',
     error: null,
@@ -39,8 +39,8 @@ test('sends the stored bytes, closes the port and stores a receipt with their ha
 
 describe('one transfer at a time', () => {
   test('a second Confirm, in the same or another review, sends nothing', async () => {
-    const { session, plan, finish, review, addEntry, getWireMessages } = await startEntry(THREE_MESSAGES);
-    const other = await review(await addEntry([buildMessage(9)]), DX7);
+    const { session, plan, finish, openReview, addEntry, getWireMessages } = await startEntry(THREE_MESSAGES);
+    const other = await openReview(await addEntry([buildMessage(9)]), DX7);
 
     expect(session.confirm(plan.id)).toBeNull();
     expect(other.session.confirm(other.plan.id)).toBeNull();
@@ -106,7 +106,10 @@ describe('Cancel', () => {
     const harness = await createTransferHarness();
     await harness.saveProfile(DX7, { bytesPerSecond: null });
     harness.setSendLatency(() => 80);
-    const { session, finish } = await harness.start(await harness.addEntry([buildMessage(20_000)]), DX7);
+    const { session, finish } = await harness.startTransfer(
+      await harness.addEntry([buildMessage(20_000)]),
+      DX7,
+    );
     await harness.clock.advance(200);
 
     session.cancel();
@@ -135,7 +138,7 @@ describe('Cancel', () => {
 
   test('before the first byte sends nothing', async () => {
     const harness = await createTransferHarness();
-    const { session, plan } = await harness.review(await harness.addEntry(THREE_MESSAGES), DX7);
+    const { session, plan } = await harness.openReview(await harness.addEntry(THREE_MESSAGES), DX7);
 
     const pendingReceipt = session.confirm(plan.id);
     session.cancel();
@@ -223,7 +226,7 @@ describe('failures', () => {
 
   test('unplugging a later destination fails the transfer without cutting the current message short', async () => {
     const harness = await createTransferHarness();
-    const { finish } = await harness.start(await createTwoPortSet(harness));
+    const { finish } = await harness.startTransfer(await createTwoPortSet(harness));
     await harness.clock.advance(100);
 
     harness.transport.devices[1].unplug();
@@ -235,7 +238,7 @@ describe('failures', () => {
 
   test('unplugging a destination that has received everything has no effect', async () => {
     const harness = await createTransferHarness();
-    const { finish } = await harness.start(await createTwoPortSet(harness));
+    const { finish } = await harness.startTransfer(await createTwoPortSet(harness));
     await harness.clock.advance(6600);
 
     harness.transport.devices[0].unplug();
@@ -248,7 +251,7 @@ describe('failures', () => {
     const harness = await createTransferHarness();
     harness.transport.devices[1].isBusy = true;
 
-    const receipt = await harness.send(await createTwoPortSet(harness));
+    const receipt = await harness.runTransfer(await createTwoPortSet(harness));
 
     expect(receipt.error).toContain(`${TX81Z} is in use by another app`);
     expect(harness.transport.sendLog).toEqual([]);
@@ -275,7 +278,7 @@ describe('the running marker', () => {
     const entry = await harness.addEntry(THREE_MESSAGES);
     jest.spyOn(harness.storage, 'setMany').mockRejectedValue(new Error('Storage is full'));
 
-    expect(await harness.send(entry, DX7)).toMatchObject({ outcome: 'failed', acceptedStepCount: 0 });
+    expect(await harness.runTransfer(entry, DX7)).toMatchObject({ outcome: 'failed', acceptedStepCount: 0 });
     expect(harness.transport.sendLog).toEqual([]);
   });
 });

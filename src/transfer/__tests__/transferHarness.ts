@@ -1,9 +1,9 @@
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { createDevRig, type DevRig } from '@/dev/createDevRig';
+import { createFakeLifecycle } from '@/dev/FakeLifecycle';
 import { MemoryStorage } from '@/dev/MemoryStorage';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import type { Clock } from '@/src/midi/Clock';
-import { Emitter } from '@/src/midi/Emitter';
 import { createMidiInput } from '@/src/midi/midiInput';
 import type { MidiCapabilities } from '@/src/midi/MidiTransport';
 import { createPortDirectory } from '@/src/midi/portDirectory';
@@ -44,12 +44,7 @@ export async function createTransferHarness(options: HarnessOptions = {}) {
   const rig = options.rig ?? createDevRig(clock, options.capabilities);
   const { transport } = rig;
   const { workspace, crypto } = await openMemoryWorkspace({ clock, storage });
-  const lifecycleEmitter = new Emitter<boolean>();
-  let isInBackground = false;
-  const lifecycle = {
-    isBackground: () => isInBackground,
-    onChange: lifecycleEmitter.subscribe.bind(lifecycleEmitter),
-  };
+  const lifecycle = createFakeLifecycle();
   const directory = createPortDirectory(transport, () => crypto.createUuid());
   const input = createMidiInput(transport, directory, clock);
   const runner = createTransferRunner({
@@ -75,7 +70,7 @@ export async function createTransferHarness(options: HarnessOptions = {}) {
   }
 
   /** Opens a review, and chooses the destination of every item and the options of the first. */
-  async function review(
+  async function openReview(
     target: LibraryTarget | ReviewRequest,
     portLabel?: string,
     sendOptions?: Partial<SendOptions>,
@@ -97,8 +92,8 @@ export async function createTransferHarness(options: HarnessOptions = {}) {
     return { session, ...(await getState(session)) };
   }
 
-  async function start(...args: Parameters<typeof review>) {
-    const { session, plan, draft } = await review(...args);
+  async function startTransfer(...args: Parameters<typeof openReview>) {
+    const { session, plan, draft } = await openReview(...args);
     if (!plan) throw new Error(`The review is blocked: ${draft.blockers.join(' ')}`);
     const pendingReceipt = session.confirm(plan.id)!;
     return { session, plan, finish: () => clock.runUntilSettled(pendingReceipt) };
@@ -118,9 +113,9 @@ export async function createTransferHarness(options: HarnessOptions = {}) {
     library,
     getKey,
     getState,
-    review,
-    start,
-    send: async (...args: Parameters<typeof review>) => (await start(...args)).finish(),
+    openReview,
+    startTransfer,
+    runTransfer: async (...args: Parameters<typeof openReview>) => (await startTransfer(...args)).finish(),
     async addEntry(messages: readonly Uint8Array[], name = 'Entry') {
       const entry = await workspace.addEntry({
         name,
@@ -141,10 +136,7 @@ export async function createTransferHarness(options: HarnessOptions = {}) {
         return send(portId, bytes);
       };
     },
-    setBackground(isBackground: boolean) {
-      isInBackground = isBackground;
-      lifecycleEmitter.emit(isBackground);
-    },
+    setBackground: lifecycle.setBackground,
   };
 }
 

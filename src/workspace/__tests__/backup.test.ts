@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { computeSha256 } from '@/dev/fixtures/sha256';
 import { buildReceipt, exportBackupBytes } from '@/dev/fixtures/workspace';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { TaskCancelledError } from '@/src/sysex/task';
@@ -12,8 +12,6 @@ import {
   previewBackupBytes,
   restartWorkspace,
 } from './support';
-
-const computeDigest = (text: string) => createHash('sha256').update(text).digest('hex');
 
 async function createBackup() {
   const source = await openPopulatedWorkspace();
@@ -52,7 +50,7 @@ describe('export', () => {
     expect(backup.messages).toContainEqual(
       expect.objectContaining({ id: backup.entries[3].messageIds[0], bytes: '8H0B' }),
     );
-    expect(backup.checksum).toBe(computeDigest(lines.slice(0, -1).map(computeDigest).join('')));
+    expect(backup.checksum).toBe(computeSha256(lines.slice(0, -1).map(computeSha256).join('')));
   });
 
   test('a large workspace is written and read in chunks, with lines longer than a chunk', async () => {

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { joinMessages } from '@/dev/fixtures/bytes';
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
+import { computeSha256 } from '@/dev/fixtures/sha256';
 import { buildNewEntry, buildNoiseMessage } from '@/dev/fixtures/workspace';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { TaskCancelledError } from '@/src/sysex/task';
@@ -24,7 +24,7 @@ describe('adding entries', () => {
     const loaded = await (await restartWorkspace(storage)).workspace.loadMessages(id);
     expect(loaded.map(({ bytes }) => bytes)).toEqual(messages);
     expect(new Set([id, ...loaded.map((message) => message.id)]).size).toBe(messages.length + 1);
-    expect(contentHash).toBe(createHash('sha256').update(joinMessages(messages)).digest('hex'));
+    expect(contentHash).toBe(computeSha256(joinMessages(messages)));
     expect(summary.patchNames).toBe('Night Keys');
   });
 

@@ -1,21 +1,16 @@
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { createDevRig, DROPPED_BYTE_FAULT } from '@/dev/createDevRig';
+import { createFakeLifecycle } from '@/dev/FakeLifecycle';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
 import { createMidiHarness, createTestMessage, toHex } from '../../__tests__/midiHarness';
-import { Emitter } from '../../Emitter';
 import { findLatestTransmission, getCaptureTitle } from '../captures';
 import { createMonitor } from '../createMonitor';
 
-async function setUp() {
+async function createFixture() {
   const clock = new ManualClock();
   const rig = createDevRig(clock);
   const harness = createMidiHarness(clock, rig.transport);
-  const lifecycleEmitter = new Emitter();
-  let isBackground = false;
-  const lifecycle = {
-    isBackground: () => isBackground,
-    onChange: (listener) => lifecycleEmitter.subscribe(listener),
-  };
+  const lifecycle = createFakeLifecycle();
   const monitor = createMonitor({ ...harness, lifecycle });
   monitor.setIgnoredSources([]);
   await harness.directory.requestAccess();
@@ -26,7 +21,7 @@ async function setUp() {
     monitor,
     device: rig.loopback,
     getCaptures: () => monitor.history.store.getState().captures,
-    setBackground: (value) => lifecycleEmitter.emit((isBackground = value)),
+    setBackground: lifecycle.setBackground,
   };
 }
 
@@ -34,7 +29,7 @@ const summarizeCaptures = (captures) => captures.map(({ messages, problem }) => 
 
 describe('grouping', () => {
   it('shows two reface DX voices, 14 messages, as two complete dumps', async () => {
-    const { clock, refaceDx, getCaptures } = await setUp();
+    const { clock, refaceDx, getCaptures } = await createFixture();
     refaceDx.transmitPanelDump();
     refaceDx.editBuffer = refaceDx.voices[1];
     refaceDx.transmitPanelDump();
@@ -49,7 +44,7 @@ describe('grouping', () => {
   });
 
   it('keeps the banks of two sources apart, each as one row, and starts a new row when slots repeat', async () => {
-    const { clock, prophet08, deepMind12, getCaptures } = await setUp();
+    const { clock, prophet08, deepMind12, getCaptures } = await createFixture();
     for (const instrument of [prophet08, deepMind12, prophet08]) instrument.transmitPanelDump();
     await clock.runUntilIdle();
     expect(summarizeCaptures(getCaptures())).toEqual([
@@ -60,7 +55,7 @@ describe('grouping', () => {
   });
 
   it('flags a bank from which a whole program is absent', async () => {
-    const { clock, prophet08, getCaptures } = await setUp();
+    const { clock, prophet08, getCaptures } = await createFixture();
     for (const slot of [0, 1, 3, 4]) prophet08.device.transmit(prophet08.buildProgramDump(slot));
     await clock.runUntilIdle();
     expect(summarizeCaptures(getCaptures())).toEqual([[4, expect.stringMatching(/between .*2 and .*4$/)]]);
@@ -69,7 +64,7 @@ describe('grouping', () => {
   it.each([0, 40, 150])(
     'joins multi-message voices %i ms apart into one bank, and flags an absent one',
     async (gapMs) => {
-      const { clock, device, getCaptures } = await setUp();
+      const { clock, device, getCaptures } = await createFixture();
       for (const message of [0, 1, 3, 4].flatMap((slotIndex) => buildRefaceDxVoice({ slotIndex }))) {
         device.inject(message);
         await clock.advance(gapMs);
@@ -80,7 +75,7 @@ describe('grouping', () => {
   );
 
   it('treats the dumps of one source as one transmission until a pause of over 2 s', async () => {
-    const { clock, dx7, device, getCaptures } = await setUp();
+    const { clock, dx7, device, getCaptures } = await createFixture();
     dx7.device.inject(createTestMessage(4));
     await clock.advance(2100);
     dx7.device.inject(createTestMessage(5));
@@ -94,7 +89,7 @@ describe('grouping', () => {
   });
 
   it('names the cause and position of a partial message, and a lost byte', async () => {
-    const { clock, dx7, getCaptures } = await setUp();
+    const { clock, dx7, getCaptures } = await createFixture();
     dx7.device.inject([...dx7.bankDump.subarray(0, 100), 0x90, 60, 64]);
     dx7.device.inject(dx7.bankDump.subarray(0, 3072));
     await clock.runUntilIdle();
@@ -111,7 +106,7 @@ describe('grouping', () => {
 
 describe('listening', () => {
   it('shows byte progress and then the kind of activity of each source', async () => {
-    const { clock, monitor, dx7, device } = await setUp();
+    const { clock, monitor, dx7, device } = await createFixture();
     dx7.transmitPanelDump();
     device.inject([0xf8]);
     await clock.advance(700);
@@ -124,7 +119,7 @@ describe('listening', () => {
   });
 
   it('stops in the background, keeps its captures and says so after resuming', async () => {
-    const { clock, transport, monitor, device, getCaptures, setBackground } = await setUp();
+    const { clock, transport, monitor, device, getCaptures, setBackground } = await createFixture();
     device.inject([0xf0, 0x7d, 0x01, 0xf7, 0xf0, 0x7d, 0x02]);
     setBackground(true);
     device.inject([0xf7, 0xf0, 0x7d, 0x03, 0xf7]);
@@ -142,7 +137,7 @@ describe('listening', () => {
   });
 
   it('skips an ignored source after it reconnects, except while a request awaits its reply', async () => {
-    const { clock, directory, input, monitor, device, getCaptures } = await setUp();
+    const { clock, directory, input, monitor, device, getCaptures } = await createFixture();
     monitor.setIgnoredSources([
       directory.store.getState().sources.find(({ id }) => id === device.sourceId).key,
     ]);
@@ -160,7 +155,7 @@ describe('listening', () => {
   });
 
   it('reports a source that cannot be opened and tries it again after a reconnection', async () => {
-    const { clock, monitor, device } = await setUp();
+    const { clock, monitor, device } = await createFixture();
     for (const [isBusy, expectedStatus] of [
       [true, 'failed'],
       [false, 'listening'],
@@ -176,7 +171,7 @@ describe('listening', () => {
 
 describe('history', () => {
   it('loses no byte of 2,000 messages and a 1 MB message with clock on four sources, in few updates', async () => {
-    const { clock, transport, monitor, getCaptures } = await setUp();
+    const { clock, transport, monitor, getCaptures } = await createFixture();
     const devices = transport.devices.slice(0, 4);
     const largeMessage = createTestMessage(1_000_000);
     const smallMessages = Array.from({ length: 2000 }, (_, index) =>
@@ -204,7 +199,7 @@ describe('history', () => {
     ['20,000 messages', 4, 20_000],
     ['64 MiB', 15 * 1024 * 1024, 4],
   ])('pauses at %s, counts what it refuses and resumes after clearing', async (_, length, expectedCount) => {
-    const { clock, monitor, device, getCaptures } = await setUp();
+    const { clock, monitor, device, getCaptures } = await createFixture();
     const message = new Uint8Array(length);
     message.set([0xf0, 0x7d]);
     message[length - 1] = 0xf7;
@@ -225,7 +220,7 @@ describe('history', () => {
   });
 
   it('neither clears nor marks as saved a capture that grew while the user was deciding', async () => {
-    const { clock, monitor, prophet08, dx7, getCaptures } = await setUp();
+    const { clock, monitor, prophet08, dx7, getCaptures } = await createFixture();
     prophet08.transmitPanelDump();
     dx7.transmitPanelDump();
     await clock.advance(2000);

@@ -22,7 +22,7 @@ function createMessage(id, revision = 0) {
 
 const createMessages = (count, revision = 0) =>
   Array.from({ length: count }, (_, id) => createMessage(id, revision));
-const align = (before, after) => alignMessages(before, after, BLOCKING_TASK);
+const computeAlignment = (before, after) => alignMessages(before, after, BLOCKING_TASK);
 const createAdded = (afterIndex) => ({ type: 'added', beforeIndex: null, afterIndex });
 const createRemoved = (beforeIndex) => ({ type: 'removed', beforeIndex, afterIndex: null });
 const createChanged = (beforeIndex, afterIndex) => ({ type: 'changed', beforeIndex, afterIndex });
@@ -37,19 +37,19 @@ describe('alignMessages', () => {
   it('does not mark the messages after an insertion or a removal as changed', async () => {
     const before = createMessages(10);
     const after = [before[0], createMessage(99), ...before.slice(1, 7), ...before.slice(8)];
-    expect(await align(before, after)).toEqual([createAdded(1), createRemoved(7)]);
+    expect(await computeAlignment(before, after)).toEqual([createAdded(1), createRemoved(7)]);
   });
 
   it('pairs an edited message with its original when another is inserted before it', async () => {
     const before = createMessages(3);
     const after = [before[0], createMessage(99), createMessage(1, 1), before[2]];
-    expect(await align(before, after)).toEqual([createAdded(1), createChanged(1, 2)]);
+    expect(await computeAlignment(before, after)).toEqual([createAdded(1), createChanged(1, 2)]);
   });
 
   it('finds an insertion and a removal when every other message changed too', async () => {
     const after = createMessages(4, 1);
     after.splice(1, 0, createMessage(99));
-    expect(await align(createMessages(5), after)).toEqual([
+    expect(await computeAlignment(createMessages(5), after)).toEqual([
       createChanged(0, 0),
       createAdded(1),
       createChanged(1, 2),
@@ -60,7 +60,7 @@ describe('alignMessages', () => {
   });
 
   it('reports another patch in the same position as changed', async () => {
-    expect(await align(createMessages(2), [createMessage(50), createMessage(51)])).toEqual([
+    expect(await computeAlignment(createMessages(2), [createMessage(50), createMessage(51)])).toEqual([
       createChanged(0, 0),
       createChanged(1, 1),
     ]);
@@ -68,7 +68,10 @@ describe('alignMessages', () => {
 
   it('does not pair unrelated messages', async () => {
     const identityRequest = { sha256: 'identity', bytes: Uint8Array.of(0xf0, 0x7e, 0x7f, 0x06, 0x01, 0xf7) };
-    expect(await align([createMessage(0)], [identityRequest])).toEqual([createRemoved(0), createAdded(0)]);
+    expect(await computeAlignment([createMessage(0)], [identityRequest])).toEqual([
+      createRemoved(0),
+      createAdded(0),
+    ]);
   });
 
   it('aligns 100,000 messages with thousands of edits', async () => {
@@ -78,7 +81,11 @@ describe('alignMessages', () => {
       if (id % 100 === 40) return [createMessage(id, 1)];
       return id % 100 === 70 ? [createMessage(id + 100_000), message] : [message];
     });
-    expect(countByType(await align(before, after))).toEqual({ added: 1000, removed: 1000, changed: 1000 });
+    expect(countByType(await computeAlignment(before, after))).toEqual({
+      added: 1000,
+      removed: 1000,
+      changed: 1000,
+    });
   });
 
   it('finds a long insertion and a long removal among 100,000 messages of which none is unique', async () => {
@@ -86,15 +93,27 @@ describe('alignMessages', () => {
     const before = Array.from({ length: 100_000 }, (_, index) => alphabet[scrambleInteger(index) % 8]);
     const insertion = Array(2000).fill(alphabet[8]);
     const after = before.slice(0, 500).concat(insertion, before.slice(500, 90_000), before.slice(91_000));
-    expect(countByType(await align(before, after))).toEqual({ added: 2000, removed: 1000, changed: 0 });
+    expect(countByType(await computeAlignment(before, after))).toEqual({
+      added: 2000,
+      removed: 1000,
+      changed: 0,
+    });
   });
 
   it('reports only removals or only insertions, however many, among repeated messages', async () => {
     const alphabet = createMessages(100);
     const whole = Array.from({ length: 5000 }, (_, index) => alphabet[scrambleInteger(index) % 100]);
     const subset = whole.filter((_, index) => index % 3 === 0);
-    expect(countByType(await align(whole, subset))).toEqual({ added: 0, removed: 3333, changed: 0 });
-    expect(countByType(await align(subset, whole))).toEqual({ added: 3333, removed: 0, changed: 0 });
+    expect(countByType(await computeAlignment(whole, subset))).toEqual({
+      added: 0,
+      removed: 3333,
+      changed: 0,
+    });
+    expect(countByType(await computeAlignment(subset, whole))).toEqual({
+      added: 3333,
+      removed: 0,
+      changed: 0,
+    });
   });
 
   it('stops when the task is cancelled', async () => {
@@ -115,7 +134,7 @@ describe('alignMessages', () => {
     );
     await fc.assert(
       fc.asyncProperty(messages, messages, async (before, after) => {
-        const differences = await align(before, after);
+        const differences = await computeAlignment(before, after);
         const listUnchanged = (side, indexField) => {
           const indexes = differences
             .map((difference) => difference[indexField])

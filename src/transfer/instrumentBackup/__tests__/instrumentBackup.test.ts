@@ -13,7 +13,7 @@ const INSTRUMENT_IDS = {
   tx81z: 'yamaha-tx81z',
 };
 
-async function setUp(instrumentName, harnessOptions) {
+async function createFixture(instrumentName, harnessOptions) {
   const harness = await createTransferHarness(harnessOptions);
   const hardware = harness.instruments[instrumentName];
   const target = {
@@ -24,7 +24,7 @@ async function setUp(instrumentName, harnessOptions) {
   async function runBackup({ channel = 1, earlier = null, cancelAfterMs = null } = {}) {
     const result = {};
     const backup = earlier?.backup ?? createInstrumentBackup({ ...target, channel });
-    const { session, finish } = await harness.start(
+    const { session, finish } = await harness.startTransfer(
       buildBackupRequest(backup, async (finishedBackup) => {
         result.backup = finishedBackup;
         result.entryId = earlier?.entryId ?? null;
@@ -51,7 +51,7 @@ it.each([
   ['refaceDx', 2, ({ voices }) => voices],
   ['tx81z', 16, ({ memory }) => [memory.vmem, memory.pmem]],
 ])('restores every slot of the %s on channel %i from one saved entry', async (name, channel, getMemory) => {
-  const { hardware, runBackup, send, clock, getEntries } = await setUp(name);
+  const { hardware, runBackup, runTransfer, clock, getEntries } = await createFixture(name);
   const readMemory = () => Buffer.concat(getMemory(hardware)).toString('base64');
   const expectedMemory = readMemory();
   hardware.channel = channel;
@@ -61,13 +61,15 @@ it.each([
   expect(getEntries()).toHaveLength(1);
 
   getMemory(hardware).forEach((bytes) => bytes.fill(0));
-  await send({ entryId: entry.id }, hardware.device.name);
+  await runTransfer({ entryId: entry.id }, hardware.device.name);
   await clock.runUntilIdle();
   expect(readMemory()).toBe(expectedMemory);
 });
 
 it('backs up through a transport that reports only whole messages', async () => {
-  const { runBackup, workspace } = await setUp('tx81z', { capabilities: { supportsFragments: false } });
+  const { runBackup, workspace } = await createFixture('tx81z', {
+    capabilities: { supportsFragments: false },
+  });
   const messages = await workspace.loadMessages((await runBackup()).entry.id);
   expect(messages.map(({ bytes, source, termination }) => [bytes.length, source, termination])).toEqual([
     [4104, 'Simulated TX81Z', 'f7'],
@@ -76,7 +78,7 @@ it('backs up through a transport that reports only whole messages', async () => 
 });
 
 it('lists damaged slots, requests only those again and ends with one complete entry in slot order', async () => {
-  const { hardware, runBackup, workspace, getEntries } = await setUp('prophet08');
+  const { hardware, runBackup, workspace, getEntries } = await createFixture('prophet08');
   hardware.device.inputCable.fault = { ...DROPPED_BYTE_FAULT, messageInterval: 100 };
   const first = await runBackup();
   expect(listMissingRanges(first.backup)).toEqual([
@@ -97,7 +99,7 @@ it('lists damaged slots, requests only those again and ends with one complete en
 });
 
 it('keeps what arrived before Cancel, and keeps that entry once the user has edited it', async () => {
-  const { runBackup, workspace, getEntries, clock } = await setUp('refaceDx');
+  const { runBackup, workspace, getEntries, clock } = await createFixture('refaceDx');
   const first = await runBackup({ cancelAfterMs: 5000 });
   const { patchCount, warningCount } = first.entry.summary;
   expect([first.receipt.outcome, warningCount]).toEqual(['cancelled', 0]);
@@ -111,7 +113,7 @@ it('keeps what arrived before Cancel, and keeps that entry once the user has edi
 });
 
 it('stops after three requests when the instrument is silent, and saves nothing', async () => {
-  const { runBackup, hardware } = await setUp('deepMind12');
+  const { runBackup, hardware } = await createFixture('deepMind12');
   const { backup, entry, receipt } = await runBackup({ channel: 2 });
   expect([entry, receipt.outcome, hardware.device.wireMessages.length]).toEqual([null, 'failed', 3]);
   expect(listMissingRanges(backup)).toEqual([
@@ -121,7 +123,7 @@ it('stops after three requests when the instrument is silent, and saves nothing'
 });
 
 it('saves nothing when a reface DX on another channel returns one voice for every slot', async () => {
-  const { runBackup, getEntries } = await setUp('refaceDx');
+  const { runBackup, getEntries } = await createFixture('refaceDx');
   const { backup } = await runBackup({ channel: 2 });
   expect(listMissingRanges(backup)).toEqual([{ label: 'Voices 1 to 32', reason: 'unselected' }]);
   const cancelled = await runBackup({ channel: 2, cancelAfterMs: 1200 });
@@ -137,7 +139,7 @@ function dropProgramChange(hardware, lostIndex) {
 }
 
 it.each([0, 20, 21, 62])('restores every voice after Program Change %i was lost', async (lostIndex) => {
-  const { hardware, runBackup, send, clock } = await setUp('refaceDx');
+  const { hardware, runBackup, runTransfer, clock } = await createFixture('refaceDx');
   hardware.voices.fill(hardware.voices[24], 24, 30);
   hardware.editBuffer = hardware.voices[7];
   const expectedVoices = [...hardware.voices];
@@ -146,13 +148,13 @@ it.each([0, 20, 21, 62])('restores every voice after Program Change %i was lost'
   const { entryId } = countMissingParts(first.backup) > 0 ? await runBackup({ earlier: first }) : first;
 
   hardware.voices.fill(null);
-  await send({ entryId }, hardware.device.name);
+  await runTransfer({ entryId }, hardware.device.name);
   await clock.runUntilIdle();
   expect(hardware.voices).toEqual(expectedVoices);
 });
 
 it('keeps a slot missing, and its entry unchanged, when the instrument has moved to another channel', async () => {
-  const { hardware, runBackup, getEntries } = await setUp('refaceDx');
+  const { hardware, runBackup, getEntries } = await createFixture('refaceDx');
   dropProgramChange(hardware, 20);
   const first = await runBackup();
   hardware.channel = 5;
@@ -162,7 +164,7 @@ it('keeps a slot missing, and its entry unchanged, when the instrument has moved
 });
 
 it('rejects a reply that lost a zero byte in a format that allows any length', async () => {
-  const { transport, clock, send, getKey } = await createTransferHarness();
+  const { transport, clock, runTransfer, getKey } = await createTransferHarness();
   const device = transport.addDevice({ name: 'MT-32' });
   device.onWireMessage((request) => {
     const address = [...request.subarray(5, 8)];
@@ -173,17 +175,17 @@ it('rejects a reply that lost a zero byte in a format that allows any length', a
   await clock.advance(0);
   const onFinish = jest.fn();
   const target = { instrument: findInstrument('roland-mt32'), destinationId: getKey('MT-32'), channel: 17 };
-  await send(buildBackupRequest(createInstrumentBackup(target), onFinish));
+  await runTransfer(buildBackupRequest(createInstrumentBackup(target), onFinish));
   expect(listMissingRanges(onFinish.mock.calls[0][0])).toEqual([
     { label: expect.stringMatching(/^Tone \D*0?3$/), reason: 'damaged' },
   ]);
 });
 
 it('completes a cancelled backup after a restart, and offers none whose entry was deleted', async () => {
-  const { runBackup, storage, target } = await setUp('prophet08');
+  const { runBackup, storage, target } = await createFixture('prophet08');
   const first = await runBackup({ cancelAfterMs: 20_000 });
 
-  const restarted = await setUp('prophet08', { storage });
+  const restarted = await createFixture('prophet08', { storage });
   const { workspace } = restarted;
   const second = await restarted.runBackup({
     earlier: await loadInstrumentBackup(workspace, target.instrument),
@@ -198,7 +200,7 @@ it('completes a cancelled backup after a restart, and offers none whose entry wa
 });
 
 it('keeps its replies out of the Monitor, which still captures other messages of that source', async () => {
-  const harness = await setUp('tx81z');
+  const harness = await createFixture('tx81z');
   const monitor = createMonitor(harness);
   monitor.setIgnoredSources([]);
   const { device } = harness.hardware;
@@ -212,7 +214,7 @@ it('does not store a late edit-buffer reply in the next slot', async () => {
   const {
     runBackup,
     hardware: { device },
-  } = await setUp('refaceDx');
+  } = await createFixture('refaceDx');
   const transmitMessage = device.transmit.bind(device);
   const messages = [];
   // Both dumps of the fifth voice are sent in place of those of the sixth.
@@ -228,8 +230,8 @@ it('does not store a late edit-buffer reply in the next slot', async () => {
 });
 
 it('warns in Review that Program Change discards an unsaved edit', async () => {
-  const { review, target } = await setUp('refaceDx');
-  const { draft } = await review(
+  const { openReview, target } = await createFixture('refaceDx');
+  const { draft } = await openReview(
     buildBackupRequest(createInstrumentBackup({ ...target, channel: 1 }), () => {}),
   );
   expect(draft.warnings).toEqual([expect.stringContaining('unsaved edit')]);

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { parseHex } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
+import { computeSha256 } from '@/dev/fixtures/sha256';
 import { openMemoryWorkspace } from '@/dev/openMemoryWorkspace';
 import { BLOCKING_TASK } from '@/src/sysex/task';
 import { writeChangeReport } from '../changeReport';
@@ -9,7 +9,6 @@ import { compareMessages } from '../compareMessages';
 import { groupRangesByPatch } from '../rangeGroups';
 import { compareSources, createEntrySnapshot, getEntrySource, getSnapshotSource } from '../sources';
 
-const computeSha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const toMessages = (messages) => messages.map((bytes) => ({ bytes, sha256: computeSha256(bytes) }));
 const compareBytes = (before, after) => compareMessages(toMessages(before), toMessages(after), BLOCKING_TASK);
 

@@ -3,7 +3,7 @@ import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
 import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { setDeviceChannel } from '@/src/sysex/transformations/deviceChannel';
 
-const inspectOne = (bytes) => inspectMessages([bytes]).messages[0];
+const inspectMessage = (bytes) => inspectMessages([bytes]).messages[0];
 
 function buildTuningDump(deviceId) {
   const body = [
@@ -40,13 +40,15 @@ test.each([
   ['F0 00 7F 7F 01 F7', { manufacturerId: '00 7F 7F', manufacturerName: null }],
   ['F0 00 20 F7', { manufacturerId: null }],
 ])('%s is identified', (hex, expectedFields) => {
-  expect(inspectOne(parseHex(hex))).toMatchObject(expectedFields);
+  expect(inspectMessage(parseHex(hex))).toMatchObject(expectedFields);
 });
 
 test('a channel change adjusts the tuning checksum, which covers the device ID, and keeps a wrong one wrong', () => {
   expect(inspectMessages([buildTuningDump(0x7f)]).patches[0]).toMatchObject({ name: 'Meantone', slot: 4 });
   expect(setDeviceChannel(buildTuningDump(0x7f), 3)).toEqual(buildTuningDump(0x02));
-  expect(inspectOne(setDeviceChannel(corruptChecksum(buildTuningDump(0x00)), 2)).checksum).toBe('invalid');
+  expect(inspectMessage(setDeviceChannel(corruptChecksum(buildTuningDump(0x00)), 2)).checksum).toBe(
+    'invalid',
+  );
 });
 
 test('a reset before an unknown dump does not make the entry a recognised one', () => {
