@@ -17,6 +17,7 @@ const LAYERS = [
 const PLATFORM_INDEPENDENT_FILES = ['src/{workspace,transfer,midi,import,sysex}/**'];
 const TEST_FILES = ['**/__tests__/**', 'scripts/fuzz.ts'];
 
+const toGlobals = (...names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
 const toSourcePath = (directory) => `./src/${directory}`;
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: layer.map(toSourcePath),
@@ -53,7 +54,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.config.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    languageOptions: { globals: toGlobals('__dirname') },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -64,6 +65,29 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layerZones, standInZone] }],
     },
   },
+  {
+    // tsc checks only the source, so ESLint reports the undefined names in tests.
+    files: ['**/__tests__/**', 'e2e/**', 'playwright.config.ts'],
+    languageOptions: { globals: toGlobals('__dirname', 'Buffer') },
+    rules: { 'no-undef': 'error' },
+  },
+  {
+    files: ['**/__tests__/**'],
+    languageOptions: {
+      globals: toGlobals(
+        'afterAll',
+        'afterEach',
+        'beforeAll',
+        'beforeEach',
+        'describe',
+        'expect',
+        'it',
+        'jest',
+        'test',
+      ),
+    },
+  },
+  { files: ['e2e/**'], languageOptions: { globals: toGlobals('sevenbitDev') } },
   {
     files: PLATFORM_INDEPENDENT_FILES,
     rules: {
