@@ -118,6 +118,7 @@ export function HexEditor({
 
   return (
     <Screen
+      wide
       title={HEX_EDITOR_TITLE}
       scroll={false}
       leftAction={{ label: 'Close', icon: 'close', onPress: closeEditor }}

@@ -72,7 +72,7 @@ export function LibraryScreen({ paneEntryId }: { paneEntryId: string | undefined
       };
 
   return (
-    <Screen {...header} scroll={false}>
+    <Screen {...header} wide scroll={false}>
       <View style={styles.columns}>
         <View style={isWide ? styles.listColumn : layoutStyles.grow}>
           <EntryList

@@ -117,6 +117,7 @@ export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): Re
 
   return (
     <Screen
+      wide
       title={formatPatchTitle(patch.slotLabel, patch.name)}
       rightActions={[
         {
