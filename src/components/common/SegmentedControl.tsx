@@ -48,8 +48,19 @@ export function SegmentedControl<T>({
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.control },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: 3, borderRadius: radii.card },
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.card,
+    backgroundColor: colors.control,
+  },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    padding: 3,
+    borderRadius: radii.card,
+  },
   surface: { flexGrow: 1, justifyContent: 'center', padding: spacing.tight, borderRadius: radii.control },
   selectedSurface: { backgroundColor: colors.accent },
   label: { textAlign: 'center' },
