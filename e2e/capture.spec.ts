@@ -1,3 +1,4 @@
+import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
 import type { AppDriver } from './support/AppDriver';
 import { getCaptureRows, reviewInstrumentBackup, setCableFault, transmitPanelDump } from './support/capture';
@@ -106,6 +107,22 @@ test('the overwrite warning leads to a backup and back to the transfer', async (
   await app.pressButton('Back to the transfer');
   await expect(app.getText('Rack sounds')).toBeVisible();
   await expect(app.getButton('Confirm and send')).toBeEnabled();
+});
+
+test('a backup from the instrument’s panel also leads back to the transfer, once', async ({ app }) => {
+  await app.open();
+  await app.importEntry('Keys', buildDx7Bank());
+  await app.pressButton('Send…');
+  await app.pressButton('Back up first');
+  await app.pressButton('Open the Monitor');
+  await transmitPanelDump(app, 'dx7');
+  await app.pressButton('Save as entry');
+  await app.pressDialogButton('Save');
+  await app.pressButton('Back to the transfer');
+  await expect(app.getText('Replaces stored voices 1–32')).toBeVisible();
+  await app.pressButton('Close');
+  await expect(app.getTitle()).toHaveText('Monitor');
+  await expect(app.getButton('Back to the transfer')).toBeHidden();
 });
 
 test('the Monitor shows progress, groups a dump, inspects a partial message and saves an entry', async ({

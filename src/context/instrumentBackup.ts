@@ -16,8 +16,6 @@ import { getWorkspace, useEntry, useWorkspace } from './workspace';
 export interface BackupSession extends SavedInstrumentBackup {
   /** entryId is then that of the previous attempt. */
   hasSaveFailed?: boolean;
-  /** The Review whose overwrite warning led to this backup. */
-  returnTo?: string;
 }
 
 interface InstrumentBackupActions {

@@ -6,7 +6,7 @@ import {
 } from '@/src/components/instrumentBackup/InstrumentBackupScreen';
 
 export default function InstrumentBackupRoute(): ReactElement {
-  const { instrumentId, model, destinationId, returnTo } = useLocalSearchParams<InstrumentBackupParams>();
-  const params = { instrumentId, model, destinationId, returnTo };
+  const { instrumentId, model, destinationId } = useLocalSearchParams<InstrumentBackupParams>();
+  const params = { instrumentId, model, destinationId };
   return <InstrumentBackupScreen key={JSON.stringify(params)} {...params} />;
 }

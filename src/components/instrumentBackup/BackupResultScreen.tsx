@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, type ButtonAction } from '@/src/components/common/Button';
 import { Card, CardBand, CardSegment } from '@/src/components/common/Card';
@@ -15,6 +15,7 @@ import {
   useLatestBackupSession,
   type BackupSession,
 } from '@/src/context/instrumentBackup';
+import { useResumeReviewAction } from '@/src/context/postponedReview';
 import { useEntry } from '@/src/context/workspace';
 import { findInstrument, type Instrument } from '@/src/sysex/instruments/instruments';
 import { formatInteger } from '@/src/sysex/quantities';
@@ -40,22 +41,22 @@ function openEntry(id: string): void {
   router.push(getEntryHref(id), { withAnchor: true });
 }
 
-function openBackupForm({ backup: { instrument, destinationId }, returnTo }: BackupSession): void {
+function openBackupForm({ backup: { instrument, destinationId } }: BackupSession): void {
   router.dismissTo({
     pathname: '/instrument-backup',
-    params: { instrumentId: instrument.id, destinationId, ...(returnTo && { returnTo }) },
+    params: { instrumentId: instrument.id, destinationId },
   });
 }
 
 function usePrimaryAction(session: BackupSession): ButtonAction {
   const { reviewBackup, saveBackup } = useInstrumentBackupActions();
-  const { backup, entryId, hasSaveFailed, returnTo } = session;
+  const { backup, entryId, hasSaveFailed } = session;
+  const resumeAction = useResumeReviewAction();
   if (hasSaveFailed) return { label: 'Save again', onPress: () => saveBackup(session) };
   if (!entryId) return { label: 'Check settings and try again', onPress: () => openBackupForm(session) };
   if (countMissingParts(backup) > 0)
     return { label: 'Request what is missing…', onPress: () => reviewBackup(session) };
-  if (returnTo) return { label: 'Back to the transfer', onPress: () => router.push(returnTo as Href) };
-  return { label: 'Open the entry', onPress: () => openEntry(entryId) };
+  return resumeAction ?? { label: 'Open the entry', onPress: () => openEntry(entryId) };
 }
 
 function SessionScreen({ session }: { session: BackupSession }): ReactElement {

@@ -13,6 +13,7 @@ import { PanelDumpSteps } from '@/src/components/requests/PanelDumpSteps';
 import { RequestTargetCard } from '@/src/components/requests/RequestTargetCard';
 import { StepsCard } from '@/src/components/requests/StepsCard';
 import { useRequestTarget } from '@/src/components/requests/useRequestTarget';
+import { PostponedReviewBanner } from '@/src/components/review/PostponedReviewBanner';
 import { useInstrumentBackupActions, useLatestBackupSession } from '@/src/context/instrumentBackup';
 import { findInstrument, type Instrument } from '@/src/sysex/instruments/instruments';
 import { formatCount } from '@/src/sysex/quantities';
@@ -51,22 +52,22 @@ function showInstrument({ id }: Instrument): void {
 interface BackupFormProps {
   instrument: Instrument;
   instrumentRow: ReactNode;
-  returnTo?: string;
   destinationId?: string;
 }
 
-function BackupForm({ instrument, instrumentRow, destinationId, returnTo }: BackupFormProps): ReactElement {
+function BackupForm({ instrument, instrumentRow, destinationId }: BackupFormProps): ReactElement {
   const fields = useRequestTarget(instrument, instrument.backup[0], destinationId);
   const { reviewBackup } = useInstrumentBackupActions();
 
   async function openReview(): Promise<void> {
     const target = await fields.completeTarget();
-    if (target) reviewBackup({ backup: createInstrumentBackup(target), entryId: null, returnTo });
+    if (target) reviewBackup({ backup: createInstrumentBackup(target), entryId: null });
   }
 
   return (
     <Screen title={TITLE} footer={<Button grow variant="primary" label="Back up…" onPress={openReview} />}>
       <MidiAccessBanner />
+      <PostponedReviewBanner />
       <UnfinishedBackupBanner instrument={instrument} />
       <Card title="Instrument">
         {instrumentRow}
@@ -85,15 +86,12 @@ export type InstrumentBackupParams = {
   /** A model badge, used when there is no instrumentId. */
   model?: string;
   destinationId?: string;
-  /** The link of a Review to offer after the backup. Any other link is ignored. */
-  returnTo?: string;
 };
 
 export function InstrumentBackupScreen({
   instrumentId = '',
   model,
   destinationId,
-  returnTo,
 }: InstrumentBackupParams): ReactElement {
   const instrument = findInstrument(instrumentId) ?? findInstrumentByModel(model);
 
@@ -128,13 +126,13 @@ export function InstrumentBackupScreen({
         instrument={instrument}
         instrumentRow={instrumentRow}
         destinationId={destinationId}
-        returnTo={String(returnTo).startsWith('/review?') ? String(returnTo) : undefined}
       />
     );
   }
   return (
     <Screen title={TITLE} footer={<OpenMonitorButton />}>
       <MidiAccessBanner />
+      <PostponedReviewBanner />
       <Card title="Instrument">{instrumentRow}</Card>
       <Banner
         kind="info"

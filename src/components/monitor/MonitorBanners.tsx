@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/src/components/common/Banner';
 import { formatTimeOfDay } from '@/src/components/common/dates';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
+import { PostponedReviewBanner } from '@/src/components/review/PostponedReviewBanner';
 import { useMonitor } from '@/src/context/monitor';
 import { MAX_HISTORY_BYTES, MAX_HISTORY_MESSAGE_COUNT } from '@/src/midi/monitor/captureHistory';
 import { MAX_CAPTURED_MESSAGE_BYTES } from '@/src/midi/SourceReader';
@@ -21,6 +22,7 @@ export function MonitorBanners(): ReactElement {
   return (
     <>
       <MidiAccessBanner />
+      <PostponedReviewBanner />
       {isFull && (
         <Banner
           kind="error"

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner } from '@/src/components/common/Banner';
+import { setPostponedReview } from '@/src/context/postponedReview';
 import type { ReviewParams } from '@/src/hooks/useReviewSession';
 import type { DraftItem } from '@/src/transfer/review/draft';
 
@@ -10,9 +11,9 @@ function openInstrumentBackup({ destinationId, model }: DraftItem, reviewParams:
   const params = {
     ...(destinationId && { destinationId }),
     ...(model && { model }),
-    // The backup's own review replaces a request that exists only in memory.
-    ...(!reviewParams.requestId && { returnTo: `/review?${new URLSearchParams(reviewParams)}` }),
   };
+  // The backup's own review replaces a request that exists only in memory.
+  setPostponedReview(reviewParams.requestId ? null : reviewParams);
   router.dismissTo({ pathname: '/instrument-backup', params }, { withAnchor: true });
 }
 
