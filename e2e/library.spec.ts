@@ -119,6 +119,36 @@ test('a wide window shows the list and the entry side by side', async ({ app, pa
   await page.reload();
   await expect(page.getByRole('region', { name: 'Keys' }).getByText('E.PIANO 1')).toBeVisible();
   await expectEntryNames(app, ['Pedal', 'Étude', 'Keys']);
+
+  await app.importFiles([{ name: 'Bells.syx', bytes: buildDx7Bank({ names: ['CHIMES'] }) }]);
+  await expect(page.getByRole('region', { name: 'Bells' }).getByText('CHIMES')).toBeVisible();
+  await app.getEntryRow('Keys').getByText('Keys').click();
+  await expect(page.getByRole('region', { name: 'Keys' })).toBeVisible();
+});
+
+test('the keyboard focus moves to a new screen, and back to the control that opened it', async ({
+  app,
+  page,
+}) => {
+  await importLibrary(app);
+  const rowButton = app.getEntryRow('Keys').getByRole('button', { name: /^Keys/ });
+  await rowButton.press('Enter');
+  await expect(app.getTitle()).toBeFocused();
+  await page.goBack();
+  await expect(rowButton).toBeFocused();
+});
+
+test('a screen that throws keeps its Back button', async ({ app, page }) => {
+  await importLibrary(app);
+  await page.evaluate(() => {
+    // The development build covers the page with an overlay for each reported error.
+    console.error = () => undefined;
+    sevenbitDev.workspace.store.setState({ snapshots: null as never });
+  });
+  await app.chooseMenuItem('Snapshots');
+  await expect(app.getText('This screen stopped working')).toBeVisible();
+  await app.pressButton('Back');
+  await expectEntryNames(app, ['Pedal', 'Étude', 'Keys']);
 });
 
 test('a covered list mounts no extra rows, and keeps its scroll position and Tab order', async ({

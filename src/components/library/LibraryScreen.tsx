@@ -19,8 +19,13 @@ import { SelectionActions } from './SelectionActions';
 import { useLibraryMenus } from './useLibraryMenus';
 import { useLibraryQuery } from './useLibraryQuery';
 
-/** The library. On a wide screen, the entry with paneEntryId is shown beside the list. */
-export function LibraryScreen({ paneEntryId }: { paneEntryId: string | undefined }): ReactElement {
+interface LibraryScreenProps {
+  /** On a wide screen, this entry is shown beside the list. */
+  paneEntryId: string | undefined;
+  onChangePaneEntry(entryId: string): void;
+}
+
+export function LibraryScreen({ paneEntryId, onChangePaneEntry }: LibraryScreenProps): ReactElement {
   const entries = useWorkspaceState((state) => state.entries);
   const entriesById = useWorkspaceState((state) => state.entriesById);
   const isWide = useIsWideScreen();
@@ -39,7 +44,7 @@ export function LibraryScreen({ paneEntryId }: { paneEntryId: string | undefined
   useAndroidBackButton(useIsFocused() && isSelecting, stopSelecting);
 
   function openEntry(id: string): void {
-    if (isWide) router.setParams({ entry: id });
+    if (isWide) onChangePaneEntry(id);
     else router.push(getEntryHref(id));
   }
 
