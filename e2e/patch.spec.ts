@@ -86,7 +86,7 @@ test('exports one voice of a bank as a 163-byte file, and saves it as its own en
   await app.importEntry('Gig bank', BANK);
   await app.pressButton('02 GLASS EP');
   await expect(app.getText('Only copy of this sound')).toBeVisible();
-  const file = await app.captureDownload(() => app.chooseMenuItem('Export as .syx'));
+  const file = await app.captureDownload(() => app.chooseMenuItem('Share as .syx'));
   expect(file.bytes).toHaveLength(163);
   expect(file).toEqual({ name: 'GLASS EP.syx', bytes: buildDx7Voice({ name: 'GLASS EP', seed: 1 }) });
 

@@ -100,7 +100,7 @@ export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): Re
     },
     {
       ...getAvailability('canExtract'),
-      label: 'Export as .syx',
+      label: 'Share as .syx',
       icon: 'share',
       onPress: () => actions.exportPatch(entry, patchIndex),
     },
@@ -156,6 +156,14 @@ export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): Re
       <ValueStrip values={listStripValues(patch, voice)} />
       {warning && <Banner kind="warning" message={warning.text} />}
       {tryProblem !== undefined && <Banner kind="info" message={tryProblem} />}
+      <Card>
+        <Row
+          icon="file"
+          title={entry.name}
+          detail={`${formatInteger(patchIndex + 1)} of ${formatCount(patches.length, entry.summary.patchNoun)} in this entry`}
+          onPress={() => router.push(getEntryHref(entry.id))}
+        />
+      </Card>
       <View style={columnsStyle}>
         <View style={columnStyle}>
           {voice?.algorithm && <AlgorithmCard algorithm={voice.algorithm} />}
@@ -173,14 +181,6 @@ export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): Re
               hasDx7iiData={hasDx7iiData(inspection, patch)}
             />
           )}
-          <Card>
-            <Row
-              icon="file"
-              title={entry.name}
-              detail={`${formatInteger(patchIndex + 1)} of ${formatCount(patches.length, entry.summary.patchNoun)} in this entry`}
-              onPress={() => router.push(getEntryHref(entry.id))}
-            />
-          </Card>
           {voice ? (
             <PatchFactsCard inspection={inspection} patch={patch} />
           ) : (
