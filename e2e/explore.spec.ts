@@ -68,7 +68,7 @@ test('the walkthrough keeps its step on reload and ends in the Monitor', async (
   }
   await expect(page).toHaveURL(/step=save/);
   await page.reload();
-  await app.pressButton('Open Monitor');
+  await app.pressButton('Open the Monitor');
   await expect(app.getTitle()).toHaveText('Monitor');
 });
 

@@ -182,9 +182,9 @@ describe('the hex editor', () => {
     await pressHeaderAction('Friday bank', 'More', 'Edit hex');
     const keyInput = await screen.findByDisplayValue(/^_+$/, { includeHiddenElements: true });
     await act(async () => keyInput.props.onChangeText(`${keyInput.props.defaultValue}7`));
-    await pressHeaderAction('Edit bytes', 'Close');
+    await pressHeaderAction('Edit hex', 'Close');
     await answerAlert('Discard your edits?', 'Keep editing');
-    await pressHeaderAction('Edit bytes', 'Save copy');
+    await pressHeaderAction('Edit hex', 'Save copy');
     await pressText('Save');
     await expectText('Saved as a new entry.');
     expect(screen).toHavePathname(`/entry/${getState().entries[1].id}`);

@@ -39,7 +39,12 @@ export function WalkthroughScreen({ stepId }: { stepId?: string }): ReactElement
           {stepIndex < STEP_COUNT - 1 ? (
             <Button grow variant="primary" label="Next" onPress={() => showStep(stepIndex + 1)} />
           ) : (
-            <Button grow variant="primary" label="Open Monitor" onPress={() => router.navigate('/monitor')} />
+            <Button
+              grow
+              variant="primary"
+              label="Open the Monitor"
+              onPress={() => router.navigate('/monitor')}
+            />
           )}
         </>
       }

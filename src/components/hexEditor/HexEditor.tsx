@@ -28,7 +28,7 @@ import { MessageSelector } from './MessageSelector';
 import { ProblemBar } from './ProblemBar';
 import { getDraft, useUnsavedEdits } from './useUnsavedEdits';
 
-export const HEX_EDITOR_TITLE = 'Edit bytes';
+export const HEX_EDITOR_TITLE = 'Edit hex';
 const SIDE_PANEL_WIDTH = 340;
 const MIN_GRID_WIDTH = 320;
 const MIN_SIXTEEN_COLUMN_WIDTH = 660;

@@ -113,7 +113,7 @@ export function SendSetScreen({ setId }: { setId: string }): ReactElement {
   return (
     <MissingScreen
       subject="send set"
-      action={{ label: 'Show send sets', onPress: () => router.dismissTo('/send') }}
+      action={{ label: 'Open send sets', onPress: () => router.dismissTo('/send') }}
     />
   );
 }
