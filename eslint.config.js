@@ -87,7 +87,7 @@ module.exports = defineConfig([
       ),
     },
   },
-  { files: ['e2e/**'], languageOptions: { globals: toGlobals('sevenbitDev') } },
+  { files: ['e2e/**'], languageOptions: { globals: toGlobals('sevenbitDev', 'webMidiStub') } },
   {
     files: PLATFORM_INDEPENDENT_FILES,
     rules: {
