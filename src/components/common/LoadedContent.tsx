@@ -11,7 +11,8 @@ interface LoadedContentProps<T> {
   content: AsyncValue<T>;
   /** Shown below an error: what does not depend on the content. */
   errorFooter?: ReactNode;
-  children(value: T): ReactNode;
+  /** Omitted when the caller replaces the whole screen once content is ready. */
+  children?(value: T): ReactNode;
 }
 
 /** Shows the loading and error states of stored content, in a Screen with `scroll={false}`. */
@@ -21,7 +22,7 @@ export function LoadedContent<T>({
   errorFooter,
   children,
 }: LoadedContentProps<T>): ReactNode {
-  if (content.status === 'ready') return children(content.value);
+  if (content.status === 'ready') return children?.(content.value);
   if (content.status === 'loading') return <LoadingState label={`Opening the ${subject}`} />;
   const isDamaged = content.error instanceof MissingContentError;
   return (

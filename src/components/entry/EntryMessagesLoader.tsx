@@ -28,9 +28,7 @@ export function EntryMessagesLoader({
   if (messages.status === 'ready') return renderScreen({ entry, messages: messages.value });
   return (
     <Screen title={title} scroll={false}>
-      <LoadedContent subject="entry" content={messages}>
-        {() => null}
-      </LoadedContent>
+      <LoadedContent subject="entry" content={messages} />
     </Screen>
   );
 }

@@ -14,9 +14,7 @@ export function PatchScreen({ entryId, patchIndex }: { entryId: string; patchInd
   if (content.status !== 'ready') {
     return (
       <Screen title="Patch" scroll={false}>
-        <LoadedContent subject="patch" content={content}>
-          {() => null}
-        </LoadedContent>
+        <LoadedContent subject="patch" content={content} />
       </Screen>
     );
   }

@@ -29,9 +29,7 @@ export function StoredReceiptScreen({
   }
   return (
     <Screen title="Receipt" leftAction={actions.leftAction} scroll={false}>
-      <LoadedContent subject="receipt" content={receipt}>
-        {() => null}
-      </LoadedContent>
+      <LoadedContent subject="receipt" content={receipt} />
     </Screen>
   );
 }
