@@ -8,7 +8,7 @@ export const sizes = {
   touchTarget: 44,
   button: 48,
   header: 52,
-  maxContentWidth: 760,
+  maxContentWidth: 800,
   /** Width of a screen that has two columns. */
   maxWideContentWidth: 1200,
   /** Width of dialogs, sheets and empty states on wide screens. */

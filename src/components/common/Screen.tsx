@@ -17,11 +17,19 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Set to false when the content scrolls and pads itself, as ScreenList does. */
   scroll?: boolean;
+  /** Set to false when the content renders ToastHost itself, above its own buttons. */
+  toast?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every route: header, centred content, footer, safe areas and keyboard avoidance. */
-export function Screen({ footer, scroll = true, children, ...headerProps }: ScreenProps): ReactElement {
+export function Screen({
+  footer,
+  scroll = true,
+  toast = true,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
   const headerHeight = useHeaderHeight();
   const isHidden = !useIsFocused() && Platform.OS === 'web';
   const isInTab = useNavigation().getParent()?.getState().type === 'tab';
@@ -45,7 +53,7 @@ export function Screen({ footer, scroll = true, children, ...headerProps }: Scre
             {scroll ? <ScreenScroll>{children}</ScreenScroll> : children}
           </IsScreenHiddenContext>
         </View>
-        <ToastHost />
+        {toast && <ToastHost />}
         {footer ? <ActionBar>{footer}</ActionBar> : null}
       </KeyboardAvoidingView>
     </SafeAreaView>

@@ -6,6 +6,7 @@ import { Screen } from '@/src/components/common/Screen';
 import { EntryPane } from '@/src/components/entry/EntryPane';
 import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import type { ScreenHeaderProps } from '@/src/components/navigation/headerActions';
+import { ToastHost } from '@/src/components/overlays/ToastHost';
 import { useEntry, useWorkspaceState } from '@/src/context/workspace';
 import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
 import { useIsWideScreen } from '@/src/hooks/useIsWideScreen';
@@ -77,7 +78,7 @@ export function LibraryScreen({ paneEntryId, onChangePaneEntry }: LibraryScreenP
       };
 
   return (
-    <Screen {...header} wide scroll={false}>
+    <Screen {...header} wide scroll={false} toast={false}>
       <View style={styles.columns}>
         <View style={isWide ? styles.listColumn : layoutStyles.grow}>
           <EntryList
@@ -88,6 +89,7 @@ export function LibraryScreen({ paneEntryId, onChangePaneEntry }: LibraryScreenP
             onOpen={openEntry}
             onToggleSelection={selection.toggleValue}
           />
+          <ToastHost />
           {isSelecting && (
             <SelectionActions
               entryIds={selectedIds}
