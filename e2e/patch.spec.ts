@@ -90,7 +90,7 @@ test('exports one voice of a bank as a 163-byte file, and saves it as its own en
   expect(file.bytes).toHaveLength(163);
   expect(file).toEqual({ name: 'GLASS EP.syx', bytes: buildDx7Voice({ name: 'GLASS EP', seed: 1 }) });
 
-  await app.chooseMenuItem('Save as its own entry');
+  await app.chooseMenuItem('Extract voice');
   await app.pressButton(/^Same sound in 1 other entry/);
   await app.pressButton('01 GLASS EP GLASS EP');
   await expect(app.getTitle()).toHaveText('01 GLASS EP');
@@ -137,8 +137,8 @@ test('offers the actions of a patch without drawings, and says why an incomplete
   await app.importEntry('reface', joinMessages(messages));
   await app.pressButton('01 Night Keys');
   await expect(app.getText('Yamaha reface DX')).toBeVisible();
-  await expect(app.getButton('Rename into a copy')).toBeEnabled();
+  await expect(app.getButton('Rename voice')).toBeEnabled();
   await app.pressButton('Next patch');
   await expect(app.getButton('Try on instrument…')).toBeDisabled();
-  await expect(app.getButton(/^Rename into a copy This voice is incomplete/)).toBeDisabled();
+  await expect(app.getButton(/^Rename voice This voice is incomplete/)).toBeDisabled();
 });

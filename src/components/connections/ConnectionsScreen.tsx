@@ -67,13 +67,13 @@ export function ConnectionsScreen(): ReactElement {
         <Row
           icon="cable"
           title="Cable test"
-          detail="Check that an interface carries SysEx intact"
+          detail="Check that an interface loses no bytes"
           onPress={() => router.push('/cable-test')}
         />
         <Row
           icon="speed"
           title="Pacing profiles"
-          detail="Set the speed for each destination"
+          detail="Gap and speed for each destination"
           onPress={() => router.push('/pacing')}
         />
       </Card>

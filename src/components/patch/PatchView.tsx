@@ -88,13 +88,13 @@ export function PatchView({ entry, inspection, patchIndex }: PatchViewProps): Re
   const menuItems: MenuItem[] = [
     {
       ...getAvailability('canExtract'),
-      label: 'Save as its own entry',
+      label: `Extract ${patch.noun}`,
       icon: 'extract',
       onPress: () => actions.extractPatch(entry, patchIndex),
     },
     {
       ...getAvailability('canRename'),
-      label: 'Rename into a copy',
+      label: `Rename ${patch.noun}`,
       icon: 'edit',
       onPress: () => actions.renamePatch(entry, patchIndex),
     },
