@@ -113,13 +113,15 @@ test('a backup from the instrument’s panel also leads back to the transfer, on
   await app.open();
   await app.importEntry('Keys', buildDx7Bank());
   await app.pressButton('Send…');
+  await chooseDestination(app, 'Simulated DX7');
   await app.pressButton('Back up first');
   await app.pressButton('Open the Monitor');
   await transmitPanelDump(app, 'dx7');
   await app.pressButton('Save as entry');
   await app.pressDialogButton('Save');
   await app.pressButton('Back to the transfer');
-  await expect(app.getText('Replaces stored voices 1–32')).toBeVisible();
+  await expect(app.getText('To Simulated DX7')).toBeVisible();
+  await expect(app.getButton('Confirm and send')).toBeEnabled();
   await app.pressButton('Close');
   await expect(app.getTitle()).toHaveText('Monitor');
   await expect(app.getButton('Back to the transfer')).toBeHidden();

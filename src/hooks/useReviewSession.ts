@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getPortDirectory } from '@/src/context/ports';
+import { consumePostponedReview } from '@/src/context/postponedReview';
 import { useServices } from '@/src/context/services';
 import { findOpenRequest, getReviewDependencies, getReviewLibrary } from '@/src/context/transfer';
 import { createTask } from '@/src/services/createTask';
@@ -51,7 +52,9 @@ export function useReviewSession(params: ReviewParams): {
     const loaded = await loadRequest(services, params, createTask(services.clock, setLoadProgress));
     if ('unavailable' in loaded) return loaded;
     await getPortDirectory(services).requestAccess();
-    return { session: createReviewSession(loaded.request, getReviewDependencies(services)) };
+    const session = createReviewSession(loaded.request, getReviewDependencies(services));
+    if (!params.requestId) consumePostponedReview(params, session);
+    return { session };
   });
   return { result, loadProgress };
 }

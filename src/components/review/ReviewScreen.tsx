@@ -1,8 +1,7 @@
 import { router, useLocalSearchParams, useNavigation, type Href } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ReceiptScreen } from '@/src/components/receipts/ReceiptScreen';
 import { StoredReceiptScreen } from '@/src/components/receipts/StoredReceiptScreen';
-import { setPostponedReview } from '@/src/context/postponedReview';
 import { useReviewSession, type ReviewParams } from '@/src/hooks/useReviewSession';
 import type { ReviewRequest } from '@/src/transfer/review/reviewRequest';
 import type { Receipt } from '@/src/transfer/types';
@@ -26,9 +25,6 @@ function ReviewLoader({
   onResult(result: ReviewResult): void;
 }): ReactElement {
   const { result, loadProgress } = useReviewSession(params);
-  useEffect(() => {
-    if (!params.requestId) setPostponedReview(null);
-  }, [params.requestId]);
   if (result.status === 'loading') return <PreparingScreen fraction={loadProgress} />;
   if (result.status === 'error') return <UnavailableScreen {...BUILD_FAILURE} />;
   if ('unavailable' in result.value) return <UnavailableScreen {...result.value.unavailable} />;

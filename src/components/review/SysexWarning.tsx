@@ -7,13 +7,16 @@ import type { DraftItem } from '@/src/transfer/review/draft';
 
 const WARNING_TEXT = 'SysEx can change your instrument’s sounds and settings.';
 
-function openInstrumentBackup({ destinationId, model }: DraftItem, reviewParams: ReviewParams): void {
+function openInstrumentBackup(
+  { destinationId, model, options }: DraftItem,
+  reviewParams: ReviewParams,
+): void {
   const params = {
     ...(destinationId && { destinationId }),
     ...(model && { model }),
   };
   // The backup's own review replaces a request that exists only in memory.
-  setPostponedReview(reviewParams.requestId ? null : reviewParams);
+  setPostponedReview(reviewParams.requestId ? null : { params: reviewParams, destinationId, options });
   router.dismissTo({ pathname: '/instrument-backup', params }, { withAnchor: true });
 }
 
