@@ -18,7 +18,7 @@ async function goToOffset(app: AppDriver, offset: string) {
   await app.pressButton('Go to');
   await app.getDialog().getByRole('textbox').fill(offset);
   await app.pressDialogButton('Go');
-  await expect(app.getText(new RegExp(`^${offset} · `))).toBeVisible();
+  await expect(app.getText(new RegExp(`^0x${offset} · `))).toBeVisible();
 }
 
 async function saveCopy(app: AppDriver, expectedName: string) {
