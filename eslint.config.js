@@ -45,6 +45,9 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          // This module mocks expo-linking, so it must precede expo-router.
+          pathGroups: [{ pattern: 'expo-router/testing-library', group: 'external', position: 'before' }],
+          pathGroupsExcludedImportTypes: [],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'never',
         },

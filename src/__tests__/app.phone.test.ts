@@ -1,7 +1,6 @@
-// This import mocks expo-linking, so it must precede expo-router.
+import { act, screen } from 'expo-router/testing-library';
 import { File, Paths } from 'expo-file-system';
 import { type Href, router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { Alert, AppState } from 'react-native';
 import { prepareRouteVisits } from '@/dev/fixtures/routeVisits';
