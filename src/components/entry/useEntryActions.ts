@@ -15,7 +15,7 @@ export function openRepair(entryId: string): void {
   router.push({ pathname: '/repair/[entryId]', params: { entryId } });
 }
 
-/** Returns an entry's star and menu. Actions that depend on its bytes appear once content is loaded. */
+/** Returns an entry's star and menu. The menu waits for content, since some actions depend on its bytes. */
 export function useEntryActions(
   entry: Entry,
   content: AsyncValue<EntryContent>,
@@ -82,6 +82,11 @@ export function useEntryActions(
       icon: entry.favourite ? 'starFilled' : 'star',
       onPress: () => workspace.updateEntries([entry.id], { favourite: !entry.favourite }),
     },
-    { label: 'More', icon: 'more', menuItems: menuItems.filter((item) => item !== false) },
+    {
+      label: 'More',
+      icon: 'more',
+      disabled: content.status === 'loading',
+      menuItems: menuItems.filter((item) => item !== false),
+    },
   ];
 }
