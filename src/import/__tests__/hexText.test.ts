@@ -109,6 +109,7 @@ test.each([
   ['F0 7E 09 01 7\nF F7', 'Line 2: “7” and “F” could be one byte or two'],
   ['0000: F0 7D 00 00\n0008: 01 F7', 'Line 2: the offset “0008”'],
   ['0000000 7ef0 097f f701', 'swaps each pair of bytes'],
+  [' 7ef0 097f f701', 'swaps each pair of bytes'],
   ['index,value\n0,F0\n1,7D\n2,01\n3,F7', 'Line 3: “1” could be data, a line number or a time'],
   ['F0 7E 7F\n12:00:02 09 01 F7', 'Line 2: “12:00:02” could be data'],
   ['F0,#N/A,10,F7', 'Line 1: “#N/A”'],

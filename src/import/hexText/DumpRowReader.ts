@@ -11,8 +11,15 @@ const FIRST_ROW_FORMS = [
   /^(?:0x|\$)?0{3,16}h?\s*:\s+[0-9a-f]{2}/i,
   /^0{6,16}\s+[0-9a-f]{2}\s/i,
 ];
-const BYTE_SWAPPED_START = /^\s*[0-7][0-9a-f]f0\s/i;
+const BYTE_SWAPPED_START = /^\s*[0-7][0-9a-f]f0\s+[0-9a-f]{4}\b/i;
 const MAX_ROW_LENGTH = 1024;
+
+/** od and hexdump list little-endian words by default, so a dump that starts F0 43 appears as "43f0". */
+export function rejectSwappedBytes(firstRow: string, lineNumber: number): void {
+  if (BYTE_SWAPPED_START.test(firstRow)) {
+    throw createLineError(lineNumber, 'this listing swaps each pair of bytes. Make it with “hexdump -C”.');
+  }
+}
 
 /** Whether text is the character column for bytes. Tools differ in how they show unprintable bytes. */
 function isCharacterColumn(text: string, bytes: number[]): boolean {
@@ -67,12 +74,7 @@ export class DumpRowReader {
       }
       this.firstOffsetDigits = null;
       if (!canStartDump) return null;
-      if (BYTE_SWAPPED_START.test(columns)) {
-        throw createLineError(
-          lineNumber,
-          'this listing swaps each pair of bytes. Make it with “hexdump -C”.',
-        );
-      }
+      rejectSwappedBytes(columns, lineNumber);
       this.firstOffsetDigits = offsetDigits;
       this.byteCount = repeatedByteCount = 0;
       // od is the only common tool with seven digits, and its offsets are octal.

@@ -3,7 +3,7 @@ import { findStatusByte, MAX_DATA_BYTE, SYSEX_END, SYSEX_START } from '@/src/sys
 import type { Steps } from '@/src/sysex/steps';
 import { ImportError } from '../ImportError';
 import { MAX_FILE_BYTES } from '../limits';
-import { DumpRowReader } from './DumpRowReader';
+import { DumpRowReader, rejectSwappedBytes } from './DumpRowReader';
 import { LinePrefixReader } from './LinePrefixReader';
 import {
   containsWords,
@@ -101,6 +101,7 @@ class TextParser {
       }
     }
     const code = this.removeComments(line).replace(LINE_LABEL, '').trim();
+    if (this.output.length === 0) rejectSwappedBytes(code, this.lineNumber);
     const prefix = code && this.linePrefixes.readPrefix(code, this.lineNumber, this.isInsideMessage);
     if (prefix) this.firstSkippedWord ??= prefix;
     return code.slice(prefix.length);
