@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { serialize } from 'node:v8';
 import * as fc from 'fast-check';
 import { ManualClock } from '@/dev/clocks/ManualClock';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
@@ -29,6 +30,13 @@ describe('layout', () => {
     );
     expect(observed.writes).toEqual([]);
     expect(await dumpWorkspace(restarted)).toEqual(await dumpWorkspace(workspace));
+  });
+
+  test('a shard with non-Latin text is serialised at one byte per character', async () => {
+    const { workspace, storage } = await openMemoryWorkspace();
+    await workspace.addEntry({ name: '音色 → 1', origin: 'import', messages: [{ bytes: buildDx7Bank() }] });
+    const [, shardText] = [...storage.values].find(([key]) => key.startsWith('entries/'));
+    expect(serialize(shardText).length).toBeLessThan(shardText.length + 16);
   });
 
   test('any text in an entry survives, also across the parts of a long value', async () => {

@@ -41,6 +41,14 @@ function stringifyAscii(value: unknown): string {
   );
 }
 
+/**
+ * V8 keeps ASCII text at two bytes per character if any part came from a string with a character above U+00FF,
+ * and IndexedDB stores that representation. JSON.parse creates the narrowest one, which halves what launch reads.
+ */
+function copyAsOneByteString(asciiText: string): string {
+  return JSON.parse(JSON.stringify(asciiText)) as string;
+}
+
 function encodeField(text: string): string {
   return PLAIN_FIELD_PATTERN.test(text) ? text : stringifyAscii(text);
 }
@@ -104,7 +112,7 @@ export function encodeShard(
     if (text.length + records.length > targetLength && index > startIndex) break;
     text += records;
   }
-  return { text, entryCount: index - startIndex };
+  return { text: copyAsOneByteString(text), entryCount: index - startIndex };
 }
 
 /** Stands in for the damaged template of row. */
