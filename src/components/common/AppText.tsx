@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, type Tone } from '@/src/theme/colors';
 import { textStyles, type TextVariant } from '@/src/theme/typography';
 
@@ -11,6 +11,18 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', tone, style, ...textProps }: AppTextProps): ReactElement {
-  const color = colors[tone ?? (SECONDARY_VARIANTS.includes(variant) ? 'secondary' : 'text')];
-  return <Text {...textProps} style={[textStyles[variant], { color }, style]} />;
+  const defaultTone = SECONDARY_VARIANTS.includes(variant) ? 'secondary' : 'text';
+  return <Text {...textProps} style={[textStyles[variant], toneStyles[tone ?? defaultTone], style]} />;
 }
+
+// In a browser these become classes. An inline colour would be compiled again for every text.
+const toneStyles = StyleSheet.create({
+  text: { color: colors.text },
+  secondary: { color: colors.secondary },
+  disabled: { color: colors.disabled },
+  accent: { color: colors.accent },
+  onAccent: { color: colors.onAccent },
+  success: { color: colors.success },
+  warning: { color: colors.warning },
+  error: { color: colors.error },
+});

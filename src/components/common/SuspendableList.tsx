@@ -1,6 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { Activity, type ReactElement, type Ref, use, useEffect, useState } from 'react';
 import { IsScreenHiddenContext } from '@/src/context/screenDisplay';
+import { useIsOpening } from '@/src/hooks/useIsOpening';
+
+/** FlashList's default on phones. Its default in a browser mounts twice as many rows outside the viewport. */
+const DRAW_DISTANCE = 250;
 
 export type SuspendableListProps<T> = FlashListProps<T> & { ref?: Ref<FlashListRef<T>> };
 
@@ -9,6 +13,7 @@ export type SuspendableListProps<T> = FlashListProps<T> & { ref?: Ref<FlashListR
  * zero high, and mount all of them.
  */
 export function SuspendableList<T>(props: SuspendableListProps<T>): ReactElement {
+  const drawDistance = useIsOpening() ? 0 : DRAW_DISTANCE;
   const isHidden = use(IsScreenHiddenContext);
   const [wasHidden, setWasHidden] = useState(isHidden);
   // eslint-disable-next-line react-hooks/set-state-in-effect -- this must follow FlashList's own effects
@@ -20,7 +25,7 @@ export function SuspendableList<T>(props: SuspendableListProps<T>): ReactElement
 
   return (
     <Activity mode={isHidden ? 'hidden' : 'visible'}>
-      <FlashList {...activeProps} />
+      <FlashList drawDistance={drawDistance} {...activeProps} />
     </Activity>
   );
 }

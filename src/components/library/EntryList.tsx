@@ -5,6 +5,7 @@ import { AppText } from '@/src/components/common/AppText';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { ScreenList } from '@/src/components/common/ScreenList';
 import { SearchField } from '@/src/components/common/SearchField';
+import { useIsOpening } from '@/src/hooks/useIsOpening';
 import { formatCount } from '@/src/sysex/quantities';
 import { layoutStyles, spacing } from '@/src/theme/layout';
 import type { Entry } from '@/src/workspace/entities';
@@ -16,6 +17,8 @@ import type { LibraryQuery } from './useLibraryQuery';
 
 /** Counting matches among more patches than this would delay the next keystroke on a phone. */
 const MAX_COUNTED_PATCH_COUNT = 10_000;
+/** FlashList lays out every item before it draws the first, so launch gives it only these. */
+const OPENING_ROW_COUNT = 50;
 
 function describeResults(results: readonly Entry[], words: readonly string[]): string {
   const entryText = formatCount(results.length, 'entry');
@@ -46,6 +49,7 @@ export function EntryList({
   onToggleSelection,
 }: EntryListProps): ReactElement {
   const { results, words, filters, sortOrder } = query;
+  const isOpening = useIsOpening();
   const list = useRef<FlashListRef<Entry>>(null);
   const searchKey = words.join(' ');
   useEffect(() => {
@@ -68,7 +72,7 @@ export function EntryList({
       </View>
       <ScreenList
         ref={list}
-        data={results}
+        data={isOpening ? results.slice(0, OPENING_ROW_COUNT) : results}
         keyExtractor={(entry) => entry.id}
         contentContainerStyle={styles.listContent}
         ListEmptyComponent={
