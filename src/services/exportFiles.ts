@@ -2,7 +2,7 @@ import { createZipWriter } from '@/src/import/export/createZipWriter';
 import { writeMidiFile } from '@/src/import/export/writeMidiFile';
 import { createSafeFileName, createUniqueFileNames, splitExtension } from '@/src/import/fileNames';
 import { concatenateBytes } from '@/src/sysex/bytes';
-import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { inspectInSlices } from '@/src/sysex/inspection/inspectMessages';
 import type { Task } from '@/src/sysex/task';
 import { DIN_BYTES_PER_SECOND } from '@/src/transfer/pacing';
 import type { NewMessage, OriginalFile } from '@/src/workspace/entities';
@@ -18,16 +18,18 @@ function createFile(name: string, mimeType: string, bytes: Uint8Array): Outgoing
 }
 
 /** In a MIDI file, a message without an imported pause gets its time on a DIN cable plus its format's gap. */
-export function createMessageFile(
+export async function createMessageFile(
   name: string,
   messages: readonly NewMessage[],
   format: MessageFileFormat,
-): OutgoingFile {
+  task: Task,
+): Promise<OutgoingFile> {
   const fileName = createSafeFileName(name, `.${format}`);
   const messageBytes = messages.map(({ bytes }) => bytes);
   if (format === 'syx') return createFile(fileName, BINARY_MIME_TYPE, concatenateBytes(messageBytes));
 
-  const timedMessages = inspectMessages(messageBytes).messages.map(({ bytes, gap }, messageIndex) => ({
+  const inspection = await inspectInSlices(messageBytes, task);
+  const timedMessages = inspection.messages.map(({ bytes, gap }, messageIndex) => ({
     bytes,
     pauseAfterMs:
       messages[messageIndex].pauseAfterMs ?? (bytes.length * 1000) / DIN_BYTES_PER_SECOND + gap.ms,

@@ -1,3 +1,5 @@
+import type { Task } from './task';
+
 /** A computation that yields its completed fraction, 0 to 1, wherever its caller may pause or abandon it. */
 export type Steps<Result> = Generator<number, Result, void>;
 
@@ -9,6 +11,19 @@ const ITEMS_PER_STEP = 16;
 /** Whether a loop over messages or dumps yields after the item at index. */
 export function isStepEnd(index: number): boolean {
   return index % ITEMS_PER_STEP === ITEMS_PER_STEP - 1;
+}
+
+/** Like Array.map, for a caller that pauses between steps. */
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item, index: number) => Result,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (let index = 0; index < items.length; index++) {
+    if (isStepEnd(index)) yield index / items.length;
+    results.push(mapItem(items[index], index));
+  }
+  return results;
 }
 
 /** Runs the steps to completion without pausing. */
@@ -42,4 +57,9 @@ export function* scaleSteps<Result>(
     if (step.done) return step.value;
     yield startFraction + (endFraction - startFraction) * step.value;
   }
+}
+
+/** Runs the steps in the time slices of task. */
+export function runInSlices<Result>(steps: Steps<Result>, task: Task): Promise<Result> {
+  return runWithProgress(steps, (fraction) => task.reportProgress(fraction, 1));
 }

@@ -3,9 +3,8 @@ import { useEntry, useWorkspace } from '@/src/context/workspace';
 import { type AsyncValue, useAsyncValue } from '@/src/hooks/useAsyncValue';
 import { createTask } from '@/src/services/createTask';
 import type { Inspection } from '@/src/sysex/inspection/inspection';
-import { inspectInSteps } from '@/src/sysex/inspection/inspectMessages';
+import { inspectInSlices } from '@/src/sysex/inspection/inspectMessages';
 import { listRepairs } from '@/src/sysex/repair/repairs';
-import { runWithProgress } from '@/src/sysex/steps';
 import type { Task } from '@/src/sysex/task';
 import type { Message } from '@/src/workspace/entities';
 
@@ -17,8 +16,10 @@ export interface EntryContent {
 }
 
 async function analyzeMessages(messages: Message[], task: Task): Promise<EntryContent> {
-  const steps = inspectInSteps(messages.map(({ bytes }) => bytes));
-  const inspection = await runWithProgress(steps, (fraction) => task.reportProgress(fraction, 1));
+  const inspection = await inspectInSlices(
+    messages.map(({ bytes }) => bytes),
+    task,
+  );
   const repairableMessage = inspection.messages.find(
     ({ bytes, warnings }) => warnings.length > 0 && listRepairs([bytes]).length > 0,
   );

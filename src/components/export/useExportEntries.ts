@@ -11,6 +11,7 @@ import {
 } from '@/src/services/exportFiles';
 import type { OutgoingFile } from '@/src/services/FileService';
 import { formatCount } from '@/src/sysex/quantities';
+import type { Task } from '@/src/sysex/task';
 import type { Workspace } from '@/src/workspace/Workspace';
 
 type EntryExportFormat = MessageFileFormat | 'original';
@@ -29,6 +30,7 @@ async function createEntryFile(
   workspace: Workspace,
   entryId: string,
   format: EntryExportFormat,
+  task: Task,
 ): Promise<OutgoingFile> {
   if (format === 'original') {
     const originalFile = await workspace.loadOriginalFile(entryId);
@@ -36,7 +38,7 @@ async function createEntryFile(
     return createOriginalFile(originalFile);
   }
   const name = workspace.store.getState().entriesById.get(entryId)?.name ?? '';
-  return createMessageFile(name, await workspace.loadMessages(entryId), format);
+  return createMessageFile(name, await workspace.loadMessages(entryId), format, task);
 }
 
 export function useExportEntries(): EntryExports {
@@ -45,15 +47,18 @@ export function useExportEntries(): EntryExports {
   const runTask = useRunTask();
   return {
     exportEntry: (entryId, format) =>
-      runTask(FILE_LABELS, async () => files.shareFile(await createEntryFile(workspace, entryId, format))),
+      runTask(FILE_LABELS, async (task) =>
+        files.shareFile(await createEntryFile(workspace, entryId, format, task)),
+      ),
 
     exportMessages: (name, messages, format) =>
-      runTask(FILE_LABELS, () =>
+      runTask(FILE_LABELS, async (task) =>
         files.shareFile(
-          createMessageFile(
+          await createMessageFile(
             name,
             messages.map((bytes) => ({ bytes })),
             format ?? 'syx',
+            task,
           ),
         ),
       ),

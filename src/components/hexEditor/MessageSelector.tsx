@@ -3,10 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/common/Button';
 import { IconButton } from '@/src/components/common/IconButton';
 import { pickOption } from '@/src/components/overlays/pickOption';
+import { useRunTask } from '@/src/context/foregroundTask';
 import type { EditorAction } from '@/src/sysex/editor/editorState';
-import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import type { Inspection } from '@/src/sysex/inspection/inspection';
+import { inspectInSlices } from '@/src/sysex/inspection/inspectMessages';
 import { formatByteCount, formatInteger, joinDetails } from '@/src/sysex/quantities';
 import { colors } from '@/src/theme/colors';
+
+const LIST_LABELS = { title: 'Listing the messages', failureMessage: 'The messages could not be listed.' };
 
 interface MessageSelectorProps {
   messages: readonly Uint8Array[];
@@ -15,10 +19,9 @@ interface MessageSelectorProps {
 }
 
 function pickMessageIndex(
-  messageBytes: readonly Uint8Array[],
+  { messages, patches }: Inspection,
   selectedIndex: number,
 ): Promise<number | undefined> {
-  const { messages, patches } = inspectMessages(messageBytes);
   return pickOption({
     title: 'Messages',
     selectedValue: selectedIndex,
@@ -35,9 +38,16 @@ function pickMessageIndex(
 }
 
 export function MessageSelector({ messages, messageIndex, dispatch }: MessageSelectorProps): ReactElement {
+  const runTask = useRunTask();
   const selectMessage = (index: number | undefined): void => {
     if (index !== undefined) dispatch({ type: 'select-message', messageIndex: index });
   };
+
+  async function pickMessage(): Promise<void> {
+    const inspection = await runTask(LIST_LABELS, (task) => inspectInSlices(messages, task));
+    if (inspection) selectMessage(await pickMessageIndex(inspection, messageIndex));
+  }
+
   return (
     <View style={styles.selector}>
       <IconButton
@@ -50,7 +60,7 @@ export function MessageSelector({ messages, messageIndex, dispatch }: MessageSel
         grow
         variant="plain"
         label={`Message ${formatInteger(messageIndex + 1)} of ${formatInteger(messages.length)}`}
-        onPress={async () => selectMessage(await pickMessageIndex(messages, messageIndex))}
+        onPress={pickMessage}
       />
       <IconButton
         icon="chevronRight"

@@ -8,7 +8,7 @@ import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
 import { playHaptic } from '@/src/services/haptics';
 import type { InspectedPatch, Inspection } from '@/src/sysex/inspection/inspection';
-import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { inspectInSlices } from '@/src/sysex/inspection/inspectMessages';
 import {
   extractPatch,
   findPatchNameProblem,
@@ -52,13 +52,16 @@ export function usePatchActions(): PatchActions {
     knownIndex: number | undefined,
     capability: keyof typeof VERBS,
   ): Promise<ChosenPatch | undefined> {
-    const messages = await runTask(
+    const content = await runTask(
       { title: 'Reading the entry', failureMessage: 'The entry could not be read.' },
-      () => workspace.loadMessages(entry.id),
+      async (task) => {
+        const messages = await workspace.loadMessages(entry.id);
+        const messageBytes = messages.map(({ bytes }) => bytes);
+        return { messages, inspection: await inspectInSlices(messageBytes, task) };
+      },
     );
-    if (!messages) return undefined;
-    const inspection = inspectMessages(messages.map(({ bytes }) => bytes));
-    const { patches } = inspection;
+    if (!content) return undefined;
+    const { patches } = content.inspection;
     let patchIndex = knownIndex ?? 0;
     if (
       knownIndex === undefined &&
@@ -80,7 +83,7 @@ export function usePatchActions(): PatchActions {
     const problem = patch
       ? getUnavailableReason(patch, capability)
       : 'Sevenbit recognises no patch in this entry.';
-    if (problem === undefined) return { messages, inspection, patch, patchIndex };
+    if (problem === undefined) return { ...content, patch, patchIndex };
     showToast({ kind: 'error', message: problem });
     return undefined;
   }

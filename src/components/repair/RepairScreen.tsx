@@ -7,33 +7,34 @@ import { Card, CardBand, CardBody, CardSegment } from '@/src/components/common/C
 import { CheckRow, Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { ScreenList } from '@/src/components/common/ScreenList';
+import { TaskStatus } from '@/src/components/common/TaskStatus';
 import type { LoadedEntryProps } from '@/src/components/entry/EntryMessagesLoader';
 import { getEntryHref } from '@/src/components/entry/getEntryHref';
 import { SummaryLine } from '@/src/components/inspector/SummaryLine';
 import { useRunTask } from '@/src/context/foregroundTask';
 import { showToast } from '@/src/context/toast';
 import { useWorkspace } from '@/src/context/workspace';
+import { useTaskValue } from '@/src/hooks/useTaskValue';
 import { playHaptic } from '@/src/services/haptics';
-import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
-import { summarizeMessages } from '@/src/sysex/inspection/summarizeMessages';
 import { formatInteger } from '@/src/sysex/quantities';
-import { listRepairs } from '@/src/sysex/repair/repairs';
+import { previewRepairs, type RepairPreview } from '@/src/sysex/repair/repairPreviews';
 import { createEntryCopy, suggestCopyName } from '@/src/workspace/createEntryCopy';
 import { NoRepairScreen } from './NoRepairScreen';
 import { RepairChangeRow } from './RepairChangeRow';
 
 const SAVE_LABELS = { title: 'Saving', failureMessage: 'The repaired copy could not be saved. Try again.' };
 
-export function RepairScreen({ entry, messages }: LoadedEntryProps): ReactElement {
+interface RepairViewProps extends LoadedEntryProps {
+  /** Not empty. */
+  repairs: readonly RepairPreview[];
+}
+
+function RepairView({ entry, messages, repairs }: RepairViewProps): ReactElement {
   const workspace = useWorkspace();
   const runTask = useRunTask();
-  const [repairs] = useState(() => listRepairs(messages.map(({ bytes }) => bytes)));
   const [repairIndex, setRepairIndex] = useState(0);
   const [isSaving, setIsSaving] = useState(false);
-  if (repairs.length === 0) return <NoRepairScreen entry={entry} />;
-
   const repair = repairs[repairIndex];
-  const inspection = inspectMessages(repair.messages);
 
   async function saveCopy(): Promise<void> {
     setIsSaving(true);
@@ -68,7 +69,7 @@ export function RepairScreen({ entry, messages }: LoadedEntryProps): ReactElemen
       <Card title="New entry" accessory="The original is kept">
         <CardBody>
           <AppText variant="title">{suggestCopyName(entry.name, 'repair')}</AppText>
-          <SummaryLine summary={summarizeMessages(repair.messages)} />
+          <SummaryLine summary={repair.summary} />
         </CardBody>
       </Card>
     </>
@@ -91,11 +92,29 @@ export function RepairScreen({ entry, messages }: LoadedEntryProps): ReactElemen
               <CardBand title="Changed bytes" accessory={formatInteger(repair.changes.length)} />
             )}
             <CardSegment isLast={index === repair.changes.length - 1}>
-              <RepairChangeRow change={item} inspection={inspection} />
+              <RepairChangeRow change={item} inspection={repair.inspection} />
             </CardSegment>
           </>
         )}
       />
     </Screen>
   );
+}
+
+export function RepairScreen({ entry, messages }: LoadedEntryProps): ReactElement {
+  const repairs = useTaskValue(messages, (task) =>
+    previewRepairs(
+      messages.map(({ bytes }) => bytes),
+      task,
+    ),
+  );
+  if (repairs.status !== 'ready') {
+    return (
+      <Screen title="Repair">
+        <TaskStatus label="Looking for repairs" task={repairs} />
+      </Screen>
+    );
+  }
+  if (repairs.value.length === 0) return <NoRepairScreen entry={entry} />;
+  return <RepairView entry={entry} messages={messages} repairs={repairs.value} />;
 }

@@ -3,19 +3,23 @@ import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import { Stepper } from '@/src/components/common/Stepper';
 import { OptionalSetting } from '@/src/components/forms/OptionalSetting';
+import { useServices } from '@/src/context/services';
 import { useWorkspace, useWorkspaceState } from '@/src/context/workspace';
 import { useAsyncValue } from '@/src/hooks/useAsyncValue';
-import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { createTask } from '@/src/services/createTask';
+import { inspectInSlices } from '@/src/sysex/inspection/inspectMessages';
 import { describeAddressing, type Addressing } from '@/src/transfer/requests/addressing';
 import { findSendChoice } from '@/src/transfer/review/sendChoices';
 import type { SendSetItem } from '@/src/workspace/entities';
 
 /** Undefined until the entry's messages have loaded. */
 function useAddressing(entryId: string): Addressing | undefined {
+  const { clock } = useServices();
   const workspace = useWorkspace();
   const addressing = useAsyncValue(entryId, async () => {
     const messages = await workspace.loadMessages(entryId);
-    return describeAddressing(inspectMessages(messages.map((message) => message.bytes)));
+    const messageBytes = messages.map(({ bytes }) => bytes);
+    return describeAddressing(await inspectInSlices(messageBytes, createTask(clock)));
   });
   return addressing.status === 'ready' ? addressing.value : undefined;
 }

@@ -11,7 +11,8 @@ const VOICE = buildDx7Voice();
 test('a MIDI file keeps an imported pause, and otherwise waits for the cable and the gap', async () => {
   const chunks = [];
   const messages = [{ bytes: VOICE, pauseAfterMs: 3000 }, { bytes: buildDx7Bank() }, { bytes: VOICE }];
-  await createMessageFile('Set', messages, 'mid').writeContent((chunk) => chunks.push(chunk));
+  const file = await createMessageFile('Set', messages, 'mid', BLOCKING_TASK);
+  await file.writeContent((chunk) => chunks.push(chunk));
   // A bank takes 1,314 ms at 3,125 bytes per second, and its gap is 500 ms.
   expect(readFileContent(joinMessages(chunks)).messages.map(({ pauseAfterMs }) => pauseAfterMs)).toEqual([
     3000,

@@ -2,6 +2,7 @@ import { corruptChecksum, parseHex, replaceByte } from '@/dev/fixtures/bytes';
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildFourOpVoice } from '@/dev/fixtures/fourOp';
 import { buildRefaceDxVoice } from '@/dev/fixtures/refaceDx';
+import { previewRepairs } from '../repair/repairPreviews';
 import { listRepairs } from '../repair/repairs';
 
 const BANK = buildDx7Bank();
@@ -18,6 +19,19 @@ test('a wrong checksum is repaired in a copy, and only that byte is listed', () 
     { messageIndex: 1, byteOffset: 4102, before: BANK[4102] ^ 1, after: BANK[4102] },
   ]);
   expect(messages[1]).toEqual(corruptChecksum(BANK));
+});
+
+test('the preview of a long entry describes the repaired copy, and reports rising progress', async () => {
+  const fractions = [];
+  const task = {
+    reportProgress: (completedCount, totalCount) => void fractions.push(completedCount / totalCount),
+  };
+  const [preview] = await previewRepairs(Array(200).fill(corruptChecksum(buildDx7Voice())), task);
+  expect(preview.changes).toHaveLength(200);
+  expect(preview.summary).toMatchObject({ patchCount: 200, checksum: 'valid' });
+  expect(preview.inspection.messages[199].bytes).toEqual(buildDx7Voice());
+  expect(new Set(fractions).size).toBeGreaterThan(20);
+  expect(fractions).toEqual([...fractions].sort((left, right) => left - right));
 });
 
 test.each([

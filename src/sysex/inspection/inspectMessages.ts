@@ -10,7 +10,8 @@ import { formatByteOffset } from '../hex';
 import { getPatchCapabilities } from '../patches/patchCapabilities';
 import { formatPatchSlot, getPatchMessageIndex, getSoundType, readPatchName } from '../patches/patchData';
 import { getEffectKind, getModel, getRecognition, getTypeLengths, recognizeMessage } from '../registry';
-import { isStepEnd, runSteps, type Steps } from '../steps';
+import { isStepEnd, mapInSteps, runInSlices, runSteps, scaleSteps, type Steps } from '../steps';
+import type { Task } from '../task';
 import { getDeviceChannel, getDeviceChannelCount } from '../transformations/deviceChannel';
 import { getChecksumLayout, getChecksumResult, verifyChecksums } from './checksums';
 import { getMessageLabel, outlineDump, type DumpOutline } from './dumps';
@@ -131,11 +132,7 @@ function appendPatches(
 
 /** Like inspectMessages, for a caller that pauses between steps. */
 export function* inspectInSteps(messageBytes: readonly Uint8Array[]): Steps<Inspection> {
-  const recognized: RecognizedMessage[] = [];
-  for (const bytes of messageBytes) {
-    if (isStepEnd(recognized.length)) yield 0;
-    recognized.push(recognizeMessage(bytes));
-  }
+  const recognized = yield* scaleSteps(mapInSteps(messageBytes, recognizeMessage), 0, 0);
   const messages: InspectedMessage[] = [];
   const patches: InspectedPatch[] = [];
   const dumps: InspectedDump[] = [];
@@ -168,4 +165,9 @@ export function* inspectInSteps(messageBytes: readonly Uint8Array[]): Steps<Insp
 /** Reports everything that is known about an entry's messages. It accepts any bytes and never throws. */
 export function inspectMessages(messageBytes: readonly Uint8Array[]): Inspection {
   return runSteps(inspectInSteps(messageBytes));
+}
+
+/** Like inspectMessages, for an entry of any length. */
+export function inspectInSlices(messageBytes: readonly Uint8Array[], task: Task): Promise<Inspection> {
+  return runInSlices(inspectInSteps(messageBytes), task);
 }

@@ -2,6 +2,7 @@ import type { RecognizedMessage } from '../descriptors/descriptor';
 import { SYSEX_END } from '../framing/statusBytes';
 import { formatCount } from '../quantities';
 import { recognizeMessage } from '../registry';
+import { isStepEnd, mapInSteps, runSteps, scaleSteps, type Steps } from '../steps';
 import { hasVolcaOperatorMask } from '../transformations/volca';
 import { repairMessage, type FixKind } from './messageRepair';
 
@@ -65,13 +66,15 @@ function appendChanges(
   }
 }
 
-function buildRepair(originals: readonly RecognizedMessage[], kind: Repair['kind']): Repair | null {
+function* buildRepair(originals: readonly RecognizedMessage[], kind: Repair['kind']): Steps<Repair | null> {
   const messageCounts = new Map<FixKind, number>();
   const cautions = new Set<string>();
   const changes: ByteChange[] = [];
-  const messages = originals.map((original, messageIndex) => {
+  const messages = originals.map(({ bytes }) => bytes);
+  for (const [messageIndex, original] of originals.entries()) {
+    if (isStepEnd(messageIndex)) yield messageIndex / originals.length;
     const repaired = repairMessage(original, kind === 'high-bits');
-    if (!repaired) return original.bytes;
+    if (!repaired) continue;
     for (const fix of repaired.fixes) {
       messageCounts.set(fix, (messageCounts.get(fix) ?? 0) + 1);
       const caution =
@@ -79,8 +82,8 @@ function buildRepair(originals: readonly RecognizedMessage[], kind: Repair['kind
       if (caution) cautions.add(caution);
     }
     appendChanges(changes, messageIndex, original.bytes, repaired.bytes);
-    return repaired.bytes;
-  });
+    messages[messageIndex] = repaired.bytes;
+  }
   const fixes = [...messageCounts.keys()];
   if (fixes.length === 0 || (kind === 'high-bits' && !messageCounts.has('high-bits'))) return null;
   const mainFix = (['high-bits', 'checksum'] as const).find((fix) => messageCounts.has(fix)) ?? fixes[0];
@@ -92,13 +95,18 @@ function buildRepair(originals: readonly RecognizedMessage[], kind: Repair['kind
   return { kind, title: FIX_TEXTS[mainFix].title, descriptions, cautions: [...cautions], changes, messages };
 }
 
-/** Lists the repairs that apply to an entry: at most one of each kind. The given messages are not modified. */
-export function listRepairs(messageBytes: readonly Uint8Array[]): Repair[] {
-  const messages = messageBytes.map(recognizeMessage);
+/** Like listRepairs, for a caller that pauses between steps. */
+export function* listRepairsInSteps(messageBytes: readonly Uint8Array[]): Steps<Repair[]> {
+  const messages = yield* scaleSteps(mapInSteps(messageBytes, recognizeMessage), 0, 0);
   const hasInvalidFraming = messages.some((message) => !message.isWellFramed);
   const repairs = [
-    buildRepair(messages, 'frame'),
-    hasInvalidFraming ? buildRepair(messages, 'high-bits') : null,
+    yield* scaleSteps(buildRepair(messages, 'frame'), 0, hasInvalidFraming ? 0.5 : 1),
+    hasInvalidFraming ? yield* scaleSteps(buildRepair(messages, 'high-bits'), 0.5, 1) : null,
   ];
   return repairs.filter((repair) => repair !== null);
+}
+
+/** Lists the repairs that apply to an entry: at most one of each kind. The given messages are not modified. */
+export function listRepairs(messageBytes: readonly Uint8Array[]): Repair[] {
+  return runSteps(listRepairsInSteps(messageBytes));
 }

@@ -8,7 +8,8 @@ import {
   type PortResolution,
 } from '@/src/midi/portKeys';
 import { countMessageBytes } from '@/src/sysex/quantities';
-import type { Task } from '@/src/sysex/task';
+import { mapInSteps, runInSlices, scaleSteps, type Steps } from '@/src/sysex/steps';
+import { createSubtask, type Task } from '@/src/sysex/task';
 import {
   computeWireTimeMs,
   findPacingProfile,
@@ -20,7 +21,7 @@ import {
 } from '../pacing';
 import type { PacingProfile, PortPacing, SendOptions } from '../types';
 import { listBlockers, listWarnings } from './draftProblems';
-import { buildItemContent, type ContentStep, type ItemContent } from './itemContent';
+import { buildItemContentInSteps, inspectItem, type ContentStep, type ItemContent } from './itemContent';
 import type { ReviewRequest } from './reviewRequest';
 
 /** What the user can edit about one item. */
@@ -75,17 +76,21 @@ function resolveReplySources(
   return resolution.status === 'connected' ? [resolution.port] : [];
 }
 
-function buildDraftItem(
+function* buildDraftItem(
   request: ReviewRequest,
   itemIndex: number,
-  { destinationId, options }: ItemSelection,
+  getSelection: (itemIndex: number) => ItemSelection,
   { ports, capabilities, profiles }: DraftEnvironment,
-): DraftItem {
-  const content = buildItemContent(request.items[itemIndex], options);
+): Steps<DraftItem> {
+  const item = request.items[itemIndex];
+  // getSelection needs the item's model, and would inspect it without pausing.
+  yield* scaleSteps(inspectItem(item), 0, 0.5);
+  const { destinationId, options } = getSelection(itemIndex);
+  const content = yield* scaleSteps(buildItemContentInSteps(item, options), 0.5, 0.75);
   const resolution = destinationId === null ? null : resolveDestination(destinationId, ports.destinations);
   const profile = request.pacing ?? findPacingProfile(profiles, resolution?.name);
   const pacing = resolvePacing(profile, capabilities);
-  const steps = content.steps.map((step): DraftStep => {
+  const buildDraftStep = (step: ContentStep): DraftStep => {
     const gap = resolveGap(profile, step.formatGap, step.pauseAfterMs);
     const wireByteCount = step.bytes.length + (step.reply?.maxMessageBytes ?? 0);
     return {
@@ -95,7 +100,8 @@ function buildDraftItem(
       chunkBytes: resolveChunkBytes(step.bytes.length, profile, capabilities),
       durationMs: computeWireTimeMs(wireByteCount, pacing.bytesPerSecond) + gap.gapMs,
     };
-  });
+  };
+  const steps = yield* scaleSteps(mapInSteps(content.steps, buildDraftStep), 0.75, 1);
   const replySources =
     resolution?.status === 'connected' && steps.some((step) => step.reply)
       ? resolveReplySources(request, resolution.port, ports.sources)
@@ -111,9 +117,11 @@ export async function buildTransferDraft(
   task: Task,
 ): Promise<TransferDraft> {
   const items: DraftItem[] = [];
-  for (let itemIndex = 0; itemIndex < request.items.length; itemIndex++) {
-    items.push(buildDraftItem(request, itemIndex, getSelection(itemIndex), environment));
-    await task.reportProgress(items.length, request.items.length);
+  const itemCount = request.items.length;
+  for (let itemIndex = 0; itemIndex < itemCount; itemIndex++) {
+    const itemTask = createSubtask(task, itemIndex / itemCount, (itemIndex + 1) / itemCount);
+    items.push(await runInSlices(buildDraftItem(request, itemIndex, getSelection, environment), itemTask));
+    await task.reportProgress(items.length, itemCount);
   }
   const steps = items.flatMap((item) => item.steps);
   return {

@@ -5,9 +5,10 @@ import type {
   MessageEffect,
   MessageWarning,
 } from '@/src/sysex/inspection/inspection';
-import { inspectMessages } from '@/src/sysex/inspection/inspectMessages';
+import { inspectInSteps } from '@/src/sysex/inspection/inspectMessages';
 import { getMaxReplyMessageLength } from '@/src/sysex/instruments/requests';
 import { convertToEditBuffer } from '@/src/sysex/patches/patchOperations';
+import { mapInSteps, runSteps, type Steps } from '@/src/sysex/steps';
 import { setDeviceChannel } from '@/src/sysex/transformations/deviceChannel';
 import { convertForVolca } from '@/src/sysex/transformations/volca';
 import { describeAddressing } from '../requests/addressing';
@@ -62,18 +63,19 @@ export interface ItemContent {
 
 const inspectionsByItem = new WeakMap<ReviewItem, Inspection>();
 
-function inspectSteps(steps: readonly ReviewStep[]): Inspection {
-  return inspectMessages(steps.flatMap((step) => (step.kind === 'sysex' ? [step.bytes] : [])));
+function inspectSysexSteps(steps: readonly ReviewStep[]): Steps<Inspection> {
+  return inspectInSteps(steps.flatMap((step) => (step.kind === 'sysex' ? [step.bytes] : [])));
 }
 
-function inspectItem(item: ReviewItem): Inspection {
-  const inspection = inspectionsByItem.get(item) ?? inspectSteps(item.steps);
+/** The result is cached, so a later call for the same item does not yield. */
+export function* inspectItem(item: ReviewItem): Steps<Inspection> {
+  const inspection = inspectionsByItem.get(item) ?? (yield* inspectSysexSteps(item.steps));
   inspectionsByItem.set(item, inspection);
   return inspection;
 }
 
 export function getItemModel(item: ReviewItem): string | null {
-  return item.model ?? describeAddressing(inspectItem(item)).model;
+  return item.model ?? describeAddressing(runSteps(inspectItem(item))).model;
 }
 
 function getOptionSupport(item: ReviewItem, stored: Inspection, sent: Inspection): OptionSupport {
@@ -134,15 +136,15 @@ function buildProgramChangeStep(step: ProgramChangeReviewStep, itemStepIndex: nu
   };
 }
 
-function buildContentSteps(
+function* buildContentSteps(
   steps: readonly ReviewStep[],
   inspection: Inspection,
   options: SendOptions,
-): ContentStep[] {
+): Steps<ContentStep[]> {
   const addressedMessages = new Set(describeAddressing(inspection).messages);
   let messageCount = 0;
   let bankSelection: InspectedMessage | null = null;
-  return steps.map((step, itemStepIndex) => {
+  return yield* mapInSteps(steps, (step, itemStepIndex) => {
     if (step.kind === 'program-change') return buildProgramChangeStep(step, itemStepIndex);
     const messageIndex = messageCount++;
     const message = inspection.messages[messageIndex];
@@ -167,10 +169,10 @@ function buildContentSteps(
   });
 }
 
-/** Applies the options that the item's format supports, and describes each resulting step. */
-export function buildItemContent(item: ReviewItem, requested: SendOptions): ItemContent {
+/** Like buildItemContent, for a caller that pauses between steps. */
+export function* buildItemContentInSteps(item: ReviewItem, requested: SendOptions): Steps<ItemContent> {
   const { name, source = null, skippedStepCount = 0 } = item;
-  const stored = inspectItem(item);
+  const stored = yield* inspectItem(item);
   let blocker = item.problem ?? null;
   let warning: string | null = null;
   let { steps } = item;
@@ -183,7 +185,7 @@ export function buildItemContent(item: ReviewItem, requested: SendOptions): Item
     if (steps.length === 0)
       blocker ??= `“${name}” cannot be sent to the edit buffer. Send its whole entry instead.`;
   }
-  const sent = steps === item.steps ? stored : inspectSteps(steps);
+  const sent = steps === item.steps ? stored : runSteps(inspectSysexSteps(steps));
   if (
     patchIndex !== null &&
     steps.length > 0 &&
@@ -204,6 +206,11 @@ export function buildItemContent(item: ReviewItem, requested: SendOptions): Item
     deviceChannel = null;
   }
   const options = { deviceChannel, toEditBuffer, forVolca };
+  const contentSteps = yield* buildContentSteps(
+    steps,
+    sent,
+    item.hasFixedBytes ? NO_TRANSFORMATIONS : options,
+  );
   return {
     name,
     model: getItemModel(item),
@@ -213,10 +220,13 @@ export function buildItemContent(item: ReviewItem, requested: SendOptions): Item
     optionSupport: { ...optionSupport, toEditBuffer: optionSupport.toEditBuffer && skippedStepCount === 0 },
     storedChannels: describeAddressing(sent).storedChannels,
     skippedStepCount,
-    steps: buildContentSteps(steps, sent, item.hasFixedBytes ? NO_TRANSFORMATIONS : options).slice(
-      skippedStepCount,
-    ),
+    steps: contentSteps.slice(skippedStepCount),
     blocker,
     warning,
   };
+}
+
+/** Applies the options that the item's format supports, and describes each resulting step. */
+export function buildItemContent(item: ReviewItem, requested: SendOptions): ItemContent {
+  return runSteps(buildItemContentInSteps(item, requested));
 }
