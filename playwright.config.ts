@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig, type FullConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './scripts/chromium';
 import { WEB_EXPORTS } from './scripts/runExpo';
@@ -23,6 +24,7 @@ const createWebServer = (
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

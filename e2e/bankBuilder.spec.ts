@@ -1,6 +1,7 @@
 import { buildDx7Bank } from '@/dev/fixtures/dx7';
 import { buildFourOpBank, buildPackedFourOpVoice } from '@/dev/fixtures/fourOp';
 import { saveBank, searchVoicePicker } from './support/bankBuilder';
+import { startDrag } from './support/drag';
 import { expect, test } from './support/test';
 
 test('a draft keeps its picked, dragged and moved voices across a reload', async ({ app, page }) => {
@@ -15,14 +16,13 @@ test('a draft keeps its picked, dragged and moved voices across a reload', async
   await expect(app.getButton('Slot 2: TINES')).toBeVisible();
 
   const handles = page.getByTestId('drag-handle');
-  await handles.first().hover();
+  await startDrag(page);
   const target = (await handles.nth(1).boundingBox())!;
-  await page.mouse.down();
   await expect(async () => {
     await page.mouse.move(target.x, target.y + target.height / 2, { steps: 4 });
     await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 4 });
     expect((await app.getButton('Slot 2: TINES').boundingBox())!.x).toBeLessThan(target.x - 200);
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
   await page.mouse.up();
   await expect(app.getButton('Slot 2: WARM PAD')).toBeVisible();
 

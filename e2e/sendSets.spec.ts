@@ -1,6 +1,7 @@
 import { buildDx7Bank, buildDx7Voice } from '@/dev/fixtures/dx7';
 import { buildFourOpBank } from '@/dev/fixtures/fourOp';
 import type { AppDriver } from './support/AppDriver';
+import { startDrag } from './support/drag';
 import { configureSetItem, createSendSet, getSetItems, openSetItem, submitSetName } from './support/sendSets';
 import { expect, test } from './support/test';
 import { completeTransfer } from './support/transfer';
@@ -51,16 +52,7 @@ test('items are reordered by dragging and by buttons, and a removal can be undon
   await createSendSet(app, 'Friday', ['Pianos', 'Basses', 'Solo'], 'Simulated DX7');
 
   const handles = page.getByTestId('drag-handle');
-  const waitForCellStyle = (style: string) =>
-    getSetItems(app)
-      .last()
-      .locator(`xpath=ancestor::*[position() <= 4][contains(@style, "${style}")]`)
-      .waitFor();
-  // The list ignores presses until it has measured its cells, and dims the other cells once a drag is active.
-  await waitForCellStyle('position: absolute');
-  await handles.first().hover();
-  await page.mouse.down();
-  await waitForCellStyle('opacity: 0.5');
+  await startDrag(page);
   const lastHandle = (await handles.last().boundingBox())!;
   await page.mouse.move(lastHandle.x + lastHandle.width / 2, lastHandle.y + lastHandle.height, { steps: 10 });
   await expect.poll(async () => (await handles.last().boundingBox())!.y).toBeLessThan(lastHandle.y - 20);
