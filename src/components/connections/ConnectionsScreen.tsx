@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/common/AppText';
@@ -9,6 +8,7 @@ import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { StatusLabel } from '@/src/components/common/StatusLabel';
 import { MidiAccessBanner } from '@/src/components/ports/MidiAccessBanner';
+import { CableTestRow, PacingProfilesRow } from '@/src/components/settings/MidiLinkRows';
 import { usePortDirectory, usePorts } from '@/src/context/ports';
 import type { ConnectedPort } from '@/src/midi/portKeys';
 import { layoutStyles, spacing } from '@/src/theme/layout';
@@ -64,18 +64,8 @@ export function ConnectionsScreen(): ReactElement {
       )}
       {status !== 'unsupported' && <BluetoothCard />}
       <Card>
-        <Row
-          icon="cable"
-          title="Cable test"
-          detail="Check that an interface loses no bytes"
-          onPress={() => router.push('/cable-test')}
-        />
-        <Row
-          icon="speed"
-          title="Pacing profiles"
-          detail="Gap and speed for each destination"
-          onPress={() => router.push('/pacing')}
-        />
+        <CableTestRow />
+        <PacingProfilesRow />
       </Card>
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
+import { CableTestRow, PacingProfilesRow } from './MidiLinkRows';
 import { RecoveryFilesCard } from './RecoveryFilesCard';
 import { StorageCard } from './StorageCard';
 import { VersionFooter } from './VersionFooter';
@@ -17,18 +18,8 @@ export function SettingsScreen(): ReactElement {
           detail="Interfaces, other apps and Bluetooth"
           onPress={() => router.push('/connections')}
         />
-        <Row
-          icon="cable"
-          title="Cable test"
-          detail="Check that an interface loses no bytes"
-          onPress={() => router.push('/cable-test')}
-        />
-        <Row
-          icon="speed"
-          title="Pacing profiles"
-          detail="Gap and speed for each destination"
-          onPress={() => router.push('/pacing')}
-        />
+        <CableTestRow />
+        <PacingProfilesRow />
       </Card>
       <StorageCard />
       <RecoveryFilesCard />
